@@ -1,0 +1,98 @@
+// A feature may import only from the rows above its own.
+const featureLayers = [
+  ['notices', 'photos', 'assistant'],
+  ['accounts'],
+  ['stores'],
+  ['catalogue', 'ledger'],
+  ['stock', 'payments', 'payouts'],
+  ['refunds'],
+  ['orders'],
+  ['disputes', 'chat', 'insights', 'channels', 'audit'],
+  ['checkout', 'webhooks', 'home', 'spreadsheets'],
+  ['payLinks', 'desk'],
+  ['removal'],
+];
+
+const feature = name => `./server/src/features/${name}`;
+
+const featureZones = featureLayers.flatMap((layer, depth) =>
+  layer.flatMap(name => {
+    const above = featureLayers.slice(depth).flat();
+    return [
+      ...above
+        .filter(other => other !== name)
+        .map(other => ({
+          target: feature(name),
+          from: feature(other),
+          message: 'Signal a later feature by enqueuing a job.',
+        })),
+      {
+        target: [
+          './server/src/web',
+          ...featureLayers
+            .flat()
+            .filter(other => other !== name)
+            .map(feature),
+        ],
+        from: feature(name),
+        except: ['./index.ts'],
+        message: 'Import a feature through its index.',
+      },
+    ];
+  }),
+);
+
+const shipped = ['./index.js', './src', './contract', './server/src'];
+const plumbing = [
+  './server/src/db',
+  './server/src/gateways',
+  './server/src/http',
+];
+const tests = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['android', 'ios', 'dist', 'build', 'test-results'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
+  },
+  rules: { 'no-void': ['warn', { allowAsStatement: true }] },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: tests,
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true },
+        ],
+      },
+    },
+    {
+      files: ['index.js', '{src,contract,server}/**/*.{ts,tsx}'],
+      excludedFiles: tests,
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          {
+            basePath: __dirname,
+            zones: [
+              { target: shipped, from: ['./dev', './test', './bench'] },
+              { target: ['./src', './contract'], from: './server' },
+              { target: ['./server', './contract'], from: './src' },
+              { target: plumbing, from: './server/src/features' },
+              {
+                target: [...plumbing, './server/src/features'],
+                from: './server/src/web',
+              },
+              ...featureZones,
+            ],
+          },
+        ],
+      },
+    },
+  ],
+};
