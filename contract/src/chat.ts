@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { phoneSchema } from './contact';
+import { idSchema, timeSchema } from './http';
+import { koboSchema } from './money';
+import { paragraphSchema } from './text';
+
+export const DEFERRAL_LINE = "I'll ask the seller and get back to you";
+export const MAX_MESSAGE_LENGTH = 1000;
+
+export const chatModeSchema = z.enum(['assistant', 'seller']);
+export type ChatMode = z.infer<typeof chatModeSchema>;
+
+export const itemCardSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  priceKobo: koboSchema,
+  photoUrl: z.string().nullable(),
+  url: z.string(),
+});
+export type ItemCard = z.infer<typeof itemCardSchema>;
+
+export const messageSchema = z.object({
+  id: idSchema,
+  conversationId: idSchema,
+  /** The message's place in its conversation, from 1, with no gaps. */
+  position: z.int(),
+  author: z.enum(['buyer', 'seller', 'assistant']),
+  body: z.string(),
+  items: z.array(itemCardSchema),
+  createdAt: timeSchema,
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const conversationSchema = z.object({
+  id: idSchema,
+  storeId: idSchema,
+  buyerPhone: z.string(),
+  buyerName: z.string().nullable(),
+  /** Without an order, the number is only what the buyer typed. */
+  orderRef: z.string().nullable(),
+  mode: chatModeSchema,
+  lastSellerMessageAt: timeSchema.nullable(),
+  unread: z.int(),
+  lastMessage: messageSchema.nullable(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+export const newChatSchema = z.strictObject({ buyerPhone: phoneSchema });
+
+export const newMessageSchema = z.strictObject({
+  id: idSchema,
+  body: paragraphSchema(MAX_MESSAGE_LENGTH).min(1, 'Type a message'),
+  /** From a buyer, the item they are looking at; from the seller, a card. */
+  itemId: idSchema.optional(),
+});
+export type NewMessage = z.infer<typeof newMessageSchema>;

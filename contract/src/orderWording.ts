@@ -1,0 +1,44 @@
+import type {
+  Fulfilment,
+  OrderStatus,
+  PaymentMethod,
+  SharedOrder,
+} from './orders';
+import type { Tone } from './tokens';
+
+export const statusLooks: Record<OrderStatus, { label: string; tone: Tone }> = {
+  awaiting_payment: { label: 'Awaiting payment', tone: 'waiting' },
+  paid: { label: 'Paid', tone: 'info' },
+  shipped: { label: 'Shipped', tone: 'accent' },
+  completed: { label: 'Completed', tone: 'good' },
+  disputed: { label: 'Disputed', tone: 'alarm' },
+  refunded: { label: 'Refunded', tone: 'neutral' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  expired: { label: 'Expired', tone: 'neutral' },
+};
+
+export const fulfilmentWords: Record<
+  Fulfilment,
+  { action: string; done: string; due: string }
+> = {
+  delivery: { action: 'Mark shipped', done: 'Shipped', due: 'Ships by' },
+  pickup: { action: 'Mark collected', done: 'Collected', due: 'Ready by' },
+  service: { action: 'Mark done', done: 'Done', due: 'Due by' },
+};
+
+export const methodLabels: Record<PaymentMethod, string> = {
+  card: 'Card',
+  transfer: 'Bank transfer',
+  crypto: 'Crypto',
+};
+
+export function statusLabel(
+  order: Pick<SharedOrder, 'status' | 'fulfilment'>,
+): string {
+  return order.status === 'shipped'
+    ? fulfilmentWords[order.fulfilment].done
+    : statusLooks[order.status].label;
+}
+
+export const HOW_PROTECTION_WORKS =
+  'On a protected order, Rumfa holds your money until you confirm you received it, or until 72 hours after it is sent. If something is wrong, report it before then and the money stays held while we look into it.';

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+const PLAIN_LETTERS: Record<string, string> = {
+  ɓ: 'b',
+  ɗ: 'd',
+  ƙ: 'k',
+  ƴ: 'y',
+  ǝ: 'e',
+  ə: 'e',
+  ɛ: 'e',
+  ɔ: 'o',
+  ŋ: 'n',
+};
+
+/** Lower-case words without accents, hooks or punctuation, for matching. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['’ʼ]/g, '')
+    .replace(/[ɓɗƙƴǝəɛɔŋ]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+// Control characters and half emoji cannot be stored, mailed or exported.
+const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
+
+/** Text that a person typed, which may run over several lines. */
+export function paragraphSchema(maxLength: number): z.ZodString {
+  return z
+    .string('Fill this in')
+    .overwrite(typed => typed.replace(UNSTORABLE, '').normalize().trim())
+    .max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+/** One line that a person must type, such as a name. */
+export function lineSchema(maxLength: number, whenEmpty: string): z.ZodString {
+  return z
+    .string(whenEmpty)
+    .overwrite(typed =>
+      typed.replace(UNSTORABLE, '').replace(/\s+/g, ' ').normalize().trim(),
+    )
+    .min(1, whenEmpty)
+    .max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+}
+
+export function initialsOf(name: string): string {
+  const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
+  return words
+    .slice(0, 2)
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
