@@ -1,0 +1,77 @@
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+import type { Database } from './tables';
+
+/** The pool, or a transaction on it. */
+export type Db = Kysely<Database>;
+
+// The job queue and the socket relay each keep one of these for listening.
+const POOL_SIZE = 14;
+const MAX_PREPARED_STATEMENTS = 600;
+const MAX_PREPARED_LENGTH = 8000;
+
+// Kobo and counts stay far below 2^53, so they are read as numbers.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+/** Names each statement, so that a connection parses and plans it once. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+
+  function nameOf(text: string): string | undefined {
+    const worthKeeping =
+      names.size < MAX_PREPARED_STATEMENTS && text.length < MAX_PREPARED_LENGTH;
+    if (worthKeeping && !names.has(text)) {
+      names.set(text, `s${names.size}`);
+    }
+    return names.get(text);
+  }
+
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        client.query({
+          text,
+          values,
+          name: values.length > 0 ? nameOf(text) : undefined,
+        });
+      return {
+        query: query as PostgresPoolClient['query'],
+        release: () => client.release(),
+      };
+    },
+  };
+}
+
+export function openDatabase(
+  connectionString: string,
+  onConnectionLost: (error: Error) => void,
+): { db: Db; pool: pg.Pool } {
+  const pool = new pg.Pool({
+    connectionString,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 5 * 60_000,
+    connectionTimeoutMillis: 30_000,
+  });
+  pool.on('error', onConnectionLost);
+  pool.on('connect', client => client.on('error', onConnectionLost));
+  const db = new Kysely<Database>({
+    dialect: new PostgresDialect({ pool: preparing(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { db, pool };
+}
+
+/** Whether the database refused a write because of the named constraint. */
+export function violates(error: unknown, constraint: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraint;
+}

@@ -1,0 +1,3 @@
+export interface FoundationTables {
+  rateWindows: { key: string; uses: number; endsAt: Date };
+}

@@ -1,0 +1,18 @@
+/**
+ * - `refused`: the service said no, and will say no again.
+ * - `unavailable`: it certainly did not act; the same call may work later.
+ * - `unclear`: it may have acted. Look the outcome up before any retry.
+ */
+export type GatewayFault = 'refused' | 'unavailable' | 'unclear';
+
+/** Its message is logged, so it holds no key, token or account number. */
+export class GatewayError extends Error {
+  constructor(
+    readonly fault: GatewayFault,
+    message: string,
+    readonly code?: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,50 @@
+import type { Server as HttpServer } from 'node:http';
+import { handshakeSchema, type ServerEvents } from '@rumfa/contract';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Pool } from 'pg';
+import { Server } from 'socket.io';
+import type { Context } from './context';
+import type { Feature } from './feature';
+
+/** Clients only listen: everything they do goes through HTTP. */
+export type Sockets = Server<Record<string, never>, ServerEvents>;
+
+export const rooms = {
+  session: (id: string): string => `session:${id}`,
+  store: (id: string): string => `store:${id}`,
+  order: (id: string): string => `order:${id}`,
+  conversation: (id: string): string => `conversation:${id}`,
+};
+
+export function openSockets(
+  http: HttpServer,
+  pool: Pool,
+  log: FastifyBaseLogger,
+): Sockets {
+  return new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+    adapter: createAdapter(pool, {
+      errorHandler: err => log.warn({ err }, 'socket relay failed'),
+    }),
+  });
+}
+
+/** Puts each socket in the rooms its handshake earns, or turns it away. */
+export function admitSockets(ctx: Context, features: Feature[]): void {
+  ctx.sockets.use(async (socket, next) => {
+    try {
+      const proof = handshakeSchema.safeParse(socket.handshake.auth).data ?? {};
+      const earned = await Promise.all(
+        features.map(feature => feature.rooms?.(ctx, proof) ?? []),
+      );
+      const names = earned.flat();
+      await socket.join(names);
+      next(names.length > 0 ? undefined : new Error('unauthorized'));
+    } catch (err) {
+      ctx.log.error({ err }, 'socket handshake failed');
+      next(new Error('unavailable'));
+    }
+  });
+}
