@@ -1,15 +1,17 @@
 import { z } from 'zod';
+import { MAX_MESSAGE_LENGTH } from './chatThread';
 import { phoneSchema } from './contact';
-import { idSchema, timeSchema } from './http';
+import { idSchema, pageQuerySchema, timeSchema } from './http';
 import { koboSchema } from './money';
 import { paragraphSchema } from './text';
 
 export const DEFERRAL_LINE = "I'll ask the seller and get back to you";
-export const MAX_MESSAGE_LENGTH = 1000;
 
+/** Always `seller` while the store's assistant is switched off. */
 export const chatModeSchema = z.enum(['assistant', 'seller']);
 export type ChatMode = z.infer<typeof chatModeSchema>;
 
+/** An item as it was when the message was sent. */
 export const itemCardSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -45,7 +47,29 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+/** What a buyer may know of their conversation. */
+export const buyerChatSchema = conversationSchema
+  .pick({ id: true, mode: true, orderRef: true })
+  .extend({ storeName: z.string(), storeHandle: z.string() });
+export type BuyerChat = z.infer<typeof buyerChatSchema>;
+
 export const newChatSchema = z.strictObject({ buyerPhone: phoneSchema });
+
+export const openedChatSchema = buyerChatSchema.extend({
+  chatToken: z.string(),
+});
+export type OpenedChat = z.infer<typeof openedChatSchema>;
+
+/**
+ * `cursor` is a position. `forward` gives the messages after it, from the
+ * first; `back` gives those before it, from the latest. A page is oldest first.
+ */
+export const messagesQuerySchema = pageQuerySchema.extend({
+  direction: z
+    .enum(['forward', 'back'], 'Choose forward or back')
+    .default('forward'),
+});
+export type MessagesQuery = z.output<typeof messagesQuerySchema>;
 
 export const newMessageSchema = z.strictObject({
   id: idSchema,

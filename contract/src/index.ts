@@ -3,6 +3,7 @@ export * from './alerts';
 export * from './banks';
 export * from './channels';
 export * from './chat';
+export * from './chatThread';
 export * from './checkout';
 export * from './contact';
 export * from './disputes';
