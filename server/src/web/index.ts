@@ -1,7 +1,8 @@
 import type { Feature } from '../feature';
+import { assetRoutes, type Assets } from './assets';
 
-export type Assets = Map<string, Buffer>;
+export { loadAssets, type Assets } from './assets';
 
-export function webFeatures(_assets: Assets): Feature[] {
-  return [];
+export function webFeatures(assets: Assets): Feature[] {
+  return [{ routes: app => assetRoutes(app, assets) }];
 }
