@@ -1,18 +1,10 @@
 import { z } from 'zod';
+import { formatNaira } from './naira';
+
+export { formatNaira, nairaDigits } from './naira';
 
 export const MIN_ORDER_KOBO = 100_00;
 export const MAX_PRICE_KOBO = 99_999_999_99;
-
-/** An amount as a price field holds it: `1024.10`. */
-export function nairaDigits(kobo: number): string {
-  const digits = String(Math.abs(kobo)).padStart(3, '0');
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
-}
-
-export function formatNaira(kobo: number): string {
-  const grouped = nairaDigits(kobo).replace(/\B(?=(\d{3})+\.)/g, ',');
-  return `${kobo < 0 ? '-' : ''}₦${grouped}`;
-}
 
 const TYPED_AMOUNT =
   /^(?:₦|#|ngn|n)?\s*(\d{1,12}|[1-9]\d{0,2}(?:[,\s]\d{3}){1,3})(?:\.(\d{1,2}))?(k)?\s*(?:naira|ngn|₦)?$/i;
