@@ -12,6 +12,7 @@ export * from './home';
 export * from './http';
 export * from './icons';
 export * from './insights';
+export * from './itemChanges';
 export * from './items';
 export * from './lagosTime';
 export * from './money';

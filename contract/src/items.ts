@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, pageSchema, timeSchema } from './http';
+import {
+  idSchema,
+  pageQuerySchema,
+  pageSchema,
+  searchQuerySchema,
+  timeSchema,
+} from './http';
 import { koboSchema, priceSchema } from './money';
 import { areDistinct } from './namedList';
 import { photoUrlSchema } from './photos';
@@ -137,6 +143,12 @@ export const itemSchema = shopItemSchema.extend({
 });
 export type Item = z.infer<typeof itemSchema>;
 
+export const itemQuerySchema = searchQuerySchema.extend({
+  /** True lists only items that keep a stock count; false, only services. */
+  stocked: z.stringbool('Use true or false').optional(),
+});
+export type ItemQuery = z.output<typeof itemQuerySchema>;
+
 /** `hidden` is the item when open orders kept it from being deleted. */
 export const itemRemovalSchema = z.object({ hidden: itemSchema.nullable() });
 export type ItemRemoval = z.infer<typeof itemRemovalSchema>;
@@ -147,6 +159,9 @@ export const catalogueChangesQuerySchema = pageQuerySchema.extend({
     .regex(/^\d{1,18}$/, 'Start again without since')
     .optional(),
 });
+export type CatalogueChangesQuery = z.output<
+  typeof catalogueChangesQuerySchema
+>;
 
 /** Keep the first page's `mark` and send it as `since` to get what changed. */
 export const catalogueChangesSchema = pageSchema(itemSchema).extend({
@@ -163,6 +178,9 @@ export const repricingSchema = z.strictObject({
   percent: z.number(PERCENT_HINT).min(-90, PERCENT_HINT).max(500, PERCENT_HINT),
 });
 export type Repricing = z.infer<typeof repricingSchema>;
+
+export const repricedSchema = z.object({ changed: z.int() });
+export type Repriced = z.infer<typeof repricedSchema>;
 
 type Stocked = Pick<ShopItem, 'stock' | 'options'>;
 

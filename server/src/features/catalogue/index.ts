@@ -1,3 +1,18 @@
 import type { Feature } from '../../feature';
+import { forgetOldEdits } from './once';
+import { addEditingRoutes, addReadingRoutes, addShopRoutes } from './routes';
 
-export const catalogueFeature: Feature = {};
+export { catalogueVersion } from './changeFeed';
+export { findItems, lockItems, type ItemRecord } from './records';
+export { catalogueChanged } from './saving';
+export { getShopItem, listActiveItems, listShopItems } from './shop';
+export { moveStock, type StockMove } from './stock';
+
+export const catalogueFeature: Feature = {
+  routes: addShopRoutes,
+  sellerRoutes(app, ctx) {
+    addReadingRoutes(app, ctx);
+    addEditingRoutes(app, ctx);
+  },
+  sweeps: [{ name: 'old item edits', everySeconds: 3600, run: forgetOldEdits }],
+};

@@ -1,0 +1,35 @@
+import { foldText, type ShopItem } from '@rumfa/contract';
+import { sql, type RawBuilder } from 'kysely';
+
+const SEARCHABLE_SIGNS = /[%_\p{Extended_Pictographic}]/gu;
+
+function wordsOf(text: string): string[] {
+  const words = foldText(text).split(' ').filter(Boolean);
+  return [...new Set([...words, ...(text.match(SEARCHABLE_SIGNS) ?? [])])];
+}
+
+export function searchTextOf(
+  item: Pick<ShopItem, 'name' | 'description' | 'options'>,
+): { title: string; words: string } {
+  const names = [item, ...item.options].map(({ name }) => name).join(' ');
+  return {
+    title: wordsOf(`${names} ${names.replaceAll('-', '')}`).join(' '),
+    words: ` ${wordsOf(`${names} ${item.description}`).join(' ')}`,
+  };
+}
+
+/**
+ * Whether an item has every typed word. A word may stand anywhere in a name
+ * ("bag" finds "Handbag") but must start a word of the description, or "rice"
+ * would find each one that mentions a price.
+ */
+export function matchesSearch(typed: string | undefined): RawBuilder<boolean> {
+  const words = wordsOf(typed ?? '').map(word => word.replace(/[%_]/, '\\$&'));
+  if (words.length === 0) {
+    return sql.lit(!typed);
+  }
+  return sql`(
+    items.search_title like all(${words.map(word => `%${word}%`)})
+    or items.search_words like all(${words.map(word => `% ${word}%`)})
+  )`;
+}
