@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timeSchema } from './http';
+import { orderRefSchema } from './orders';
 
 export const alertKindSchema = z.enum([
   'order_paid',
@@ -24,3 +25,10 @@ export const alertSchema = z.object({
   createdAt: timeSchema,
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+/** With neither field, every alert is marked as seen. */
+export const seenAlertsSchema = z.strictObject({
+  orderRef: orderRefSchema.optional(),
+  conversationId: idSchema.optional(),
+});
+export type SeenAlerts = z.infer<typeof seenAlertsSchema>;

@@ -31,6 +31,8 @@ export const handleSchema = z
   .toLowerCase()
   .regex(/^[a-z0-9-]{3,30}$/, HANDLE_HINT);
 
+export const handleAvailabilitySchema = z.object({ available: z.boolean() });
+
 export const MAX_DELIVERY_AREAS = 50;
 
 export const deliveryAreaSchema = z.strictObject({

@@ -1,13 +1,18 @@
-import type { FastifyRequest } from 'fastify';
-import type { Context } from '../../context';
 import type { Feature } from '../../feature';
-import { signInFirst } from '../../http/refusal';
+import { forgetOldCodes } from './codes';
+import { codeRoutes, sessionRoutes } from './routes';
+import { endIdleSessions, sellerRooms } from './sessions';
 
-export const accountsFeature: Feature = {};
+export { checkCode, sendCode, type CodePurpose } from './codes';
+export { contactOf, getSeller, signIn } from './sellers';
+export { endSessionsOf, joinStoreRoom, requireSeller } from './sessions';
 
-export async function requireSeller(
-  _ctx: Context,
-  _request: FastifyRequest,
-): Promise<void> {
-  throw signInFirst();
-}
+export const accountsFeature: Feature = {
+  routes: codeRoutes,
+  sellerRoutes: sessionRoutes,
+  rooms: sellerRooms,
+  sweeps: [
+    { name: 'old codes', everySeconds: 3600, run: forgetOldCodes },
+    { name: 'idle sessions', everySeconds: 3600, run: endIdleSessions },
+  ],
+};

@@ -1,3 +1,13 @@
 import type { Feature } from '../../feature';
+import { deliveryJobs } from './delivery';
+import { remindSellers } from './reminders';
+import { alertRoutes } from './routes';
 
-export const noticesFeature: Feature = {};
+export { alertSeller, markAlertsSeen, type NewAlert } from './alerts';
+export { sendNotice, sendSellerNotice, type Notice } from './delivery';
+
+export const noticesFeature: Feature = {
+  sellerRoutes: alertRoutes,
+  jobs: deliveryJobs,
+  sweeps: [{ name: 'unseen alerts', everySeconds: 15, run: remindSellers }],
+};

@@ -1,3 +1,21 @@
 import type { Feature } from '../../feature';
+import { photoRoutes, uploadRoutes } from './routes';
 
-export const photosFeature: Feature = {};
+export {
+  evidenceUrl,
+  feedPhotoUrl,
+  photoUrl,
+  previewPhotoUrl,
+} from './addresses';
+export {
+  PHOTO_GRACE_MS,
+  photoIdsOf,
+  removePhotos,
+  savePhoto,
+  type PhotoOwner,
+} from './library';
+
+export const photosFeature: Feature = {
+  routes: photoRoutes,
+  sellerRoutes: uploadRoutes,
+};

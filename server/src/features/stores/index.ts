@@ -1,3 +1,18 @@
 import type { Feature } from '../../feature';
+import { accountRoutes, signInRoutes } from './accountRoutes';
+import { bankRoutes, storeRoutes } from './routes';
 
-export const storesFeature: Feature = {};
+export { listBanks, resolveAccountName } from './banks';
+export { storeIdByHandle } from './handles';
+export { payoutAccountChanged, storeChanged } from './jobs';
+export { presentStorefront, storefrontColumns } from './present';
+export { getStore, getStorefront, getStorefrontById } from './reading';
+
+export const storesFeature: Feature = {
+  routes: signInRoutes,
+  sellerRoutes(app, ctx) {
+    accountRoutes(app, ctx);
+    bankRoutes(app, ctx);
+    storeRoutes(app, ctx);
+  },
+};
