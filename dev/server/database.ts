@@ -20,16 +20,19 @@ function quotedName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(pathname.slice(1)));
 }
 
-async function runOnce(
+async function runOnce<Row extends pg.QueryResultRow>(
   connectionString: string,
   statement: string,
-): Promise<void> {
+): Promise<Row[]> {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: 15_000,
   });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  const { rows } = await client
+    .query<Row>(statement)
+    .finally(() => client.end());
+  return rows;
 }
 
 function hasCode(error: unknown, codes: string[]): boolean {
@@ -57,9 +60,23 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runOnce(
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runOnce(
     withDatabaseName(databaseUrl, 'postgres'),
     `drop database if exists ${quotedName(databaseUrl)} with (force)`,
   );
+}
+
+type DatabaseIdentity = Record<'cluster' | 'name' | 'oid', string>;
+
+/** The oid changes when a database is dropped and made again. */
+export async function identifyDatabase(
+  databaseUrl: string,
+): Promise<DatabaseIdentity> {
+  const [identity] = await runOnce<DatabaseIdentity>(
+    databaseUrl,
+    `select system_identifier::text as cluster, datname as name, oid::text
+     from pg_database, pg_control_system() where datname = current_database()`,
+  );
+  return identity as DatabaseIdentity;
 }

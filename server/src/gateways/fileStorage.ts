@@ -5,3 +5,11 @@ export interface FileStorage {
   /** Removing a missing file is not an error. */
   remove(key: string): Promise<void>;
 }
+
+/** Refuses a key that could name something outside the storage. */
+export function checkedKey(key: string): string {
+  if (!key.split('/').every(part => /^[\w-][\w.-]*$/.test(part))) {
+    throw new Error('That is not a storage key');
+  }
+  return key;
+}

@@ -16,3 +16,13 @@ export class GatewayError extends Error {
     super(message);
   }
 }
+
+/** For `catch`: turns the refusal with this code into null. */
+export function nullIfRefused(code: string): (error: unknown) => null {
+  return error => {
+    if (error instanceof GatewayError && error.code === code) {
+      return null;
+    }
+    throw error;
+  };
+}

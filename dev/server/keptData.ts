@@ -1,0 +1,45 @@
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  tablesInFile,
+  tablesInMemory,
+  type OpenTable,
+} from '../standIns/tables';
+import { identifyDatabase } from './database';
+
+/** What a dev server holds outside its database. */
+export interface DevData {
+  photoFolder: string;
+  openTable: OpenTable;
+  close(): void | Promise<void>;
+}
+
+const DATA_FOLDER = join(import.meta.dirname, '../../.data');
+
+const removeFolder = (path: string): Promise<void> =>
+  rm(path, { recursive: true, force: true });
+
+export async function passingData(): Promise<DevData> {
+  const photoFolder = await mkdtemp(join(tmpdir(), 'rumfa-photos-'));
+  return {
+    photoFolder,
+    openTable: tablesInMemory,
+    close: () => removeFolder(photoFolder),
+  };
+}
+
+/** Lasts as long as the database: one made anew under its name starts empty. */
+export async function keptData(databaseUrl: string): Promise<DevData> {
+  const { cluster, name, oid } = await identifyDatabase(databaseUrl);
+  const parent = join(DATA_FOLDER, `${encodeURIComponent(name)}-${cluster}`);
+  const folder = join(parent, oid);
+  await mkdir(folder, { recursive: true });
+  for (const other of await readdir(parent)) {
+    if (other !== oid) {
+      await removeFolder(join(parent, other));
+    }
+  }
+  const { open, close } = tablesInFile(join(folder, 'standIns.jsonl'));
+  return { photoFolder: join(folder, 'photos'), openTable: open, close };
+}
