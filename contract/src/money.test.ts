@@ -2,13 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   MAX_PRICE_KOBO,
-  formatNaira,
-  nairaDigits,
   parseNaira,
   priceSchema,
   shareOf,
   typedNairaSchema,
 } from './money';
+import { formatNaira, nairaDigits } from './naira';
 
 test.each([
   [0, '₦0.00'],

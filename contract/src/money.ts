@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { formatNaira } from './naira';
 
-export { formatNaira, nairaDigits } from './naira';
-
 export const MIN_ORDER_KOBO = 100_00;
 export const MAX_PRICE_KOBO = 99_999_999_99;
 

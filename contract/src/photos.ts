@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-export { photoSides, sizedPhoto, type PhotoSize } from './photoSizes';
-
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 export const photoUrlSchema = z
