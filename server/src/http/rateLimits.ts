@@ -28,6 +28,9 @@ export const standardRateLimits = {
   chatsPerPhone: { max: 30, seconds: HOUR },
   chatsPerIp: { max: 1000, seconds: HOUR },
   messagesPerChat: { max: 40, seconds: MINUTE },
+  channelActions: { max: 120, seconds: HOUR },
+  // All stores share the 300 searches and creates that Google allows a day.
+  googleSetups: { max: 10, seconds: 24 * HOUR },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof standardRateLimits;

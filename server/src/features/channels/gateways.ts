@@ -1,0 +1,40 @@
+import { channelNames, type Channel } from '@rumfa/contract';
+import type { Context } from '../../context';
+import type { ChannelGateways } from '../../gateways/channels';
+import { GatewayError } from '../../gateways/gatewayError';
+import { conflict, unavailable, type Refusal } from '../../http/refusal';
+
+export function gatewayOf<Name extends Channel>(
+  ctx: Context,
+  channel: Name,
+): NonNullable<ChannelGateways[Name]> {
+  const gateway = ctx.gateways.channels[channel];
+  if (!gateway) {
+    throw conflict(
+      'not_configured',
+      `Rumfa is not connected to ${channelNames[channel]} yet`,
+    );
+  }
+  return gateway;
+}
+
+export function notLinked(channel: Channel): Refusal {
+  return conflict('not_linked', `Link ${channelNames[channel]} first`);
+}
+
+export function codeOf(error: unknown): string | undefined {
+  return error instanceof GatewayError ? error.code : undefined;
+}
+
+/** Logs a channel's fault and puts it in words for the seller who is waiting. */
+export function noAnswerFrom(
+  ctx: Context,
+  error: unknown,
+  message: string,
+): unknown {
+  if (!(error instanceof GatewayError)) {
+    return error;
+  }
+  ctx.log.warn({ err: error }, 'channel call failed');
+  return unavailable(message);
+}

@@ -1,0 +1,58 @@
+import type { Storefront } from '@rumfa/contract';
+import Papa from 'papaparse';
+import type { Context } from '../../../context';
+import type { MetaProduct } from '../../../gateways/channels';
+import { findItems } from '../../catalogue';
+import { productsOf } from './products';
+
+const ITEMS_PER_READ = 500;
+
+const COLUMNS: (keyof MetaProduct)[] = [
+  'id',
+  'title',
+  'description',
+  'availability',
+  'condition',
+  'price',
+  'link',
+  'image_link',
+  'additional_image_link',
+  'brand',
+  'quantity_to_sell_on_facebook',
+  'item_group_id',
+  'size',
+  'color',
+  'additional_variant_attribute',
+];
+
+function linesOf(products: MetaProduct[]): string {
+  const rows = products.map(product =>
+    COLUMNS.map(column => String(product[column] ?? '')),
+  );
+  // Papa's own pattern misses a formula that runs over several lines.
+  return Papa.unparse(rows, { quotes: true, escapeFormulae: /^[=+\-@]/ });
+}
+
+/** Built whole before it is sent, since Meta deletes what a short file lacks. */
+export async function writeFeed(
+  ctx: Context,
+  store: Storefront,
+): Promise<string> {
+  const onSale = await ctx.db
+    .selectFrom('items')
+    .select('id')
+    .where('storeId', '=', store.id)
+    .where(eb => eb.ref('active'))
+    .where('deletedAt', 'is', null)
+    .orderBy('seq')
+    .execute();
+  const parts = [COLUMNS.join(',')];
+  // A part at a time, so that a large store does not hold up other requests.
+  for (let start = 0; start < onSale.length; start += ITEMS_PER_READ) {
+    const ids = onSale.slice(start, start + ITEMS_PER_READ).map(({ id }) => id);
+    const items = await findItems(ctx, store.id, ids);
+    items.sort((a, b) => a.seq - b.seq);
+    parts.push(linesOf(items.flatMap(item => productsOf(ctx, store, item))));
+  }
+  return `${parts.filter(Boolean).join('\r\n')}\r\n`;
+}
