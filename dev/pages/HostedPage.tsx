@@ -57,7 +57,7 @@ export function HostedPage(props: HostedPageProps): VNode {
       </header>
       <main class="narrow">
         {problem && (
-          <p class="notice bad" role="alert">
+          <p class="notice tone-bad" role="alert">
             {problem}
           </p>
         )}
@@ -71,7 +71,7 @@ export function HostedPage(props: HostedPageProps): VNode {
             ))}
           </dl>
           {done ? (
-            <p class="notice good">{done}</p>
+            <p class="notice tone-good">{done}</p>
           ) : (
             <Choices choices={props.choices} />
           )}
@@ -81,7 +81,9 @@ export function HostedPage(props: HostedPageProps): VNode {
             </a>
           )}
         </section>
-        <p class="notice info">This is a test page. No real money moves.</p>
+        <p class="notice tone-info">
+          This is a test page. No real money moves.
+        </p>
       </main>
     </>
   );

@@ -1,8 +1,15 @@
+import { readFileSync } from 'node:fs';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import { tokenStyles } from '../../server/scripts/tokenStyles';
 import { refusalFor } from '../../server/src/http/errors';
-import { styles } from './styles';
+import { fontFaces } from './fonts';
+
+const styles =
+  fontFaces +
+  tokenStyles() +
+  readFileSync(new URL('styles.css', import.meta.url), 'utf8');
 
 const POLICY = "default-src 'self'; style-src 'unsafe-inline'; img-src data:";
 

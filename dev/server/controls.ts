@@ -12,7 +12,7 @@ import type { DevServer } from './devServer';
 
 export type DevTools = Pick<
   DevServer,
-  'ctx' | 'clock' | 'standIns' | 'drain' | 'settle'
+  'ctx' | 'guide' | 'clock' | 'standIns' | 'drain' | 'settle'
 >;
 
 type Control = (tools: DevTools, body: unknown) => Promise<unknown>;

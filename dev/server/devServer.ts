@@ -40,10 +40,17 @@ export interface DevServerOptions {
   extend?: ServerParts['extend'];
 }
 
+/** What `/dev` points a newcomer to. The entry that starts it fills this in. */
+export interface Guide {
+  appUrl?: string;
+  logins: { store: string; handle: string; phone: string }[];
+}
+
 export interface DevServer extends RumfaServer {
   url: string;
   clock: DevClock;
   standIns: StandIns;
+  guide: Guide;
   /** Waits for the jobs and webhooks under way. */
   drain(): Promise<unknown>;
   /** Runs everything that is due, sweeps and retries too, until none is left. */
@@ -93,6 +100,7 @@ async function assemble(
   const tools = {
     clock,
     standIns,
+    guide: { logins: [] },
     drain: () => drain(server.ctx.db, standIns),
     settle: () => settle(server, standIns),
   };

@@ -2,7 +2,9 @@ import cors from '@fastify/cors';
 import { pageQuerySchema } from '@rumfa/contract';
 import { z } from 'zod';
 import type { Routes } from '../../server/src/http/app';
+import { serveFonts } from '../pages/fonts';
 import { controls, type DevTools } from './controls';
+import { addHomePage } from './home';
 
 const outboxQuerySchema = pageQuerySchema.extend({ to: z.string().optional() });
 
@@ -60,6 +62,8 @@ export async function addDevRoutes(
       route.schema = { ...route.schema, hide: true };
     });
     addJsonRoutes(scope, tools);
+    await scope.register((own: Routes) => addHomePage(own, tools));
+    await scope.register(serveFonts);
     await scope.register(paystack.pages);
     await scope.register(crypto.pages);
     await scope.register(async (own: Routes) =>

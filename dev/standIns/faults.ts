@@ -41,14 +41,24 @@ const FAULTS = {
 export type Fault = keyof typeof FAULTS;
 export const faultNames = Object.keys(FAULTS) as Fault[];
 
+interface Plan<Call> {
+  call: Call | 'any';
+  fault: Fault;
+  left: number;
+}
+
 /** Makes chosen calls to a stand-in go wrong. */
 export class Faults<Call extends string> {
-  private planned: { call: Call | 'any'; fault: Fault; left: number }[] = [];
+  private planned: Plan<Call>[] = [];
   private counts = new Map<Call, number>();
 
   /** Pass `Infinity` for an outage that lasts until `clear`. */
   failNext(call: Call | 'any', fault: Fault, times = 1): void {
     this.planned.push({ call, fault, left: times });
+  }
+
+  get waiting(): Plan<Call>[] {
+    return this.planned.filter(plan => plan.left > 0);
   }
 
   clear(): void {
@@ -67,8 +77,8 @@ export class Faults<Call extends string> {
   ): (request: FastifyRequest, reply: FastifyReply) => Promise<unknown> {
     return async (request, reply) => {
       this.counts.set(call, this.countOf(call) + 1);
-      const plan = this.planned.find(
-        one => one.left > 0 && (one.call === call || one.call === 'any'),
+      const plan = this.waiting.find(
+        one => one.call === call || one.call === 'any',
       );
       if (!plan) {
         return handle(request, reply);

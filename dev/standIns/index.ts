@@ -30,7 +30,7 @@ export async function startStandIns(options: Options): Promise<StandIns> {
   const { clock, openTable, pagesUrl, timeoutMs } = options;
   const paystack = await startPaystackStandIn(options);
   const crypto = await startCryptoStandIn(options);
-  const channels = await startChannelStandIns({ clock });
+  const channels = await startChannelStandIns(options);
   const outbox = new Outbox(clock, openTable('outbox'));
 
   const { url: baseUrl, secretKey } = paystack;

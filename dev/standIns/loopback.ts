@@ -6,6 +6,7 @@ import Fastify, {
 import { z } from 'zod';
 import type { Clock } from '../../server/src/context';
 import { Refusal } from '../../server/src/http/refusal';
+import { serveFonts } from '../pages/fonts';
 import type { Faults } from './faults';
 import type { OpenTable } from './tables';
 
@@ -69,7 +70,7 @@ export async function serveOnLoopback(
   ...parts: Part[]
 ): Promise<{ url: string; close(): Promise<void> }> {
   const app = Fastify({ forceCloseConnections: true });
-  for (const part of parts) {
+  for (const part of [...parts, serveFonts]) {
     await app.register(part);
   }
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

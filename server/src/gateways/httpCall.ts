@@ -30,7 +30,10 @@ function doubtAbout(call: HttpCall): GatewayFault {
   return call.method === 'GET' ? 'unavailable' : 'unclear';
 }
 
-function neverConnected({ code, syscall }: NodeJS.ErrnoException): boolean {
+export function neverConnected({
+  code,
+  syscall,
+}: NodeJS.ErrnoException): boolean {
   return (
     syscall === 'connect' ||
     syscall === 'getaddrinfo' ||

@@ -3,7 +3,6 @@ declare module 'smpp' {
   import type { EventEmitter } from 'node:events';
 
   export interface Pdu {
-    command: string;
     command_status: number;
     response(): Pdu;
   }

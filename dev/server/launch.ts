@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import {
+  StartError,
+  feeSetting,
+  portSetting,
+  readEnvironment,
+  urlSetting,
+} from '../../server/src/settingKinds';
+import { devDatabaseUrl, ensureDatabase } from './database';
+import { startDevServer, type DevServer } from './devServer';
+
+const switchSetting = z.stringbool('must be on or off').default(true);
+
+const devGroup = z.object({
+  DATABASE_URL: urlSetting(
+    /^postgres(ql)?$/,
+    'postgres://localhost:5432/rumfa_dev',
+  ).optional(),
+  HOST: z.string().optional(),
+  PORT: portSetting,
+  PLATFORM_FEE_PERCENT: feeSetting,
+  DEV_RATE_LIMITS: switchSetting,
+  DEV_DEMO_DATA: switchSetting,
+});
+
+async function reachDatabase(): Promise<string> {
+  const databaseUrl = devDatabaseUrl();
+  await ensureDatabase(databaseUrl).catch((error: NodeJS.ErrnoException) => {
+    const { host, pathname } = new URL(databaseUrl);
+    throw new StartError(
+      `Cannot use PostgreSQL at ${host}${pathname} (${
+        error.message || error.code
+      }). ` + 'Start it, or set DATABASE_URL to a database that you can reach.',
+    );
+  });
+  return databaseUrl;
+}
+
+/** Starts the dev server as the environment asks. */
+export async function launchDevServer(): Promise<DevServer> {
+  const { env } = readEnvironment(process.env, {
+    env: given => devGroup.parse(given),
+  });
+  return startDevServer({
+    databaseUrl: await reachDatabase(),
+    host: env.HOST,
+    port: env.PORT,
+    feeBasisPoints: env.PLATFORM_FEE_PERCENT,
+    rateLimits: env.DEV_RATE_LIMITS ? undefined : {},
+    keepData: true,
+  }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new StartError(`Port ${env.PORT} is in use. Set PORT to another.`)
+      : error;
+  });
+}
+
+export function printAddresses({ url, guide }: DevServer): void {
+  const addresses = [
+    ['Start here: logins, codes, clock', `${url}/dev`],
+    ['The phone app, in a browser', guide.appUrl],
+    [
+      'A demo web store',
+      guide.logins[0] && `${url}/s/${guide.logins[0].handle}`,
+    ],
+    ['The operations desk', `${url}/admin`],
+  ];
+  const lines = addresses
+    .filter(([, address]) => address)
+    .map(([name = '', address]) => `  ${name.padEnd(34)}${address}`);
+  console.log(['', 'Rumfa is running.', ...lines, ''].join('\n'));
+}
