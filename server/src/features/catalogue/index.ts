@@ -4,7 +4,8 @@ import { addEditingRoutes, addReadingRoutes, addShopRoutes } from './routes';
 
 export { catalogueVersion } from './changeFeed';
 export { findItems, lockItems, type ItemRecord } from './records';
-export { catalogueChanged } from './saving';
+export { catalogueChanged, saveItems, type ItemDraft } from './saving';
+export { listItems } from './sellerItems';
 export { getShopItem, listActiveItems, listShopItems } from './shop';
 export { moveStock, type StockMove } from './stock';
 

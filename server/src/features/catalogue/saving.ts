@@ -50,24 +50,20 @@ function optionRowsOf(item: ItemDraft): object[] {
   }));
 }
 
+const BATCH_SIZE = 500;
 const DRAFTED = `name, type, price_kobo, stock, photo_ids, description,
   protect_default, active, option_label, days_to_make, deleted_at,
   search_title, search_words`;
 const drafted = sql.raw(DRAFTED);
 const draftedValues = sql.raw(DRAFTED.replace(/\w+/g, 'excluded.$&'));
 
-/**
- * Writes settled items, new or locked, with their options, and tells the
- * store's linked channels. Every change that a seller or a sale makes ends here.
- */
-export async function saveItems(
+async function saveBatch(
   tx: Tx,
   storeId: string,
   items: ItemDraft[],
 ): Promise<void> {
-  if (items.length === 0) {
-    return;
-  }
+  const itemRows = JSON.stringify(items.map(itemRowOf));
+  const optionRows = JSON.stringify(items.flatMap(optionRowsOf));
   const { rows } = await sql<{ linked: boolean }>`
     with store as (
       select meta_linked, google_profile_status from stores where id = ${storeId}
@@ -75,16 +71,12 @@ export async function saveItems(
       insert into items (id, ${drafted}, store_id, sync_state, created_at, updated_at)
       select id, ${drafted}, ${storeId},
         (select 'waiting' from store where meta_linked), ${tx.now}, ${tx.now}
-      from json_populate_recordset(null::items, ${JSON.stringify(
-        items.map(itemRowOf),
-      )})
+      from json_populate_recordset(null::items, ${itemRows})
       on conflict (id) do update
       set (${drafted}, sync_state, sync_note, updated_at) =
         (${draftedValues}, excluded.sync_state, null, excluded.updated_at)
     ), offered as (
-      select * from json_populate_recordset(
-        null::item_options, ${JSON.stringify(items.flatMap(optionRowsOf))}
-      )
+      select * from json_populate_recordset(null::item_options, ${optionRows})
     ), withdrawn as (
       delete from item_options
       where item_id = any(${items.map(item => item.id)})
@@ -99,5 +91,19 @@ export async function saveItems(
   `.execute(tx.db);
   if (rows[0]?.linked) {
     tx.enqueue(catalogueChanged, { storeId });
+  }
+}
+
+/**
+ * Writes settled items, new or locked, with their options, and tells the
+ * store's linked channels. Every change that a seller or a sale makes ends here.
+ */
+export async function saveItems(
+  tx: Tx,
+  storeId: string,
+  items: ItemDraft[],
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await saveBatch(tx, storeId, items.slice(start, start + BATCH_SIZE));
   }
 }

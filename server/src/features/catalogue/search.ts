@@ -1,11 +1,16 @@
 import { foldText, type ShopItem } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
 
-const SEARCHABLE_SIGNS = /[%_\p{Extended_Pictographic}]/gu;
+// Folding drops signs, but buyers also search for "100%" and for emoji.
+const FOLDED = /[^%_\p{Extended_Pictographic}]+/gu;
 
 function wordsOf(text: string): string[] {
-  const words = foldText(text).split(' ').filter(Boolean);
-  return [...new Set([...words, ...(text.match(SEARCHABLE_SIGNS) ?? [])])];
+  const folded = text.replace(FOLDED, part =>
+    part.replace(/\S(?:.*\S)?/s, foldText),
+  );
+  return [
+    ...new Set(folded.match(/\p{Extended_Pictographic}|[\p{L}\p{N}%_]+/gu)),
+  ];
 }
 
 export function searchTextOf(
@@ -24,7 +29,7 @@ export function searchTextOf(
  * would find each one that mentions a price.
  */
 export function matchesSearch(typed: string | undefined): RawBuilder<boolean> {
-  const words = wordsOf(typed ?? '').map(word => word.replace(/[%_]/, '\\$&'));
+  const words = wordsOf(typed ?? '').map(word => word.replace(/[%_]/g, '\\$&'));
   if (words.length === 0) {
     return sql.lit(!typed);
   }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { pageOf, seqBefore } from '../../db/paging';
 import { notFound } from '../../http/refusal';
+import { storeIdByHandle } from '../stores';
 import { presentShopItem, type ShopRow } from './present';
 import { optionsOfItem } from './records';
 import { matchesSearch } from './search';
@@ -28,13 +29,12 @@ export async function listShopItems(
   } = await sql<{ items: ListedRow[] | null }>`
     select (
       select json_agg(page) from (
-        ${itemsOnSale} and seq < ${seqBefore(query)} and ${matchesSearch(
-    query.q,
-  )}
+        ${itemsOnSale} and seq < ${seqBefore(query)}
+          and ${matchesSearch(query.q)}
         order by seq desc limit ${query.limit + 1}
       ) page
     ) as items
-    from stores where handle = ${handle} and erased_at is null
+    from stores where id = ${storeIdByHandle(handle)}
   `.execute(ctx.db);
   if (!shop) {
     throw notFound('store');
@@ -53,7 +53,7 @@ export async function getShopItem(
     select (
       select to_json(found) from (${itemsOnSale} and id = ${itemId}) found
     ) as item
-    from stores where handle = ${handle} and erased_at is null
+    from stores where id = ${storeIdByHandle(handle)}
   `.execute(ctx.db);
   if (!shop?.item) {
     throw notFound(shop ? 'item' : 'store');

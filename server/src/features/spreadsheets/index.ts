@@ -1,3 +1,6 @@
 import type { Feature } from '../../feature';
+import { addSpreadsheetRoutes } from './routes';
 
-export const spreadsheetsFeature: Feature = {};
+export const spreadsheetsFeature: Feature = {
+  sellerRoutes: addSpreadsheetRoutes,
+};
