@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { viewerKeySchema } from './checkout';
 import { idSchema } from './http';
 import { koboSchema } from './money';
 
@@ -13,6 +14,8 @@ export const insightsQuerySchema = z.object({
     .pipe(z.literal(insightWindows, WINDOW_HINT))
     .default(7),
 });
+
+export const itemViewSchema = z.strictObject({ viewerKey: viewerKeySchema });
 
 const salesSchema = z.object({
   revenueKobo: koboSchema,

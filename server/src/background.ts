@@ -83,6 +83,11 @@ export async function startBackground(
       stopping = true;
       timers.forEach(clearInterval);
       await Promise.all([worker.stop(), ...running.values()]);
+      for (const feature of features) {
+        await feature
+          .close?.(ctx)
+          .catch(err => ctx.log.error({ err }, 'closing failed'));
+      }
     },
   };
 }

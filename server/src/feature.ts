@@ -23,4 +23,6 @@ export interface Feature {
   rooms?(ctx: Context, handshake: Handshake): Promise<string[]>;
   jobs?: JobHandler[];
   sweeps?: Sweep[];
+  /** Runs at shutdown, after the last request and before the database closes. */
+  close?(ctx: Context): Promise<void>;
 }

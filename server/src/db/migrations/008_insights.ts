@@ -1,1 +1,65 @@
-export default `select 1`;
+export default `
+create function lagos_day(instant timestamptz) returns date
+  language sql immutable parallel safe
+  return (instant at time zone interval '1 hour')::date;
+
+create index orders_sold on orders (store_id, paid_at) include (id, total_kobo)
+  where paid_at is not null and status <> 'refunded';
+create index order_lines_by_item on order_lines (item_id) include (order_id, qty);
+
+-- Each view of an item, or order for it, until it is counted into item_interest.
+-- A buyer key is a browser's or phone's anonymous key, or a phone number.
+create table view_events (
+  store_id uuid not null,
+  item_id uuid not null,
+  buyer_key text collate "C" not null,
+  at timestamptz not null
+);
+create index on view_events (store_id);
+
+-- A viewer is the buyer whose phone number is on their first order at a store.
+create table known_viewers (
+  store_id uuid not null,
+  viewer_key text collate "C" not null,
+  buyer_key text collate "C" not null,
+  merged boolean not null default false,
+  primary key (viewer_key, store_id)
+);
+create index on known_viewers (store_id) where not merged;
+
+-- The last two days on which a buyer showed interest. Every window ends today,
+-- so they came on two of its days exactly when the earlier one lies in it.
+create table item_interest (
+  store_id uuid not null,
+  buyer_key text collate "C" not null,
+  item_id uuid not null,
+  last_day date not null,
+  earlier_day date check (earlier_day < last_day),
+  primary key (store_id, buyer_key, item_id)
+);
+create index on item_interest (store_id, item_id, earlier_day)
+  where earlier_day is not null;
+
+create table visited_stores (store_id uuid primary key);
+
+create function note_ordered_items() returns trigger language plpgsql as $$
+begin
+  with placed as (
+    select store_id, item_id, buyer_phone, viewer_key, created_at, seq
+    from ordered join orders on orders.id = ordered.order_id
+  ), noted as (
+    insert into view_events
+    select store_id, item_id, buyer_phone, created_at
+    from placed where item_id is not null
+  )
+  insert into known_viewers
+  select store_id, viewer_key, buyer_phone
+  from placed where viewer_key is not null order by seq
+  on conflict do nothing;
+  return null;
+end $$;
+
+create trigger note_ordered_items after insert on order_lines
+  referencing new table as ordered
+  for each statement execute function note_ordered_items();
+`;

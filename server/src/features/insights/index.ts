@@ -1,3 +1,22 @@
 import type { Feature } from '../../feature';
+import { countWaitingInterest, forgetOldInterest } from './interest';
+import { addInsightsRoute, addViewRoute } from './routes';
+import { flushViews } from './views';
 
-export const insightsFeature: Feature = {};
+export { salesOfDay } from './sales';
+export { hasVisitors, recordView } from './views';
+
+export const insightsFeature: Feature = {
+  routes: addViewRoute,
+  sellerRoutes: addInsightsRoute,
+  sweeps: [
+    {
+      name: 'views',
+      everySeconds: 2,
+      run: ctx => flushViews(ctx).then(() => 0),
+    },
+    { name: 'interest', everySeconds: 10, run: countWaitingInterest },
+    { name: 'old interest', everySeconds: 6 * 3600, run: forgetOldInterest },
+  ],
+  close: flushViews,
+};
