@@ -1,5 +1,6 @@
 import type { Bank } from '@rumfa/contract';
 import { z } from 'zod';
+import { GatewayError } from '../gatewayError';
 import type { PaystackApi } from './api';
 import { recordIdSchema } from './records';
 
@@ -10,17 +11,20 @@ interface ListedBank extends Bank {
 const FRESH_FOR_MS = 6 * 3600_000;
 const MAX_PAGES = 50;
 
-const rowsSchema = z.array(
-  z.object({
-    id: recordIdSchema,
-    name: z.string().trim(),
-    code: z.string(),
-    currency: z.string(),
-    active: z.boolean(),
-    is_deleted: z.boolean().nullish(),
-    supports_transfer: z.boolean().nullish(),
-  }),
-);
+const rowSchema = z.object({
+  id: recordIdSchema,
+  name: z.string().trim(),
+  code: z.string(),
+  currency: z.string(),
+  active: z.boolean(),
+  is_deleted: z.boolean().nullish(),
+  supports_transfer: z.boolean().nullish(),
+});
+
+// One odd row must not cost sellers the whole list.
+const rowsSchema = z
+  .array(z.unknown())
+  .transform(rows => rows.flatMap(row => rowSchema.safeParse(row).data ?? []));
 type Rows = z.infer<typeof rowsSchema>;
 
 async function fetchRows(api: PaystackApi): Promise<Rows> {
@@ -50,6 +54,9 @@ function payableBanks(rows: Rows): ListedBank[] {
     if (takesNaira && row.active && !row.is_deleted && !byCode.has(code)) {
       byCode.set(code, { id, name, code });
     }
+  }
+  if (byCode.size === 0) {
+    throw new GatewayError('unavailable', 'Paystack listed no usable bank');
   }
   return [...byCode.values()].sort((a, b) => a.name.localeCompare(b.name));
 }
