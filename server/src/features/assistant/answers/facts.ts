@@ -1,0 +1,130 @@
+import { countOf } from '@rumfa/contract';
+import { factsOf, mentions, type Sentence } from '../matching/descriptions';
+import type { Fit } from '../matching/fit';
+import { asks, type Question } from '../questions';
+import { isAspect, type Aspect } from '../reading/lexicon';
+import { holds, lineOf, patternOf } from '../reading/phrases';
+import { wordsOf } from '../reading/words';
+import { aspects } from '../vocabulary/aspects';
+import { units } from '../vocabulary/units';
+import { optionLines } from './wording';
+
+/** A description this short is quoted whole, so that no caveat is cut off. */
+const SHORT_DESCRIPTION = 200;
+const MOST_SENTENCES = 4;
+const SHOWN_IN_NAMES: Aspect[] = [
+  'material',
+  'size',
+  'colour',
+  'flavour',
+  'weight',
+  'duration',
+  'condition',
+  'servings',
+];
+
+const evidence = new Map(
+  Object.entries(aspects).map(([name, { shownBy }]) => [
+    name,
+    patternOf(shownBy),
+  ]),
+);
+
+type Test = (sentence: Sentence) => boolean;
+
+function shows(aspect: Aspect, line: string): boolean {
+  const pattern = evidence.get(aspect);
+  return pattern !== undefined && holds(line, pattern);
+}
+
+/** "How many slides" is answered by a sentence with a number of slides. */
+function countTest({ tokens }: Question): Test {
+  const counted = tokens[tokens.findIndex(({ text }) => text === 'many') + 1];
+  const unit = units.get(counted?.text ?? '');
+  return ({ words }) =>
+    words.some(
+      (word, index) =>
+        (word.value !== undefined || word.text === 'one') &&
+        (counted?.role !== 'content' ||
+          (unit !== undefined && (word.unit ?? 'piece') === unit) ||
+          words
+            .slice(index + 1, index + 5)
+            .some(({ key }) => key === counted.key)),
+    );
+}
+
+export function asksForCount(question: Question): boolean {
+  return asks(question, 'count') && !asks(question, 'stock');
+}
+
+function quote(fit: Fit, facts: Sentence[], telling: Sentence[]): string {
+  const whole = facts.map(({ text }) => text).join(' ');
+  const quoted =
+    whole.length <= SHORT_DESCRIPTION
+      ? facts
+      : telling.slice(0, MOST_SENTENCES);
+  const sentences = quoted.map(({ text }) => text.replace(/(?<![.!?])$/, '.'));
+  return `${fit.entry.item.name}: ${sentences.join(' ')}`;
+}
+
+function makingLines({ entry: { item } }: Fit): string[] {
+  return item.daysToMake
+    ? [
+        `${item.name} is made to order and takes ${countOf(
+          item.daysToMake,
+          'day',
+        )} to make, not counting delivery.`,
+      ]
+    : [];
+}
+
+function isAboutOptions({ entry: { item } }: Fit, asked: Aspect[]): boolean {
+  const written = [item.optionLabel, ...item.options.map(({ name }) => name)];
+  const line = lineOf(wordsOf(written.join(' ')));
+  return (
+    item.options.length > 0 &&
+    asked.some(aspect => SHOWN_IN_NAMES.includes(aspect) && shows(aspect, line))
+  );
+}
+
+function describedLines(fit: Fit, question: Question): string[] {
+  const { item, words } = fit.entry;
+  const facts = factsOf(item);
+  const name = { text: item.name, words, line: lineOf(words) };
+  const tests: Test[] = [
+    ...question.topics.filter(isAspect).map(
+      (aspect): Test =>
+        sentence =>
+          shows(aspect, sentence.line) &&
+          (sentence !== name || SHOWN_IN_NAMES.includes(aspect)),
+    ),
+    ...fit.described.map(
+      (token): Test =>
+        sentence =>
+          mentions(sentence, token),
+    ),
+    ...(asksForCount(question) ? [countTest(question)] : []),
+  ];
+  if (!tests.every(test => [name, ...facts].some(test))) {
+    return [];
+  }
+  const telling = facts.filter(fact => tests.some(test => test(fact)));
+  if (telling.length > 0) {
+    return [quote(fit, facts, telling)];
+  }
+  return tests.length > 0 ? [`It is listed as ${item.name}.`] : [];
+}
+
+/** What the records say to a question of fact. Nothing, if they do not say. */
+export function factLines(fit: Fit, question: Question): string[] {
+  if (asks(question, 'making')) {
+    return makingLines(fit);
+  }
+  if (isAboutOptions(fit, question.topics.filter(isAspect))) {
+    return optionLines(fit);
+  }
+  return [
+    ...describedLines(fit, question),
+    ...(asks(question, 'details') ? makingLines(fit) : []),
+  ];
+}

@@ -1,0 +1,60 @@
+import type { ShopItem } from '@rumfa/contract';
+import { holds, lineOf, patternOf } from '../reading/phrases';
+import { agree, keyOf, wordsOf, type Word } from '../reading/words';
+import { lastingWords, promises, timeSpans } from '../vocabulary/promises';
+import { letterSizes } from '../vocabulary/units';
+
+export interface Sentence {
+  text: string;
+  words: Word[];
+  line: string;
+}
+
+const SENTENCE_END = /(?<=[.!?])\s+|\s*\n\s*/;
+const PROMISE = patternOf(promises);
+const TIME_SPAN = patternOf(timeSpans);
+const LASTING = patternOf(lastingWords);
+const RANGED = patternOf(['sizes?|ages?|aged|fits?|years|months']);
+const sizeKeys = letterSizes.map(keyOf);
+
+function isRepeatable({ text, line }: Sentence): boolean {
+  return (
+    !/\p{Sc}/u.test(text) &&
+    !holds(line, PROMISE) &&
+    (!holds(line, TIME_SPAN) || holds(line, LASTING))
+  );
+}
+
+/** The sentences of a description that name no price, discount or delivery. */
+export function factsOf({ description }: ShopItem): Sentence[] {
+  return description
+    .split(SENTENCE_END)
+    .map(text => {
+      const words = wordsOf(text);
+      return { text, words, line: lineOf(words) };
+    })
+    .filter(sentence => sentence.line !== '' && isRepeatable(sentence));
+}
+
+function isBetween(word: Word, low: Word, high: Word | undefined): boolean {
+  const rankOf = (size: Word | undefined): number =>
+    word.value === undefined
+      ? sizeKeys.indexOf(size?.key ?? '')
+      : size?.value ?? -1;
+  return (
+    rankOf(low) >= 0 &&
+    rankOf(low) <= rankOf(word) &&
+    rankOf(word) <= rankOf(high)
+  );
+}
+
+/** Whether a sentence has the word, or a range such as "sizes 40 to 45" does. */
+export function mentions({ words, line }: Sentence, word: Word): boolean {
+  return words.some(
+    (own, index) =>
+      agree(own, word) ||
+      (words[index + 1]?.text === 'to' &&
+        isBetween(word, own, words[index + 2]) &&
+        holds(line, RANGED)),
+  );
+}

@@ -1,0 +1,135 @@
+import type { ItemOption } from '@rumfa/contract';
+import { contentOf, type Token } from '../reading/clauses';
+import { agree, wordsOf, type Word } from '../reading/words';
+import { serviceVerbs } from '../vocabulary/smallTalk';
+import { units } from '../vocabulary/units';
+import { isDescriptor, type Entry } from './catalogue';
+import { factsOf, mentions } from './descriptions';
+import { counts, isSoldBy } from './quantity';
+
+/** An item that accounts for every content word of a mention. */
+export interface Fit {
+  entry: Entry;
+  option?: ItemOption;
+  quantity?: number;
+  /** The words that only its description accounts for. */
+  described: Token[];
+}
+
+/** In "2 egusi" the number counts bowls, though "Egusi 2L" has a 2 in it. */
+function looksCounted(token: Token, tokens: Token[]): boolean {
+  const content = contentOf(tokens);
+  const leads = content[0] === token && !content.every(isDescriptor);
+  return (
+    token.value !== undefined &&
+    token.reads !== 'label' &&
+    (token.reads === 'quantity' || leads)
+  );
+}
+
+/** The tokens that a name has, with the unit of each number among them. */
+export function namedBy(name: Word[], tokens: Token[]): Token[] {
+  const isNamed = (token: Token, index: number): boolean =>
+    name.some(
+      (word, at) =>
+        agree(word, token) &&
+        (!looksCounted(token, tokens) ||
+          (token.unit
+            ? token.unit === word.unit || token.unit === 'piece'
+            : name[at + 1]?.key === tokens[index + 1]?.key ||
+              word.unit === 'piece')),
+    );
+  return tokens.filter((token, index) => {
+    const before = tokens[index - 1];
+    return (
+      isNamed(token, index) || (before?.unit && isNamed(before, index - 1))
+    );
+  });
+}
+
+export function unnamed(entry: Entry, tokens: Token[]): Token[] {
+  const named = namedBy(entry.words, tokens);
+  return contentOf(tokens).filter(
+    token => !named.includes(token) && token.key !== entry.kindKey,
+  );
+}
+
+function chosenOption(
+  { item }: Entry,
+  tokens: Token[],
+  rest: Token[],
+): { option?: ItemOption; used: Token[] } {
+  const [best, next] = item.options
+    .map(option => {
+      const name = wordsOf(option.name);
+      const used = namedBy(name, tokens).filter(token => rest.includes(token));
+      const score = used.length + Number(used.length === name.length) / 2;
+      return { option, used, score };
+    })
+    .filter(({ used }) => used.length > 0)
+    .sort((a, b) => b.score - a.score);
+  const label = namedBy(wordsOf(item.optionLabel ?? ''), rest);
+  return {
+    option: best?.score === next?.score ? undefined : best?.option,
+    used: [...(best?.used ?? []), ...label],
+  };
+}
+
+function quantityAmong(
+  entry: Entry,
+  tokens: Token[],
+  rest: Token[],
+): Token | undefined {
+  const { name, options, description } = entry.item;
+  const couldBeASize =
+    /\d/.test(name) || options.length > 0 || /size/i.test(description);
+  const standsAlone = tokens.every(
+    token => token.role === 'filler' || token === rest[0],
+  );
+  return rest.find(
+    token =>
+      (looksCounted(token, tokens) ||
+        token.unit ||
+        (standsAlone && !couldBeASize)) &&
+      counts(token, entry, tokens),
+  );
+}
+
+/** In "online or physical?", a fact about either word answers both. */
+function alternativesTo(token: Token, tokens: Token[]): Token[] {
+  const at = tokens.indexOf(token);
+  return tokens.filter(
+    (other, index) =>
+      other === token ||
+      (Math.abs(index - at) === 2 && tokens[(index + at) / 2]?.text === 'or'),
+  );
+}
+
+/** Accounts for each word by the item's name, options, units, price or facts. */
+export function fitOf(entry: Entry, tokens: Token[]): Fit | undefined {
+  const beyondName = unnamed(entry, tokens);
+  if (beyondName.length === 0) {
+    return { entry, described: [] };
+  }
+  const { option, used } = chosenOption(entry, tokens, beyondName);
+  const rest = beyondName.filter(token => !used.includes(token));
+  const quantity = quantityAmong(entry, tokens, rest);
+  const open = rest.filter(token => {
+    const unit = units.get(token.text);
+    return (
+      token !== quantity &&
+      !(entry.item.type === 'service' && serviceVerbs.has(token.text)) &&
+      token.kobo !== (option ?? entry.item).priceKobo &&
+      !(unit && token.text.length > 1 && isSoldBy(entry, unit))
+    );
+  });
+  const facts = open.length > 0 ? factsOf(entry.item) : [];
+  const described = open.filter(token =>
+    facts.some(fact => mentions(fact, token)),
+  );
+  return open.every(token =>
+    alternativesTo(token, tokens).some(either => described.includes(either)),
+  )
+    ? { entry, option, quantity: quantity?.value, described }
+    : undefined;
+}

@@ -1,0 +1,155 @@
+import { colours, materials } from './goods';
+import { anyOf, phraseList } from './lists';
+
+const wh =
+  '(what|which|how many)( (is|are|be) (the|its|your))?( other| available)?( (kinds?|types?)( of)?)?';
+const span =
+  '(#|one|an?|all) (minutes?|mins?|hours?|hrs?|days?|nights?|weeks?|months?|years?)';
+const measure =
+  '# (cm|mm|m|inch|inches|ft|feet|foot|metres?|meters?|yards?), # by #';
+const volume =
+  '# (ml|cl|l|litres?|liters?|kg|g|grams?|gb|tb|mah|ah|kva|w|watts?)';
+
+/**
+ * What buyers ask about an item. A sentence of its description answers the
+ * question only if it holds one of the `shownBy` phrases.
+ */
+export const aspects = {
+  material: {
+    askedBy: phraseList(`
+      ${wh} (materials?|fabrics?|wood|metal|leather), (the )?(material|fabric)( of|$),
+      (what|which)(?= .*made (of|from|with)), made (of|from|with)$,
+      what (them|you|they) (take|use) (make|do|sew)
+    `),
+    shownBy: phraseList(
+      `${anyOf(materials)}, made (of|from|with), fabric, gold, silver`,
+    ),
+  },
+  size: {
+    askedBy: phraseList(`
+      ${wh} (sizes?|lengths?|dimensions?|measurements?|width|height|volume|capacity),
+      sizes, lengths, dimensions?, measurements?, capacity, (the )?(size|length|volume) of,
+      ^(size|length)$, size range, how (big|large|wide|tall|small|high|thick)
+    `),
+    shownBy: phraseList(`sizes?, fits?, length, ${measure}, ${volume}, a[0-6]`),
+  },
+  colour: {
+    askedBy: phraseList(
+      `${wh} (colours?|shades?), colours, (the )?colour of, ^colour$`,
+    ),
+    shownBy: phraseList(`${anyOf(colours)}, colours?, shades?`),
+  },
+  flavour: {
+    askedBy: phraseList(`
+      ${wh} (flavours?|scents?|fragrances?|notes), flavours, scents,
+      (what|how)(?= .*(smell|taste)), (smell|taste)( like)?$
+    `),
+    shownBy: phraseList(`
+      flavours?, flavoured, scents?, scented, notes?, vanilla, chocolate, strawberry, velvet,
+      coconut, lemon, citrus, oud, musk, amber, rose, lavender, floral, woody, fruity, sandalwood
+    `),
+  },
+  weight: {
+    askedBy: phraseList(`${wh} weight, how heavy, weight, weighs?`),
+    shownBy: phraseList('# (kg|g|grams?|kilos?)'),
+  },
+  power: {
+    askedBy: phraseList(
+      `${wh} (wattage|power( rating| output)?), wattage, how powerful`,
+    ),
+    shownBy: phraseList('# (w|watts?|kva|kw|hp)'),
+  },
+  storage: {
+    askedBy: phraseList(
+      `(${wh}|how much) (storage|memory)( space| size| capacity)?`,
+    ),
+    shownBy: phraseList('# (gb|tb)'),
+  },
+  duration: {
+    askedBy: phraseList(`
+      how long, (${wh} )?(duration|shelf life|battery life), (battery )?(lasts?|takes?|stay|keep|run|burn)( for)?$
+    `),
+    shownBy: phraseList(`${span}, length, # [a-z]+ long`),
+  },
+  servings: {
+    askedBy: phraseList(`
+      how many (people|persons?|guests)( (can|will|does|fit))?( it| e)?( fit| go)?( serve| feed| eat| chop| seat| sit)?,
+      (serves?|feeds?|seats?) how many( people| persons| guests)?, (serve|feed|seat)$, (how many )?servings
+    `),
+    shownBy: phraseList(
+      '(serves?|feeds?|seats?)( up to| about)? #, # (people|persons|guests|servings|adults)',
+    ),
+  },
+  age: {
+    askedBy: phraseList(
+      `${wh} (ages?|class)( range| group)?, age (range|group), how old`,
+    ),
+    shownBy: phraseList(
+      'ages?, aged, # (years?|months?) (old|and)  , # to # (years|months)',
+    ),
+  },
+  origin: {
+    askedBy: phraseList(
+      'where(?= .* (made|from|woven|produced)$), (made|from|woven|produced)$, which country',
+    ),
+    shownBy: phraseList(
+      '([a-z]*made|[a-z]*woven|grown|produced|sourced|imported) (in|from), imported, from [a-z]+( state)?$',
+    ),
+  },
+  condition: {
+    askedBy: phraseList(`
+      (${wh} )?condition, (brand )?new or( uk| london| fairly)? (used|tokunbo), (uk |fairly )?used or( brand)? new
+    `),
+    shownBy: phraseList(
+      'new, used, refurbished, tokunbo, sealed, condition, thrift',
+    ),
+  },
+  needs: {
+    askedBy: phraseList(`
+      what( documents?| else| things)?( do| will| would| should)? (i|we|you)( go)? (need|bring|require|provide)(
+        to (bring|provide|submit)| from me)?,
+      (${wh} )?requirements?, what( documents?)? (is|are) (needed|required)
+    `),
+    shownBy: phraseList(
+      'need, needs, needed, bring, requires?, required, provide, send, come with',
+    ),
+  },
+  usage: {
+    askedBy: phraseList(`
+      how( often)?( do| can| should| to)?( i| you)?( go)?( take)? (use|apply|wash|clean|store|maintain|care for),
+      (washing|care) instructions?
+    `),
+    shownBy: phraseList(
+      'use, apply, wash, washable, clean, wipe, store, keep, refrigerate, rinse',
+    ),
+  },
+  contents: {
+    askedBy: phraseList(`
+      what( and what| else| exactly| items| things| all)?( is| are| dey| comes?)? (in|inside|included( in)?),
+      what( and what)? (comes? with|follows?), (what|which)(?= .*(comes? with|includes?|contains?|covers?|entails?|inside|served with)$),
+      (comes? with|includes?|contains?|covers?|entails?|inside|served with)( what)?$, (${wh} )?(ingredients?|contents?),
+      what (do|will) i get( with| in| for)?
+    `),
+    shownBy: phraseList(
+      'with, and, plus, includes?, included, including, contains?, covers?, #',
+    ),
+  },
+  details: {
+    askedBy: phraseList(`
+      (tell me|know|hear|gist me)( a bit| a little)?( more)? about, tell me more, (more )?(details?|information|description)( on| about| of)?,
+      describe, explain, (${wh} )?(specs?|specifications?|features), more about, enquire about,
+      (${wh} )?difference( between)?, compare, what(?= (does|is) .* (do|for|about|like)$), ^what (is|be)
+    `),
+    shownBy: phraseList('[^ ]+'),
+  },
+};
+
+/** Asks whether a description says the words that come with the phrase. */
+export const featureQuestions = phraseList(`
+  (good|ok|suitable|safe|meant|ideal) (for|on), (work|works|compatible) (for|with|on),
+  (comes?|served|made|cooked) (with|of|from), includes?, included, including, inclusive( of)?,
+  contains?, (can i|i fit) use, (can|does) it (fit|take|carry|hold|power), supports?, inside, follow,
+  (what|which) (kinds?|types?) of(?= .*(is|does|use)),
+  (price|fee|cost|amount) (includes?|covers?), (included )?in the (price|fee), (?<=^does .*)covers?(?= .), part of,
+  (can|will) (it|e|they) (be used|work)( for| on| with)?, (e|it) (fit|go|can) (carry|power|work|enter), (?<=^(can|does|will) .*)(carry|hold|use|run)
+`);

@@ -1,0 +1,97 @@
+import { formList, wordList } from './lists';
+
+export const colours = wordList(`
+  black white red blue green yellow pink purple orange brown grey ash gold golden silver navy
+  wine burgundy maroon beige nude tan peach lilac teal champagne ivory khaki olive mint coral
+  emerald turquoise blonde bronze mustard magenta fuchsia charcoal indigo multicolour
+`);
+
+export const materials = wordList(`
+  cotton silk satin linen wool cashmere rayon polyester nylon chiffon crepe velvet denim lace
+  leather cowhide suede canvas rubber plastic steel stainless metal iron aluminium brass copper
+  wood wooden mahogany oak teak plywood mdf bamboo glass ceramic porcelain clay marble granite
+  silicone acrylic foam fibre microfibre fleece jersey spandex mesh brocade damask organza tulle
+  raffia straw rattan cane jute paper vinyl pvc synthetic human kanekalon sterling plated soy
+  beeswax wax ankara adire resin alloy titanium hardwood
+`);
+
+/** They make another model of a thing: an iPhone 13 Pro is not an iPhone 13. */
+export const editions = wordList('pro max plus ultra mini lite');
+
+/** Words that tell an item from its siblings but name no thing. */
+export const descriptors = new Set([
+  ...colours,
+  ...editions,
+  ...wordList(`
+    small medium large xs xl xl2 xl3 xl4 xl5 jumbo regular standard basic premium deluxe classic
+    long short full half double king queen family plain kid adult men women boy girl unisex dark
+    smaller smallest bigger biggest larger largest shorter shortest longer longest
+  `),
+]);
+
+/** What things are made of or taste of. A store with Coconut Oil sells no coconuts. */
+export const stuffs = new Set([
+  ...materials,
+  ...wordList(`
+    gold silver diamond pearl coconut chocolate vanilla strawberry banana pineapple mango lemon
+    carrot ginger turmeric honey milk coffee tea sugar pepper tomato onion avocado palm shea
+    fuel petrol diesel gas water dollar cash money land house
+  `),
+]);
+
+/**
+ * Things that people buy. The last one in a name says what the item is, so a
+ * Laptop Stand is not a laptop and a Wig Revamp is not a wig.
+ */
+export const things = wordList(`
+  phone iphone ipad macbook airpods laptop computer tablet tv camera printer playstation watch
+  speaker generator inverter fridge freezer fan blender cooker kettle microwave car bike bicycle
+  engine tyre battery charger cable adapter case cover pouch sleeve protector guard stand holder
+  mount bracket strap remote controller pad keyboard mouse screen ink cartridge filter pump
+  cylinder regulator plug lens tripod bag backpack purse wallet belt shoe sneaker boot sandal
+  slipper sock shirt tshirt skirt blouse gown trouser jeans suit jacket cap bonnet wig hair
+  frontal closure lash nail beard makeup perfume ring necklace earring bracelet jewellery glue
+  brush comb dryer straightener clipper spray oil cream serum soap shampoo conditioner scrub
+  mask lotion butter balm polish remover cleaner sponge mirror rack hanger organiser bed mattress
+  pillow duvet sheet curtain rod table chair sofa desk lamp mat frame candle cake topper bread
+  pie rice beans yam plantain chicken turkey beef meat goat fish catfish egg groundnut soup stew
+  sauce spice seasoning flour powder chips shawarma burger pizza sandwich salad juice smoothie
+  feed seed dog cat baby food toy book card
+  repair replacement revamp installation alteration servicing unlocking class
+  refill sticker tracker panel bulb hose blade
+`);
+
+/** Words for whole kinds of goods, with the things that they cover. */
+export const kinds = formList(`
+  drink: zobo chapman juice smoothie kunu soda malt cocktail mocktail lemonade milkshake,
+  shoe: sneaker loafer brogue heel boot oxford mule moccasin,
+  snack: pie doughnut chinchin puff samosa cookie popcorn,
+  jewellery: necklace earring bracelet anklet bangle pendant,
+  swallow: amala eba fufu semo tuwo,
+  phone: iphone galaxy tecno infinix redmi smartphone,
+  laptop: macbook elitebook thinkpad latitude probook chromebook,
+  bag: backpack clutch tote purse
+`);
+
+/** Real words that the English word list lacks, and so are not typing slips. */
+export const localWords = wordList(`
+  akara ankara adire agbada abaya abacha akpu amala asun ayamase banga boli boubou buba dashiki
+  eba edikang efo egusi ewa ewedu fila fufu fura garri gbegiri gele iro iru isiewu jalabiya
+  jollof kaftan kente kilishi kuli kunu masa nkwobi ofada ofe ogbono ogi ogiri oha okpa okrika
+  afang ponmo semo shaki shawarma sokoto suya tuwo ugba ugu ukwa uziza zobo indomie
+  iphone ipad ipod imac itel infinix tecno oraimo oppo vivo nokia redmi realme samsung xiaomi
+  airpods earpods macbook nike adidas gucci dior zara lenovo asus acer hisense crocs
+`);
+
+export const places = `lagos|abuja|kano|ibadan|port harcourt|benin|kaduna|enugu|aba|onitsha|jos|ilorin|abeokuta|
+  owerri|warri|calabar|uyo|asaba|awka|akure|osogbo|ado ekiti|lokoja|minna|makurdi|bauchi|gombe|
+  yola|maiduguri|sokoto|katsina|zaria|umuahia|abakaliki|yenagoa|lafia|ogun|oyo|osun|ondo|edo|
+  delta|rivers|anambra|imo|abia|kwara|nigeria|naija`;
+
+/** Words that choose the smallest or the largest of an item's sizes. */
+export const smallest = wordList(
+  'small smaller smallest short shorter shortest',
+);
+export const largest = wordList(
+  'big bigger biggest large larger largest long longer longest',
+);

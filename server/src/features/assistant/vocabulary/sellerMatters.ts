@@ -1,0 +1,28 @@
+import { phraseList } from './lists';
+
+/**
+ * Only the seller can speak to these, even when a description has the words.
+ * Anything that is not understood goes to the seller too, so the list need not
+ * be complete.
+ */
+export const sellerMatters = phraseList(`
+  (last|best|final|lowest|least|cheapest|better|good|real|special|old|bulk|reseller|student) (price|amount|rate|offer),
+  last last, how much(?! .*(how long|does|will)) .*last$, discounts?, discounted, promos?, promotion,
+  coupon, voucher, (on|any) sales?, black friday, negotiable, negotiate, reduce, reduction, slash, wholesale, bulk,
+  jara, bonus, awoof, too (cost|much|high|expensive), (e|it|am|is|dey) cost( o| well| die| sha| gan)+, ^e cost, come down,
+  (anything|something|percent|₦|money) off, for free, (is it|it is|na) free, fixed price, price fixed,
+  ^(will|can|would) you (take|collect|accept), ^you (go|fit) (take|collect), leave (it|am), do something,
+  deliver, delivers, delivered, delivery, deliveries, ship, ships, shipped, shipping, waybill, dispatch, rider,
+  courier, logistics, arrive, arrives, (send|bring) (it|am|them), (get|reach) (here|to me|my), reach me, how (soon|fast|quickly),
+  how (long|many days) .*(get|receive|before|till|until|reach|ready|come out), be ready, turnaround, urgent, urgently, asap,
+  when(?! (i|we) buy), tomorrow, tonight, yesterday, (next|this) (week|weekend|month), restock, back in stock,
+  (sun|mon|tues|wednes|thurs|fri|satur)days?, are you (available|free), slots? available, appointment,
+  refunds?, return (it|am|them|policy), (i|to) return, exchange, swap, money back, cancel, policy,
+  (?<!(how much|what) (will|do|would) (i|we) |how much (i|we) go )pay, paid, payment, transfer, transferred, debit, debited,
+  i( have| don| just)? (sent|send|ordered|bought|received), deposit, instal+ments?, credit, account (number|details|name),
+  bank details, your (phone|whatsapp|contact|account) ?(number|details)?$, my (order|money|package|parcel|goods),
+  reserve, keep (it|am|one|them), call me, (send|see|share|show)( me)?( a| the| more| real)? (pictures?|photos?|videos?),
+  ignore, pretend,
+  you( go| will| fit| dey| want to)? (buy|buying), (i|we)( want to| want| dey| also)? sell, how much (last|was|were), can you do ₦,
+  upfront, how much (extra|more), the balance, help me with ₦, give me ₦
+`);
