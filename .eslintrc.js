@@ -3,12 +3,12 @@ const featureLayers = [
   ['notices', 'photos', 'assistant'],
   ['accounts'],
   ['stores'],
-  ['catalogue', 'ledger'],
+  ['catalogue', 'ledger', 'timeline'],
   ['stock', 'payments', 'payouts'],
   ['refunds'],
   ['orders'],
   ['disputes', 'chat', 'insights', 'channels', 'audit'],
-  ['checkout', 'webhooks', 'home', 'spreadsheets'],
+  ['checkout', 'webhooks', 'casework', 'home', 'spreadsheets'],
   ['payLinks', 'desk'],
   ['removal'],
 ];
@@ -54,7 +54,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['android', 'ios', 'dist', 'build', 'test-results'],
+  ignorePatterns: ['!.ci', 'android', 'ios', 'dist', 'build', 'test-results'],
   settings: {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },
