@@ -31,6 +31,6 @@
       </form>
       <p>To go offline, use the browser's network tools.</p>
     </aside>
-    <script type="module" src="./main.ts"></script>
+    <script type="module" src="/main.ts"></script>
   </body>
 </html>

@@ -66,19 +66,19 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   openApp: async ({ page: firstPage, market, appUrl }, provide) => {
     const pageErrors: string[] = [];
-    await provide(async (seller, { link, page = firstPage } = {}) => {
-      page.on('pageerror', error =>
-        pageErrors.push(error.stack || error.message),
-      );
-      await page.addInitScript(preparePhone, {
-        serverUrl: market.url,
-        token: seller?.token,
-      });
-      await page.goto(
-        link ? `${appUrl}?link=${encodeURIComponent(link)}` : appUrl,
-      );
-      return page;
-    });
+    await provide(
+      async (seller, { link = 'rumfa://', page = firstPage } = {}) => {
+        page.on('pageerror', error =>
+          pageErrors.push(error.stack || error.message),
+        );
+        await page.addInitScript(preparePhone, {
+          serverUrl: market.url,
+          token: seller?.token,
+        });
+        await page.goto(link.replace('rumfa://', appUrl));
+        return page;
+      },
+    );
     expect(pageErrors).toEqual([]);
   },
 });

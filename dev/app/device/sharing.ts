@@ -36,7 +36,11 @@ export const links: Links = {
     phone.log.opened.push('app-settings:');
     showBanner('Phone settings', 'Use the panel beside a wide window');
   },
-  initial: async () => new URLSearchParams(window.location.search).get('link'),
+  /** The page `/s/handle` stands for the link `rumfa://s/handle`. */
+  async initial() {
+    const { pathname, search } = window.location;
+    return pathname === '/' ? null : `rumfa:/${pathname}${search}`;
+  },
   onIncoming(listener) {
     linkListeners.add(listener);
     return () => linkListeners.delete(listener);

@@ -1,0 +1,59 @@
+import { formatPhone } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector, useMyStore } from '../shared/redux/hooks';
+import { selectSeller } from '../shared/redux/slices/session';
+import { useHome } from '../shared/services/homeService';
+import { Avatar, Text, layout } from '../view/elements';
+import { styles } from './DrawerMenuStyle';
+
+function Tile({
+  label,
+  count,
+}: {
+  label: string;
+  count?: number;
+}): ReactElement {
+  return (
+    <View accessible style={styles.tile}>
+      <Text
+        variant="header"
+        color="white"
+        typed
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {count?.toLocaleString('en-US') ?? '–'}
+      </Text>
+      <Text variant="tiny" color="white" centered maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function DrawerHead(): ReactElement {
+  const store = useMyStore();
+  const seller = useAppSelector(selectSeller);
+  const { data: home } = useHome();
+  return (
+    <View style={styles.head}>
+      <View style={layout.row}>
+        <Avatar name={store.name} uri={store.logoUrl} size={64} />
+        <View style={layout.fill}>
+          <Text variant="cardTitle" color="white" typed numberOfLines={2}>
+            {store.name}
+          </Text>
+          <Text variant="support" color="white" typed numberOfLines={1}>
+            {seller?.phone ? formatPhone(seller.phone) : seller?.email}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.tiles}>
+        <Tile label="Paid today" count={home?.ordersToday} />
+        <Tile label="To handle" count={home?.needsActionCount} />
+        <Tile label="Completed" count={store.completedOrders} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  createDrawerNavigator,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { colors } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../shared/redux/hooks';
+import { selectStage } from '../shared/redux/slices/session';
+import { DrawerMenu } from './DrawerMenu';
+import { styles } from './DrawerMenuStyle';
+import { StackNavigator } from './StackNavigator';
+
+const Drawer = createDrawerNavigator();
+
+const menu = (props: DrawerContentComponentProps): ReactElement => (
+  <DrawerMenu {...props} />
+);
+const noMenu = (): null => null;
+
+export function DrawerNavigator(): ReactElement {
+  const selling = useAppSelector(selectStage) === 'selling';
+  return (
+    <Drawer.Navigator
+      drawerContent={selling ? menu : noMenu}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        drawerType: 'slide',
+        drawerStyle: styles.drawer,
+        overlayColor: colors.scrim,
+        overlayAccessibilityLabel: 'Close menu',
+        swipeEnabled:
+          selling && (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',
+      })}
+    >
+      <Drawer.Screen name="Stack" component={StackNavigator} />
+    </Drawer.Navigator>
+  );
+}

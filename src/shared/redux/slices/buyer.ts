@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const buyerSlice = createSlice({
+  name: 'buyer',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,89 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Account, SignedIn } from '@rumfa/contract';
+import { accountApi } from '../../services/accountService';
+
+export type Stage = 'launching' | 'signedOut' | 'settingUp' | 'selling';
+
+interface SessionState {
+  launched: boolean;
+  token: string | null;
+  account: Account | null;
+  expired: boolean;
+  storeIsNew: boolean;
+}
+
+const initialState: SessionState = {
+  launched: false,
+  token: null,
+  account: null,
+  expired: false,
+  storeIsNew: false,
+};
+
+const { endpoints } = accountApi;
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    launchedSignedOut: () => ({ ...initialState, launched: true }),
+    /** The seller's kept state has been read back by now. */
+    sessionOpened(
+      _state,
+      { payload: { token, ...account } }: PayloadAction<SignedIn>,
+    ) {
+      return { ...initialState, launched: true, token, account };
+    },
+    sessionEnded(_state, { payload }: PayloadAction<'signedOut' | 'expired'>) {
+      return {
+        ...initialState,
+        launched: true,
+        expired: payload === 'expired',
+      };
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addMatcher(
+        endpoints.account.matchFulfilled,
+        ({ account }, { payload }) => {
+          if (account?.seller.id === payload.seller.id) {
+            account.seller = payload.seller;
+            // An answer from before the store was created may arrive after it.
+            account.store = payload.store ?? account.store;
+          }
+        },
+      )
+      .addMatcher(
+        endpoints.createStore.matchFulfilled,
+        (state, { payload }) => {
+          if (state.account?.seller.id === payload.sellerId) {
+            state.account.store = payload;
+            state.storeIsNew = true;
+          }
+        },
+      )
+      .addMatcher(
+        endpoints.changeStore.matchFulfilled,
+        ({ account }, { payload }) => {
+          if (account?.seller.id === payload.sellerId) {
+            account.store = payload;
+          }
+        },
+      ),
+  selectors: {
+    selectSeller: ({ account }) => account?.seller ?? null,
+    selectStore: ({ account }) => account?.store ?? null,
+    selectStage({ launched, account }): Stage {
+      if (!account) {
+        return launched ? 'signedOut' : 'launching';
+      }
+      return account.store ? 'selling' : 'settingUp';
+    },
+  },
+});
+
+export const { launchedSignedOut, sessionEnded, sessionOpened } =
+  sessionSlice.actions;
+export const { selectSeller, selectStage, selectStore } =
+  sessionSlice.selectors;

@@ -1,0 +1,20 @@
+import { space } from '@rumfa/contract';
+import { StyleSheet } from 'react-native';
+
+const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  wrap: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    gap: space.sm,
+  },
+  stack: { gap: space.md },
+  /** Keeps content readable on a tablet. */
+  column,
+  page: { ...column, flexGrow: 1, padding: space.lg, gap: space.md },
+});

@@ -1,0 +1,78 @@
+import { space, type IconName } from '@rumfa/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { QueryView } from '../../shared/redux/keptQueries';
+import { UNREACHABLE, problemOf } from '../../shared/services/apiError';
+import { Button, type ButtonProps } from './Button';
+import { IconDisc } from './Icon';
+import { Skeleton } from './Skeleton';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  detail: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  detail,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.block}>
+      <IconDisc name={icon} />
+      <View style={styles.words}>
+        <Text variant="header" role="heading" centered>
+          {title}
+        </Text>
+        <Text color="grey" centered>
+          {detail}
+        </Text>
+      </View>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+interface PendingProps {
+  query: Omit<QueryView<unknown>, 'data'>;
+  skeleton?: ReactNode;
+}
+
+/** What a query shows until it has data: a skeleton, or why it failed. */
+export function Pending({ query, skeleton }: PendingProps): ReactElement {
+  if (!query.error) {
+    return <Skeleton>{skeleton}</Skeleton>;
+  }
+  const { code, message } = problemOf(query.error);
+  const offline = code === UNREACHABLE.code;
+  return (
+    <EmptyState
+      icon={offline ? 'offline' : 'alert'}
+      title={offline ? 'No connection' : 'That did not load'}
+      detail={message}
+      action={{
+        label: 'Try again',
+        icon: 'refresh',
+        busy: query.isFetching,
+        onPress: query.refetch,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.section,
+  },
+  words: { gap: space.sm, maxWidth: '100%' },
+  action: { minWidth: 180 },
+});

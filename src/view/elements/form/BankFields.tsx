@@ -1,0 +1,97 @@
+import { countOf, type BankAccount } from '@rumfa/contract';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control, type FieldPath } from 'react-hook-form';
+import { problemOf } from '../../../shared/services/apiError';
+import { useBanksQuery } from '../../../shared/services/bankService';
+import { searchBanks } from '../../../shared/utils/searchBanks';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { SearchField } from '../SearchField';
+import { Select } from './Select';
+import { TextField } from './TextField';
+
+interface BankFieldsProps<Values extends BankAccount, Output> {
+  control: Control<Values, unknown, Output>;
+  /** A buyer, who has no session, reads the bank list through their order. */
+  buyerToken?: string;
+}
+
+function placeholderFor(matches: number, search: string): string {
+  if (search === '') {
+    return 'Choose your bank';
+  }
+  return matches === 0
+    ? 'No bank has that name'
+    : `Choose from ${countOf(matches, 'match', 'matches')}`;
+}
+
+/** The form's `bankCode` and `accountNumber`. */
+export function BankFields<Values extends BankAccount, Output>({
+  control,
+  buyerToken,
+}: BankFieldsProps<Values, Output>): ReactElement {
+  const {
+    data: banks = [],
+    error,
+    isFetching,
+    isLoading,
+    refetch,
+  } = useBanksQuery({ buyerToken }, { refetchOnFocus: false });
+  const { field, fieldState } = useController({
+    control,
+    name: 'bankCode' as FieldPath<Values>,
+  });
+  const [search, setSearch] = useState('');
+  const matches = searchBanks(banks, search);
+
+  function narrow(text: string): void {
+    setSearch(text);
+    const codes = searchBanks(banks, text).map(bank => bank.code);
+    // The picker must never hide the bank that the form holds.
+    if (!codes.includes(field.value)) {
+      field.onChange(codes.length === 1 ? codes[0] : '');
+    }
+  }
+
+  return (
+    <>
+      {error && banks.length === 0 && (
+        <Notice
+          tone="bad"
+          title="The list of banks did not load"
+          detail={problemOf(error).message}
+        >
+          <Button
+            kind="outline"
+            size="small"
+            label="Try again"
+            busy={isFetching}
+            onPress={refetch}
+          />
+        </Notice>
+      )}
+      <SearchField label="Search banks" value={search} onChange={narrow} />
+      <Select
+        label="Bank"
+        placeholder={
+          isLoading ? 'Loading banks…' : placeholderFor(matches.length, search)
+        }
+        options={matches.map(({ code, name }) => ({
+          value: code,
+          label: name,
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+        problem={fieldState.error?.message}
+      />
+      <TextField
+        control={control}
+        name={'accountNumber' as FieldPath<Values>}
+        label="Account number"
+        placeholder="10 digits"
+        inputMode="numeric"
+        autoComplete="off"
+      />
+    </>
+  );
+}

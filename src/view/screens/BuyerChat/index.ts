@@ -1,0 +1,1 @@
+export { BuyerChatScreen } from './BuyerChat';

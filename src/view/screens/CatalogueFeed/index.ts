@@ -1,0 +1,1 @@
+export { CatalogueFeedScreen } from './CatalogueFeed';

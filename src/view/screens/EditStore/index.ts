@@ -1,0 +1,1 @@
+export { EditStoreScreen } from './EditStore';

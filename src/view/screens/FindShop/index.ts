@@ -1,0 +1,1 @@
+export { FindShopScreen } from './FindShop';

@@ -1,0 +1,62 @@
+import { formatPhone, googleCodeSchema } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { useOnline } from '../../../shared/redux/hooks';
+import { useEnterGoogleCodeMutation } from '../../../shared/services/channelService';
+import {
+  Button,
+  Card,
+  FormProblem,
+  TextField,
+  ValueRow,
+  useSchemaForm,
+} from '../../elements';
+import { MethodList, methodLooks } from './MethodStep';
+import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
+
+export function CodeStep({ google }: StepProps): ReactElement {
+  const { codeSentBy, methods } = google;
+  const online = useOnline();
+  const [enter] = useEnterGoogleCodeMutation();
+  const form = useSchemaForm(googleCodeSchema, { code: '' }, code =>
+    enter(code).unwrap(),
+  );
+  return (
+    <StepFrame
+      google={google}
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button
+            label="Verify"
+            busy={form.busy}
+            disabled={!online}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Card>
+        {codeSentBy && (
+          <ValueRow
+            label={`${methodLooks[codeSentBy.kind].title} to`}
+            value={formatPhone(codeSentBy.to)}
+          />
+        )}
+        <TextField
+          control={form.control}
+          name="code"
+          label="Code from Google"
+          icon="lock"
+          keyboardType="number-pad"
+          autoComplete="one-time-code"
+          onSubmitEditing={form.submit}
+        />
+      </Card>
+      {methods.length > 0 ? (
+        <MethodList label="No code? Ask again by" methods={methods} />
+      ) : (
+        <GoogleSiteLink label="Get a new code on Google’s site" />
+      )}
+    </StepFrame>
+  );
+}

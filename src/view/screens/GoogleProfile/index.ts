@@ -1,0 +1,1 @@
+export { GoogleProfileScreen } from './GoogleProfile';

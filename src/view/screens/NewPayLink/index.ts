@@ -1,0 +1,1 @@
+export { NewPayLinkScreen } from './NewPayLink';

@@ -1,0 +1,1 @@
+export { PayLinksScreen } from './PayLinks';

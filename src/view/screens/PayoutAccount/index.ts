@@ -1,0 +1,1 @@
+export { PayoutAccountScreen } from './PayoutAccount';

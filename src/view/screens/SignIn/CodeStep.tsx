@@ -1,0 +1,71 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { codeSchema, formatPhone, type Contact } from '@rumfa/contract';
+import { useCallback, type ReactElement } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { z } from 'zod';
+import { CodeField, ResendButton, Text, useSchemaForm } from '../../elements';
+import { SignInFrame } from './SignInFrame';
+import { SubmitRow } from './SubmitRow';
+
+const codeForm = z.object({ code: codeSchema });
+
+interface CodeStepProps {
+  contact: Contact;
+  sentAt: number;
+  onVerify(code: string): Promise<void>;
+  onResend(): Promise<void>;
+  onBack(): void;
+}
+
+export function CodeStep({
+  contact,
+  sentAt,
+  onVerify,
+  onResend,
+  onBack,
+}: CodeStepProps): ReactElement {
+  const form = useSchemaForm(codeForm, { code: '' }, ({ code }) =>
+    onVerify(code),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'android') {
+        return BackHandler.addEventListener('hardwareBackPress', () => {
+          onBack();
+          return true;
+        }).remove;
+      }
+    }, [onBack]),
+  );
+
+  return (
+    <SignInFrame
+      step={2}
+      icon="lock"
+      title="Enter your code"
+      onBack={onBack}
+      line={
+        <>
+          {'We sent six digits to\n'}
+          <Text typed weight="Bold" color="lightPink">
+            {contact.phone ? formatPhone(contact.phone) : contact.email}
+          </Text>
+        </>
+      }
+    >
+      <CodeField
+        onDark
+        control={form.control}
+        name="code"
+        onComplete={form.submit}
+      />
+      <SubmitRow form={form} label="Sign in" />
+      <ResendButton
+        onDark
+        sentAt={sentAt}
+        onResend={() => onResend().then(() => form.reset())}
+      />
+    </SignInFrame>
+  );
+}

@@ -1,0 +1,1 @@
+export { SpreadsheetsScreen } from './Spreadsheets';

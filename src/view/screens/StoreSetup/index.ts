@@ -1,0 +1,1 @@
+export { StoreSetupScreen } from './StoreSetup';
