@@ -2,8 +2,8 @@ export default `
 create table sellers (
   id uuid primary key default gen_random_uuid(),
   auth_id text not null unique,
-  phone text unique,
-  email text unique,
+  phone text,
+  email text,
   created_at timestamptz not null
 );
 
@@ -29,10 +29,11 @@ create table photos (
   id uuid primary key,
   seller_id uuid references sellers,
   order_id uuid,
-  keep_until timestamptz,
+  in_use boolean not null default false,
+  keep_until timestamptz not null,
   constraint photos_one_owner check (num_nonnulls(seller_id, order_id) = 1)
 );
 create index on photos (seller_id) where seller_id is not null;
 create index on photos (order_id) where order_id is not null;
-create index on photos (keep_until) where keep_until is not null;
+create index on photos (keep_until);
 `;

@@ -38,7 +38,7 @@ create table stores (
 );
 create index on stores (logo_photo_id) where logo_photo_id is not null;
 create index on stores (deletion_requested_at)
-  where deletion_requested_at is not null and erased_at is null;
+  where deletion_requested_at is not null and account_number <> '';
 
 -- Every handle a store has had, so a printed QR code never leads to a stranger.
 -- Only a digest is kept, as the reservation outlives an erased store.

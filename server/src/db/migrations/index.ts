@@ -8,6 +8,7 @@ import chat from './007_chat';
 import insights from './008_insights';
 import channels from './009_channels';
 import desk from './010_desk';
+import home from './011_home';
 
 /** Run in order of name. Never change a released one; add the next number. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '008_insights': insights,
   '009_channels': channels,
   '010_desk': desk,
+  '011_home': home,
 };

@@ -22,7 +22,8 @@ export interface AccountsTables {
     id: string;
     sellerId: string | null;
     orderId: string | null;
-    /** After this it is removed unless something shows it. Null keeps it. */
-    keepUntil: Date | null;
+    /** Whether anything showed it when `keepUntil` was last moved on. */
+    inUse: Generated<boolean>;
+    keepUntil: Date;
   };
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../../feature';
+import { fileRemovalJob } from './clearing';
 import { photoRoutes, uploadRoutes } from './routes';
 
 export {
@@ -7,15 +8,11 @@ export {
   photoUrl,
   previewPhotoUrl,
 } from './addresses';
-export {
-  PHOTO_GRACE_MS,
-  photoIdsOf,
-  removePhotos,
-  savePhoto,
-  type PhotoOwner,
-} from './library';
+export { clearUnusedPhotos, type DuePhoto } from './clearing';
+export { photoIdsOf, savePhoto, type PhotoOwner } from './library';
 
 export const photosFeature: Feature = {
   routes: photoRoutes,
   sellerRoutes: uploadRoutes,
+  jobs: [fileRemovalJob],
 };

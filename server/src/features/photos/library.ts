@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, later } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { countUse } from '../../http/rateLimits';
 import { invalid, unavailable } from '../../http/refusal';
 import { evidenceUrl, photoIdIn, photoUrl } from './addresses';
-import { removeFiles, webpKey } from './files';
+import { endOfGrace } from './clearing';
+import { webpKey } from './files';
 import { sizesOf } from './images';
-
-/** Long enough for an edit that names the photo to leave an offline phone. */
-export const PHOTO_GRACE_MS = 90 * DAY_MS;
 
 /** A seller's photos are public; an order's are private evidence. */
 export type PhotoOwner = { sellerId: string } | { orderId: string };
@@ -29,7 +26,7 @@ export async function savePhoto(
   // The row comes first, so that the files of a failed save are cleared too.
   await ctx.db
     .insertInto('photos')
-    .values({ id, ...owner, keepUntil: later(ctx.clock.now(), PHOTO_GRACE_MS) })
+    .values({ id, ...owner, keepUntil: endOfGrace(ctx) })
     .execute();
   const shelf = isPublic ? 'photos' : 'evidence';
   await Promise.all(
@@ -57,7 +54,7 @@ export async function photoIdsOf(
   // Renewing them keeps the clean-up away until the caller has saved.
   const owned = await ctx.db
     .updateTable('photos')
-    .set({ keepUntil: later(ctx.clock.now(), PHOTO_GRACE_MS) })
+    .set({ inUse: true, keepUntil: endOfGrace(ctx) })
     .where('id', '=', sql<string>`any(${ids})`)
     .where(eb => eb.and(owner))
     .returning('id')
@@ -66,13 +63,4 @@ export async function photoIdsOf(
     throw invalid('That photo was not uploaded here. Add it again', field);
   }
   return ids;
-}
-
-export async function removePhotos(
-  ctx: Context,
-  photos: { id: string; orderId: string | null }[],
-): Promise<void> {
-  for (const { id, orderId } of photos) {
-    await removeFiles(ctx.gateways.files, orderId ? 'evidence' : 'photos', id);
-  }
 }

@@ -5,7 +5,7 @@ import type { StoresTable } from '../../db/tables/stores';
 import { inTransaction } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
 import { checkHandle, explainHandleClash } from './handles';
-import { storeChanged } from './jobs';
+import { announceChange } from './jobs';
 import { logoIdOf } from './logo';
 import { approveAccountChange, switchPayoutAccount } from './payoutAccount';
 import { presentStore } from './present';
@@ -58,9 +58,7 @@ export async function changeStore(
       .where('erasedAt', 'is', null)
       .returningAll()
       .executeTakeFirstOrThrow(() => notFound('store'));
-    if (row.metaLinked || row.googleProfileStatus !== 'none') {
-      tx.enqueue(storeChanged, { storeId });
-    }
+    announceChange(tx, row);
     return presentStore(tx, row);
   }).catch(explainHandleClash);
 }

@@ -4,7 +4,7 @@ import { bankRoutes, storeRoutes } from './routes';
 
 export { listBanks, resolveAccountName } from './banks';
 export { storeIdByHandle } from './handles';
-export { payoutAccountChanged, storeChanged } from './jobs';
+export { announceChange, payoutAccountChanged, storeChanged } from './jobs';
 export { presentStorefront, storefrontColumns } from './present';
 export { getStore, getStorefront, getStorefrontById } from './reading';
 

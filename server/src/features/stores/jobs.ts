@@ -1,4 +1,6 @@
 import type { Job } from '../../db/jobs';
+import type { Tx } from '../../db/transaction';
+import type { StoreRow } from './present';
 
 type StoreJob = Job<{ storeId: string }>;
 
@@ -7,8 +9,14 @@ export const payoutAccountChanged: StoreJob = {
   keyOf: ({ storeId }) => storeId,
 };
 
-/** Enqueued only for a store that is linked to Meta or Google. */
 export const storeChanged: StoreJob = {
   name: 'store_changed',
   keyOf: ({ storeId }) => storeId,
 };
+
+/** Tells Meta and Google, if the store is linked to either. */
+export function announceChange(tx: Tx, store: StoreRow): void {
+  if (store.metaLinked || store.googleProfileStatus !== 'none') {
+    tx.enqueue(storeChanged, { storeId: store.id });
+  }
+}
