@@ -1,0 +1,71 @@
+import { MAX_MESSAGE_LENGTH, type NewMessage } from '@rumfa/contract';
+import type { VNode } from 'preact';
+import { useEffect, useRef, useState } from 'preact/hooks';
+import { Icon } from '../../parts/Icon';
+import { wordsFor } from './api';
+
+interface ComposerProps {
+  live: boolean;
+  onSend(message: NewMessage): Promise<void>;
+}
+
+export function Composer({ live, onSend }: ComposerProps): VNode {
+  const [text, setText] = useState('');
+  const [fault, setFault] = useState('');
+  const [busy, setBusy] = useState(false);
+  const box = useRef<HTMLInputElement>(null);
+  // Sent again under the same id, a message that did arrive is not doubled.
+  const unanswered = useRef<NewMessage>(null);
+
+  useEffect(() => box.current?.focus(), [live]);
+
+  async function send(event: Event): Promise<void> {
+    event.preventDefault();
+    if (busy || !text.trim()) {
+      return;
+    }
+    if (unanswered.current?.body !== text) {
+      unanswered.current = { id: crypto.randomUUID(), body: text };
+    }
+    setBusy(true);
+    setFault('');
+    try {
+      await onSend(unanswered.current);
+      unanswered.current = null;
+      setText(now => (now.startsWith(text) ? now.slice(text.length) : now));
+    } catch (error) {
+      setFault(wordsFor(error));
+    }
+    setBusy(false);
+    box.current?.focus();
+  }
+
+  return (
+    <form class="composer" onSubmit={send}>
+      {fault && (
+        <p class="error" role="alert">
+          {fault}
+        </p>
+      )}
+      <input
+        ref={box}
+        aria-label="Message"
+        placeholder="Type a message"
+        autocomplete="off"
+        enterkeyhint="send"
+        maxLength={MAX_MESSAGE_LENGTH}
+        disabled={!live}
+        value={text}
+        onInput={event => setText(event.currentTarget.value)}
+      />
+      <button
+        class="round"
+        aria-label="Send"
+        aria-busy={busy || undefined}
+        disabled={!live}
+      >
+        <Icon name="send" />
+      </button>
+    </form>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  formatDateTime,
+  type IconName,
+  type OrderStatus,
+  type SharedOrder,
+} from '@rumfa/contract';
+import type { VNode } from 'preact';
+import { Icon } from './Icon';
+
+const setbackIcons: Partial<Record<OrderStatus, IconName>> = {
+  disputed: 'alert',
+  refunded: 'refund',
+  cancelled: 'close',
+  expired: 'close',
+};
+
+export function Timeline({
+  order,
+}: {
+  order: Pick<SharedOrder, 'timeline' | 'stepsAhead'>;
+}): VNode {
+  return (
+    <ol class="timeline typed">
+      {order.timeline.map(({ status, title, note, at }) => (
+        <li class={`done ${status}`}>
+          <span class="marker">
+            <Icon name={setbackIcons[status] ?? 'check'} />
+          </span>
+          <b>{title}</b>
+          {note && <p class="written">{note}</p>}
+          <time class="quiet" dateTime={at}>
+            {formatDateTime(at)}
+          </time>
+        </li>
+      ))}
+      {order.stepsAhead.map((title, index) => (
+        <li aria-current={index === 0 ? 'step' : undefined}>
+          <span class="marker" />
+          <span class="unseen">Still to come: </span>
+          {title}
+        </li>
+      ))}
+    </ol>
+  );
+}

@@ -1,0 +1,96 @@
+import { formatNaira, type Quote, type Shop } from '@rumfa/contract';
+import type { VNode } from 'preact';
+import { Notice } from '../parts/Notice';
+import type { OpenOrder } from './cookies';
+
+function OpenOrderNotice({
+  token,
+  purchase,
+  here,
+}: OpenOrder & { here: string }): VNode {
+  const { actions, totalKobo, money } = purchase;
+  const payable = actions.includes('pay');
+  return (
+    <Notice
+      tone="info"
+      icon="clock"
+      title={
+        payable
+          ? `You have an unpaid order for ${formatNaira(totalKobo)}`
+          : money.title
+      }
+    >
+      <form class="buttons" method="post" action={`/o/${token}/drop`}>
+        <a class="button small" href={`/o/${token}`}>
+          {payable ? 'Pay for it' : 'See the order'}
+        </a>
+        {actions.includes('drop') && (
+          <button class="button small outline" name="back" value={here}>
+            Drop it
+          </button>
+        )}
+      </form>
+    </Notice>
+  );
+}
+
+interface ShopNoticesProps {
+  shop: Shop;
+  openOrder: OpenOrder | null;
+  /** This page, to come back to after dropping the open order. */
+  here: string;
+}
+
+export function ShopNotices({
+  shop,
+  openOrder,
+  here,
+}: ShopNoticesProps): VNode {
+  return (
+    <>
+      {shop.closedNotice && (
+        <Notice tone="waiting" icon="pause" title={shop.closedNotice}>
+          <p>You can look around, but not order just now.</p>
+        </Notice>
+      )}
+      {openOrder && <OpenOrderNotice {...openOrder} here={here} />}
+    </>
+  );
+}
+
+export function ChangesNotice({
+  changes,
+  totalKobo,
+}: Pick<Quote, 'changes' | 'totalKobo'>): VNode | null {
+  return changes.length === 0 ? null : (
+    <Notice tone="waiting" icon="alert" title="Changed since you chose it">
+      {changes.map(change => (
+        <p>{change}.</p>
+      ))}
+      {totalKobo > 0 && (
+        <p>
+          The total is now <b>{formatNaira(totalKobo)}</b>.
+        </p>
+      )}
+    </Notice>
+  );
+}
+
+export function ProtectionNotice({
+  isProtected,
+}: {
+  isProtected: boolean;
+}): VNode {
+  return isProtected ? (
+    <Notice tone="good" icon="shield" title="Protected by Rumfa">
+      <p>
+        We hold your money until you confirm you received it, or until 72 hours
+        after it is sent.
+      </p>
+    </Notice>
+  ) : (
+    <Notice tone="neutral" icon="info" title="Not protected">
+      <p>Your money goes to the seller without waiting for you to confirm.</p>
+    </Notice>
+  );
+}

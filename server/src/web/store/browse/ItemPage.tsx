@@ -1,0 +1,95 @@
+import { countOf, type ShopItem } from '@rumfa/contract';
+import type { VNode } from 'preact';
+import { Document } from '../../parts/Document';
+import { Icon } from '../../parts/Icon';
+import { TopBar } from '../../parts/TopBar';
+import { unitsIn } from '../cart/cartLines';
+import { ChatButton } from '../ChatButton';
+import { LinkPreview, type Preview } from '../LinkPreview';
+import { ProtectionNotice, ShopNotices } from '../Notices';
+import { shopPath, type Visit } from '../visit';
+import { Gallery } from './Gallery';
+import { ItemActions, ItemForm, type ItemFormProps } from './ItemForm';
+import { priceLabel, stockWarning } from './itemWording';
+
+function CartButton({ visit }: { visit: Visit }): VNode {
+  const units = unitsIn(visit.cart);
+  return (
+    <a
+      class="round"
+      href={shopPath(visit, '/cart')}
+      aria-label={`Cart, ${countOf(units, 'item')}`}
+    >
+      <Icon name="cart" />
+      {units > 0 && <span class="count">{units > 99 ? '99+' : units}</span>}
+    </a>
+  );
+}
+
+function ItemFacts({ item }: { item: ShopItem }): VNode {
+  const warning = stockWarning(item.stock);
+  return (
+    <div class="card stack item-facts typed">
+      <h1>{item.name}</h1>
+      <p class="price" data-shows="option" aria-live="polite">
+        {priceLabel(item)}
+      </p>
+      <p class="tags">
+        {item.type === 'service' ? (
+          <span class="tag tone-info">Ask for a date at checkout</span>
+        ) : (
+          <span class={`tag tone-${warning ? 'waiting' : 'good'}`}>
+            {warning ?? 'In stock'}
+          </span>
+        )}
+        {item.daysToMake && (
+          <span class="tag tone-info">
+            Made to order in {countOf(item.daysToMake, 'day')}
+          </span>
+        )}
+      </p>
+      {item.description && (
+        <p class="description written">{item.description}</p>
+      )}
+    </div>
+  );
+}
+
+export function ItemPage({
+  preview,
+  ...props
+}: ItemFormProps & { preview: Preview }): VNode {
+  const { visit, item } = props;
+  const { handle, name } = visit.shop;
+  const place = { handle, storeName: name, itemId: item.id };
+  return (
+    <Document
+      title={`${item.name} · ${name}`}
+      head={<LinkPreview {...preview} />}
+      listed
+    >
+      <TopBar
+        back={{
+          href: shopPath(visit),
+          label: 'Back to the store',
+          title: name,
+        }}
+      >
+        <ChatButton look="round" place={place} />
+        <CartButton visit={visit} />
+      </TopBar>
+      <main class="wrap stack">
+        <ShopNotices {...visit} here={shopPath(visit, `/i/${item.id}`)} />
+        <div class="columns item">
+          <Gallery item={item} />
+          <div class="stack">
+            <ItemFacts item={item} />
+            {item.stock !== 0 && <ItemForm {...props} />}
+            <ProtectionNotice isProtected={item.protectDefault} />
+            <ItemActions {...props} />
+          </div>
+        </div>
+      </main>
+    </Document>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Quote } from '@rumfa/contract';
+import type { VNode } from 'preact';
+import type { Form } from '../../forms';
+import { Document } from '../../parts/Document';
+import { Headline } from '../../parts/Headline';
+import { TopBar } from '../../parts/TopBar';
+import { cartFrom, packLines } from '../cart/cartLines';
+import { ChangesNotice, ShopNotices } from '../Notices';
+import { shopPath, type Visit } from '../visit';
+import { CheckoutForm } from './CheckoutForm';
+
+interface CheckoutPageProps {
+  visit: Visit;
+  /** The packed line of "Buy now", which leaves the cart alone. */
+  buy?: string;
+  quote: Quote | null;
+  form: Form;
+  now: Date;
+}
+
+export function CheckoutPage({
+  visit,
+  buy,
+  quote,
+  form,
+  now,
+}: CheckoutPageProps): VNode {
+  const { name } = visit.shop;
+  const here = shopPath(visit, '/checkout', { buy });
+  const boughtId = buy && quote?.lines[0]?.itemId;
+  const back = shopPath(visit, boughtId ? `/i/${boughtId}` : '/cart');
+  return (
+    <Document width="medium" title={`Checkout · ${name}`}>
+      <TopBar back={{ href: back, label: 'Back', title: name }} />
+      <main class="wrap stack">
+        <h1>Checkout</h1>
+        {quote?.lines.length ? (
+          <CheckoutForm
+            {...visit}
+            quote={quote}
+            form={form}
+            now={now}
+            here={here}
+          >
+            <input
+              type="hidden"
+              name="lines"
+              value={packLines(cartFrom(quote.lines))}
+            />
+            <a class="link" href={back}>
+              Change
+            </a>
+          </CheckoutForm>
+        ) : (
+          <>
+            <ShopNotices {...visit} here={here} />
+            {quote && <ChangesNotice {...quote} />}
+            <Headline
+              level="h2"
+              icon="cart"
+              title="Nothing to check out"
+              detail="Choose something from the store first."
+            >
+              <a class="button" href={shopPath(visit)}>
+                Browse the store
+              </a>
+            </Headline>
+          </>
+        )}
+      </main>
+    </Document>
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  methodLabels,
+  type IconName,
+  type PaymentMethod,
+} from '@rumfa/contract';
+import type { VNode } from 'preact';
+import type { Form } from '../../forms';
+import { Choices } from '../../parts/Choices';
+
+const methodIcons: Record<PaymentMethod, IconName> = {
+  card: 'card',
+  transfer: 'bank',
+  crypto: 'coin',
+};
+
+interface MethodChoiceProps {
+  form: Form;
+  methods: PaymentMethod[];
+  preset?: PaymentMethod;
+}
+
+export function MethodChoice({
+  form,
+  methods,
+  preset = methods[0],
+}: MethodChoiceProps): VNode {
+  const choices = methods.map(method => ({
+    value: method,
+    label: methodLabels[method],
+    icon: methodIcons[method],
+  }));
+  return (
+    <Choices
+      form={form}
+      name="method"
+      label="Pay by"
+      look="segments"
+      choices={choices}
+      preset={preset}
+    />
+  );
+}

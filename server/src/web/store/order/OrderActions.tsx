@@ -1,0 +1,67 @@
+import { formatNaira, type Purchase } from '@rumfa/contract';
+import type { VNode } from 'preact';
+import type { Form } from '../../forms';
+import { Icon } from '../../parts/Icon';
+import { cartFrom, packLines } from '../cart/cartLines';
+import { MethodChoice } from '../checkout/MethodChoice';
+import type { OrderProps } from './OrderStep';
+
+type ActionProps = OrderProps & { form: Form };
+
+function PayForm({ token, purchase, form }: ActionProps): VNode {
+  return (
+    <form class="stack" method="post" action={`/o/${token}`}>
+      <MethodChoice
+        form={form}
+        methods={purchase.paymentMethods}
+        preset={purchase.method}
+      />
+      <button class="button">
+        <Icon name="lock" />
+        Pay <span class="amount">{formatNaira(purchase.totalKobo)}</span>
+      </button>
+    </form>
+  );
+}
+
+function OrderAgain({ purchase }: { purchase: Purchase }): VNode | null {
+  const { status, lines, store } = purchase;
+  const lapsed = status === 'cancelled' || status === 'expired';
+  return lapsed && lines.every(line => line.kind !== 'custom') ? (
+    <a
+      class="button"
+      href={`/s/${store.handle}/checkout?buy=${packLines(cartFrom(lines))}`}
+    >
+      Order again
+    </a>
+  ) : null;
+}
+
+export function OrderActions(props: ActionProps): VNode {
+  const { token, purchase } = props;
+  const { actions } = purchase;
+  return (
+    <>
+      {actions.includes('pay') && <PayForm {...props} />}
+      {actions.includes('drop') && (
+        <form class="stack" method="post" action={`/o/${token}/drop`}>
+          <button class="button plain">Drop this order</button>
+        </form>
+      )}
+      {actions.includes('confirm') && (
+        <a
+          class={purchase.status === 'shipped' ? 'button' : 'button outline'}
+          href={`/o/${token}/confirm`}
+        >
+          I received it
+        </a>
+      )}
+      {actions.includes('dispute') && (
+        <a class="button outline" href={`/o/${token}/report`}>
+          Report a problem
+        </a>
+      )}
+      <OrderAgain purchase={purchase} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+.scripted {
+  display: none !important;
+}

@@ -1,0 +1,109 @@
+.lines li {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+}
+
+.lines li > div {
+  flex: 1;
+}
+
+.total {
+  padding-top: var(--space-md);
+  border-top: 1.5px solid var(--line);
+  font-size: var(--text-card-title);
+  font-weight: 700;
+}
+
+.total b {
+  color: var(--deep-pink);
+  font-size: var(--text-header);
+}
+
+.timeline li {
+  --mark: var(--pink);
+  position: relative;
+  padding-left: 32px;
+  color: var(--grey);
+}
+
+.timeline li:not(:last-child) {
+  min-height: 48px;
+  padding-bottom: var(--space-lg);
+}
+
+.timeline li:not(:last-child)::before {
+  content: '';
+  position: absolute;
+  inset: 20px auto 0 9px;
+  width: 2px;
+  background: var(--line);
+}
+
+.timeline time {
+  display: block;
+}
+
+.marker {
+  --icon: 12px;
+  position: absolute;
+  left: 0;
+  display: grid;
+  place-items: center;
+  width: 20px;
+  height: 20px;
+  border: 2px solid var(--disabled);
+  border-radius: 50%;
+  color: var(--white);
+}
+
+.marker .icon {
+  stroke-width: 3;
+}
+
+.timeline .done,
+.timeline [aria-current] {
+  color: var(--ink);
+}
+
+.timeline .disputed {
+  --mark: var(--red);
+}
+
+.timeline :is(.cancelled, .expired, .refunded) {
+  --mark: var(--grey);
+}
+
+.timeline li.done::before,
+.done .marker,
+[aria-current] .marker {
+  border-color: var(--mark);
+  background: var(--mark);
+}
+
+[aria-current] .marker {
+  box-shadow: inset 0 0 0 4px var(--white);
+}
+
+.sides {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
+  gap: var(--space-md);
+}
+
+.side {
+  padding: var(--space-md);
+  border-radius: var(--radius-control);
+  background: var(--inset);
+}
+
+.evidence {
+  --thumb: 64px;
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 var(--space-sm);
+}
+
+.evidence .thumb {
+  margin-top: var(--space-sm);
+}

@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, WebSocketRoute } from '@playwright/test';
+import type { TestSeller } from '../support/market';
+import { itemPath } from '../web/shopping';
+import { expect, expectAccessible, test } from './fixtures';
+
+const messageBox = (page: Page) =>
+  page.getByRole('textbox', { name: 'Message' });
+const bodies = (page: Page) => page.locator('.bubble > p');
+const openChat = (page: Page) =>
+  page.getByRole('button', { name: 'Chat with the store' }).click();
+
+async function startChat(page: Page, phone = '0803 123 4567') {
+  await page.getByLabel('Phone number').fill(phone);
+  await page.getByRole('button', { name: 'Start chat' }).click();
+}
+
+async function say(page: Page, body: string) {
+  await messageBox(page).fill(body);
+  await messageBox(page).press('Enter');
+}
+
+async function reply(seller: TestSeller, body: string) {
+  const [{ id }] = (await seller.get('/api/conversations')).data;
+  await seller.post(`/api/conversations/${id}/messages`, {
+    id: randomUUID(),
+    body,
+  });
+}
+
+test('chat loads when opened, and the assistant answers until the seller joins', async ({
+  page,
+  market,
+}) => {
+  const seller = await market.newSeller();
+  const item = await seller.addItem();
+  const fetched: string[] = [];
+  page.on('request', request => fetched.push(request.url()));
+  await page.goto(itemPath(seller, item));
+  expect(fetched.join()).not.toContain('showChat');
+
+  await openChat(page);
+  await startChat(page, '12');
+  await expect(page.getByLabel('Phone number')).toHaveAccessibleDescription(
+    /Nigerian mobile/,
+  );
+  expect(fetched.join()).toContain('showChat');
+  await expectAccessible(page);
+  await startChat(page);
+
+  await say(page, 'hw much');
+  const answer = page.locator('.bubble', { hasText: 'Assistant' });
+  await expect(answer.getByRole('link')).toHaveText('Silk Scarf ₦5,000.00');
+  await reply(seller, '<b>Good day</b>');
+  await expect(bodies(page).last()).toHaveText('<b>Good day</b>');
+  await expect(page.getByText('The seller replies here')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.keyboard.press('Escape');
+  await expect(
+    page.getByRole('button', { name: 'Chat with the store' }),
+  ).toBeFocused();
+  await page.goto(seller.store.url);
+  await openChat(page);
+  await expect(bodies(page)).toHaveText([
+    'hw much',
+    /₦5,000/,
+    '<b>Good day</b>',
+  ]);
+});
+
+test('messages sent while the buyer is away appear once, in order, and the draft is kept', async ({
+  page,
+  market,
+}) => {
+  let away = false;
+  let line: WebSocketRoute;
+  await page.route(/socket\.io/, route => route.abort());
+  await page.routeWebSocket(/socket\.io/, socket => {
+    line = socket;
+    return away ? socket.close() : socket.connectToServer();
+  });
+  const seller = await market.newSeller();
+  const { buyerToken } = await seller.paidOrder(await seller.addItem());
+  await page.goto(`/o/${buyerToken}`);
+  await page.getByRole('button', { name: 'Chat with the seller' }).click();
+  await say(page, 'Can I change my address?');
+  await expect(messageBox(page)).toHaveValue('');
+
+  await messageBox(page).fill('Half a thought');
+  away = true;
+  await line!.close();
+  await expect(messageBox(page)).toBeDisabled();
+  await expect(page.getByText('Offline. Reconnecting')).toBeVisible();
+  await reply(seller, 'First');
+  await reply(seller, 'Second');
+
+  away = false;
+  await expect(bodies(page)).toHaveText([
+    'Can I change my address?',
+    /ask the seller/,
+    'First',
+    'Second',
+  ]);
+  await expect(messageBox(page)).toBeEnabled();
+  await expect(messageBox(page)).toHaveValue('Half a thought');
+});
+
+test('a message whose reply was lost is not doubled by sending again, even with storage refused', async ({
+  page,
+  market,
+}) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new Error('Storage is off');
+      },
+    }),
+  );
+  const seller = await market.newSeller();
+  await page.goto(seller.store.url);
+  await openChat(page);
+  await startChat(page);
+  await page.route(
+    /messages$/,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await say(page, 'Do you take returns?');
+  await expect(page.getByRole('alert')).toContainText('did not go through');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(messageBox(page)).toHaveValue('');
+  await expect(bodies(page)).toHaveText([
+    'Do you take returns?',
+    /ask the seller/,
+  ]);
+});
