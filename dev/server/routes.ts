@@ -3,6 +3,7 @@ import { pageQuerySchema } from '@rumfa/contract';
 import { z } from 'zod';
 import type { Routes } from '../../server/src/http/app';
 import { serveFonts } from '../pages/fonts';
+import { returnToBrowserApp } from '../standIns/channels';
 import { controls, type DevTools } from './controls';
 import { addHomePage } from './home';
 
@@ -57,6 +58,7 @@ export async function addDevRoutes(
 ): Promise<void> {
   const { paystack, crypto, channels } = tools.standIns;
   await allowOtherOrigins(app);
+  returnToBrowserApp(app);
   await app.register(async (scope: Routes) => {
     scope.addHook('onRoute', route => {
       route.schema = { ...route.schema, hide: true };
@@ -66,8 +68,6 @@ export async function addDevRoutes(
     await scope.register(serveFonts);
     await scope.register(paystack.pages);
     await scope.register(crypto.pages);
-    await scope.register(async (own: Routes) =>
-      channels.routes(own, tools.ctx),
-    );
+    await scope.register(channels.routes);
   });
 }

@@ -15,7 +15,7 @@ export interface StandIns {
   channels: Awaited<ReturnType<typeof startChannelStandIns>>;
   /** The real clients, pointed at the stand-ins. */
   gateways: Omit<Gateways, 'files'>;
-  /** Ends every planned payment, mail and SMS fault. */
+  /** Ends every planned fault. */
   reset(): void;
 }
 
@@ -50,6 +50,9 @@ export async function startStandIns(options: Options): Promise<StandIns> {
       sms: outbox.sms,
       channels: channels.gateways,
     },
-    reset: () => [paystack, crypto, outbox].forEach(one => one.reset()),
+    reset: () =>
+      [paystack, crypto, outbox, channels.meta, channels.google].forEach(one =>
+        one.reset(),
+      ),
   };
 }

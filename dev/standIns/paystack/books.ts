@@ -80,7 +80,7 @@ export interface Books {
 }
 
 export interface Statement {
-  /** Only those that were paid. */
+  /** Those that were paid, in the order of payment. */
   charges: ChargeRow[];
   transfers: TransferRow[];
   refunds: RefundRow[];
@@ -114,7 +114,9 @@ export function sumOf(rows: { amountKobo: number }[]): number {
 }
 
 export function statementOf(books: Books): Statement {
-  const charges = [...books.charges.values()].filter(row => row.paidAt);
+  const charges = [...books.charges.values()]
+    .filter(row => row.paidAt)
+    .sort((a, b) => Date.parse(a.paidAt ?? '') - Date.parse(b.paidAt ?? ''));
   const transfers = [...books.transfers.values()];
   const refunds = [...books.refunds.values()];
   const chargebacks = [...books.chargebacks.values()];

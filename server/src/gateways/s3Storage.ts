@@ -17,7 +17,7 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
-const RETRY_DELAYS_MS = [100, 400];
+const RETRY_DELAYS_MS = [200, 400, 800, 1600];
 
 /** Every call here is safe to repeat, and S3 asks that its 5xx be retried. */
 async function sendWithRetries(call: HttpCall): Promise<HttpReply> {
@@ -26,7 +26,8 @@ async function sendWithRetries(call: HttpCall): Promise<HttpReply> {
     if (reply.status < 500) {
       return reply;
     }
-    await sleep(delay);
+    // Uploads that failed together must not all come back together.
+    await sleep(delay * Math.random());
   }
   return sendHttpCall(call);
 }

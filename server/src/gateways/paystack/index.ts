@@ -7,7 +7,12 @@ import type {
 } from '../paymentProcessor';
 import { paystackApi, type PaystackApi, type PaystackSettings } from './api';
 import { bankDirectory } from './banks';
-import { chargeSchema, refundSchema, transferSchema } from './records';
+import {
+  chargeSchema,
+  listedRefundSchema,
+  refundSchema,
+  transferSchema,
+} from './records';
 import { webhookReader } from './webhooks';
 
 type Calls<Name extends keyof PaymentProcessor> = Pick<PaymentProcessor, Name>;
@@ -20,7 +25,7 @@ const checkoutSchema = z.object({
 });
 const accountSchema = z.object({ account_name: z.string().trim().min(1) });
 const recipientSchema = z.object({ recipient_code: z.string().min(1) });
-const refundsSchema = z.array(refundSchema);
+const refundsSchema = z.array(listedRefundSchema);
 
 function chargeCalls(
   api: PaystackApi,
@@ -124,7 +129,12 @@ function refundCalls(
       for (let page = 1; ; page++) {
         const path = `/refund?${query}&page=${page}`;
         const { data } = await api(path, refundsSchema);
-        refunds.push(...data);
+        // Another charge's refund, taken for ours, would leave a buyer unpaid.
+        for (const { transaction, ...refund } of data) {
+          if (transaction === chargeId) {
+            refunds.push(refund);
+          }
+        }
         if (data.length < REFUNDS_PER_PAGE) {
           return refunds;
         }

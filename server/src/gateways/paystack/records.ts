@@ -114,6 +114,16 @@ export const refundSchema = z
     }),
   );
 
+export const listedRefundSchema = z.intersection(
+  refundSchema,
+  z.object({
+    transaction: z.union([
+      recordIdSchema,
+      z.object({ id: recordIdSchema }).transform(({ id }) => id),
+    ]),
+  }),
+);
+
 const resolutionSchema = statusSchema<Chargeback['status']>(
   { declined: 'won', 'merchant-accepted': 'lost', 'auto-accepted': 'lost' },
   'open',
