@@ -7,6 +7,7 @@ import {
   urlSetting,
 } from '../../server/src/settingKinds';
 import { devDatabaseUrl, ensureDatabase } from './database';
+import { holdVisitors, seedDemo } from './demo';
 import { startDevServer, type DevServer } from './devServer';
 
 const switchSetting = z.stringbool('must be on or off').default(true);
@@ -41,18 +42,27 @@ export async function launchDevServer(): Promise<DevServer> {
   const { env } = readEnvironment(process.env, {
     env: given => devGroup.parse(given),
   });
-  return startDevServer({
+  const visitors = holdVisitors();
+  const server = await startDevServer({
     databaseUrl: await reachDatabase(),
     host: env.HOST,
     port: env.PORT,
     feeBasisPoints: env.PLATFORM_FEE_PERCENT,
     rateLimits: env.DEV_RATE_LIMITS ? undefined : {},
     keepData: true,
+    extend: visitors.extend,
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
       ? new StartError(`Port ${env.PORT} is in use. Set PORT to another.`)
       : error;
   });
+  if (env.DEV_DEMO_DATA) {
+    await seedDemo(server).catch(err =>
+      server.app.log.error({ err }, 'the demo stores are incomplete'),
+    );
+  }
+  visitors.admit();
+  return server;
 }
 
 export function printAddresses({ url, guide }: DevServer): void {
