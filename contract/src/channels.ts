@@ -33,18 +33,17 @@ export const consentTicketSchema = z.strictObject({
 
 export const syncRetrySchema = z.strictObject({ itemId: idSchema.optional() });
 
-export const premisesSchema = z.enum(
+const premisesSchema = z.enum(
   ['shop', 'visits'],
   'Say how you meet your customers',
 );
-export type Premises = z.infer<typeof premisesSchema>;
 
 export const googleDetailsSchema = z.strictObject({
   /** Google shows a shop's address, and hides that of a seller who visits. */
   premises: premisesSchema,
   street: lineSchema(80, 'Enter the number and street'),
   city: lineSchema(60, 'Enter your city'),
-  state: lineSchema(40, 'Enter your state'),
+  state: lineSchema(40, 'Choose your state'),
   postalCode: z
     .string()
     .overwrite(typed => typed.replace(/\s/g, ''))
@@ -107,6 +106,8 @@ export type GoogleStep = keyof typeof googleSteps;
 
 const linkedChannelSchema = z.object({
   link: linkStateSchema,
+  /** True while Rumfa is talking to the channel, or is about to. */
+  working: z.boolean(),
   /** Why the store's last sync failed, or null. */
   failure: z.string().nullable(),
 });

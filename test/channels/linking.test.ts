@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { inTransaction } from '../../server/src/db/transaction';
 import { eraseChannels } from '../../server/src/features/channels';
 import { DAYS, MINUTES } from '../support/market';
-import { shopDetails, startChannelServer } from './support';
+import { shopDetails } from './samples';
+import { startChannelServer } from './support';
 
 const server = await startChannelServer();
 const { meta, google, ctx, anyone, advance, sync, newSeller } = server;
@@ -62,13 +63,11 @@ describe.each(['meta', 'google'] as const)('linking %s', channel => {
     'shows a "%s" answer as refused, unless already linked',
     async choice => {
       const seller = await newSeller();
-      expect((await seller.link(channel, choice))[channel].link).toBe(
-        'refused',
-      );
+      await expect(seller.link(channel, choice)).rejects.toThrow(/not allowed/);
+      expect((await seller.channels())[channel].link).toBe('refused');
       expect((await seller.link(channel))[channel].link).toBe('linked');
-      expect((await seller.link(channel, 'refuse'))[channel].link).toBe(
-        'linked',
-      );
+      await expect(seller.link(channel, choice)).rejects.toThrow(/not allowed/);
+      expect((await seller.channels())[channel].link).toBe('linked');
     },
   );
 

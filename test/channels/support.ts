@@ -1,21 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
+import { sql } from 'kysely';
 import { afterEach } from 'vitest';
 import { startTestServer } from '../support/testServer';
-
-export const shopDetails = {
-  premises: 'shop',
-  street: '14 Zoo Road',
-  city: 'Kano',
-  state: 'Kano',
-  phone: '0803 123 4567',
-  description: 'Tailoring and fabric.',
-};
-
-export const photoBytes = () =>
-  sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+import { photoBytes } from './samples';
 
 export async function startChannelServer(
   options?: Parameters<typeof startTestServer>[0],
@@ -35,6 +22,15 @@ export async function startChannelServer(
     for (const seconds of [15, 2, 2]) {
       await server.advance(seconds);
     }
+  }
+
+  function copyItem(item: { id: string }, copies: number) {
+    const columns = sql`store_id, name, type, price_kobo, stock, description,
+      photo_ids, created_at, updated_at`;
+    return sql`
+      insert into items (id, ${columns}) select gen_random_uuid(), ${columns}
+      from items, generate_series(1, ${copies}::int) where id = ${item.id}
+    `.execute(server.ctx.db);
   }
 
   async function newSeller(storeFields = {}) {
@@ -101,7 +97,7 @@ export async function startChannelServer(
     };
   }
 
-  return { ...server, meta, google, sync, newSeller };
+  return { ...server, meta, google, sync, copyItem, newSeller };
 }
 
 /** Gives a function that counts the calls made from now on. */

@@ -2,12 +2,10 @@ import { channelSchema, handleSchema } from '@rumfa/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/app';
-import { catalogueVersion } from '../catalogue';
 import { getStorefront } from '../stores';
 import { receiveConsent } from './links/consent';
 import { sendReturnPage } from './links/returnPage';
-import { markOf } from './listings';
-import { writeFeed } from './meta/feed';
+import { feedOf } from './meta/feed';
 
 export function addPublicRoutes(app: Routes, ctx: Context): void {
   app.get(
@@ -32,15 +30,14 @@ export function addPublicRoutes(app: Routes, ctx: Context): void {
     '/s/:handle/feed.csv',
     { schema: { params: z.object({ handle: handleSchema }) } },
     async ({ params, headers }, reply) => {
-      const store = await getStorefront(ctx, params.handle);
-      const version = await catalogueVersion(ctx, store.id);
-      const etag = `W/"${markOf([version, store.name, store.url])}"`;
+      const feed = await feedOf(ctx, await getStorefront(ctx, params.handle));
+      const etag = `W/"${feed.mark}"`;
       const caching = { etag, 'cache-control': 'no-cache' };
       if (headers['if-none-match'] === etag) {
         return reply.status(304).headers(caching).send();
       }
-      const feed = await writeFeed(ctx, store);
-      return reply.headers(caching).type('text/csv; charset=utf-8').send(feed);
+      const text = await feed.text();
+      return reply.headers(caching).type('text/csv; charset=utf-8').send(text);
     },
   );
 }

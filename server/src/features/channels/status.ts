@@ -13,6 +13,7 @@ import { findProfile, type Profile } from './google/profiles';
 
 interface Link {
   link: LinkState;
+  working: boolean;
   failure: string | null;
   expiresAt: Date | null;
 }
@@ -54,6 +55,11 @@ async function readLinks(
   const rows = await ctx.db
     .selectFrom('channelLinks')
     .select(['channel', 'state as link', 'failure', 'expiresAt'])
+    .select(
+      sql<boolean>`(due_at <= ${ctx.clock.now()} and failure is null) is true`.as(
+        'working',
+      ),
+    )
     .where('storeId', '=', storeId)
     .execute();
   function linkOf(channel: Channel): Link {
@@ -63,19 +69,20 @@ async function readLinks(
       : 'not_configured';
     return row && link === 'linked'
       ? row
-      : { link, failure: null, expiresAt: null };
+      : { link, working: false, failure: null, expiresAt: null };
   }
   return { meta: linkOf('meta'), google: linkOf('google') };
 }
 
 function presentGoogle(
-  { link, failure }: Link,
+  { link, working, failure }: Link,
   saved?: Profile,
 ): GoogleChannel {
   const profile = link === 'linked' ? saved : undefined;
   const step = profile?.step ?? 'give_details';
   return {
     link,
+    working,
     failure,
     step,
     status: googleSteps[step],
@@ -104,6 +111,7 @@ export async function getChannels(
   return {
     meta: {
       link: meta.link,
+      working: meta.working,
       failure: meta.failure,
       expiresAt: meta.expiresAt?.toISOString() ?? null,
       needsBusiness: store.lookedFor !== null && store.catalog === null,

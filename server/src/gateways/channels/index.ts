@@ -1,3 +1,4 @@
+import type { Variables } from '../../settingKinds';
 import { createGoogleGateway } from './google';
 import type { GoogleGateway } from './google/googleGateway';
 import { createMetaGateway } from './meta';
@@ -14,7 +15,7 @@ export interface ChannelGateways {
 }
 
 /** Throws a `ZodError` whose issues' paths name the variables at fault. */
-export function channelGatewaysFrom(env: NodeJS.ProcessEnv): ChannelGateways {
+export function channelGatewaysFrom(env: Variables): ChannelGateways {
   const { meta, google } = channelSettingsFrom(env);
   return {
     meta: meta && createMetaGateway(meta),

@@ -1,43 +1,42 @@
-import { z } from 'zod';
+import { optionalGroup, textSetting, type Variables } from '../../settingKinds';
 import type { GoogleSettings } from './google';
 import type { MetaSettings } from './meta';
 
-const needed = (channel: string): z.ZodString =>
-  z.string(`must be set with the other ${channel} settings`);
+const digits = textSetting(/^\d+$/, 'must be digits');
+const word = textSetting(/^\S+$/, 'must have no spaces');
 
-const metaSchema = z
-  .object({
-    META_APP_ID: needed('Meta').regex(/^\d+$/, 'must be digits'),
-    META_APP_SECRET: needed('Meta'),
-    META_LOGIN_CONFIG_ID: z
-      .string()
-      .regex(/^\d+$/, 'must be digits')
-      .optional(),
-    META_API_VERSION: z
-      .string()
-      .regex(/^v\d+\.\d$/, 'must look like v25.0')
-      .default('v25.0'),
-  })
-  .transform(
-    (env): MetaSettings => ({
-      appId: env.META_APP_ID,
-      appSecret: env.META_APP_SECRET,
-      loginConfigId: env.META_LOGIN_CONFIG_ID,
-      version: env.META_API_VERSION,
+const metaGroup = optionalGroup({
+  META_APP_ID: digits,
+  META_APP_SECRET: word,
+  META_LOGIN_CONFIG_ID: digits.optional(),
+  META_API_VERSION: textSetting(/^v\d+\.\d$/, 'must look like v25.0').default(
+    'v25.0',
+  ),
+});
+
+const googleGroup = optionalGroup({
+  GOOGLE_CLIENT_ID: word,
+  GOOGLE_CLIENT_SECRET: word,
+});
+
+export function channelSettingsFrom(given: Variables): {
+  meta: MetaSettings | null;
+  google: GoogleSettings | null;
+} {
+  const meta = metaGroup(given);
+  const google = googleGroup(given);
+  return {
+    meta: meta && {
+      appId: meta.META_APP_ID,
+      appSecret: meta.META_APP_SECRET,
+      loginConfigId: meta.META_LOGIN_CONFIG_ID,
+      version: meta.META_API_VERSION,
       dialogOrigin: 'https://www.facebook.com',
       graphOrigin: 'https://graph.facebook.com',
-    }),
-  );
-
-const googleSchema = z
-  .object({
-    GOOGLE_CLIENT_ID: needed('Google'),
-    GOOGLE_CLIENT_SECRET: needed('Google'),
-  })
-  .transform(
-    (env): GoogleSettings => ({
-      clientId: env.GOOGLE_CLIENT_ID,
-      clientSecret: env.GOOGLE_CLIENT_SECRET,
+    },
+    google: google && {
+      clientId: google.GOOGLE_CLIENT_ID,
+      clientSecret: google.GOOGLE_CLIENT_SECRET,
       urls: {
         consent: 'https://accounts.google.com/o/oauth2/v2/auth',
         oauth: 'https://oauth2.googleapis.com',
@@ -45,26 +44,6 @@ const googleSchema = z
         information: 'https://mybusinessbusinessinformation.googleapis.com/v1',
         verifications: 'https://mybusinessverifications.googleapis.com/v1',
       },
-    }),
-  );
-
-/** Null when none of the channel's variables is set. A blank one is not set. */
-function allOrNothing<Settings>(
-  schema: z.ZodType<Settings> & { in: z.ZodObject },
-  env: NodeJS.ProcessEnv,
-): Settings | null {
-  const given = Object.keys(schema.in.shape)
-    .map(name => [name, env[name]?.trim()])
-    .filter(([, value]) => value);
-  return given.length > 0 ? schema.parse(Object.fromEntries(given)) : null;
-}
-
-export function channelSettingsFrom(env: NodeJS.ProcessEnv): {
-  meta: MetaSettings | null;
-  google: GoogleSettings | null;
-} {
-  return {
-    meta: allOrNothing(metaSchema, env),
-    google: allOrNothing(googleSchema, env),
+    },
   };
 }

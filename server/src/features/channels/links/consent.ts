@@ -116,4 +116,10 @@ export async function finishConsent(
       ? recordGrant(tx, storeId, channel, grant)
       : recordRefusal(tx, storeId, channel),
   );
+  if (!grant) {
+    throw conflict(
+      'consent_refused',
+      `${channelNames[channel]} was not linked, as access was not allowed`,
+    );
+  }
 }

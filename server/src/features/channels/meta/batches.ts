@@ -152,7 +152,7 @@ export async function followBatch(
   const now = ctx.clock.now();
   const age = now.getTime() - batch.sentAt;
   if (outcome.status === 'running' && age < BATCH_DEADLINE_MS) {
-    return restUntil(later(now, Math.max(FIRST_POLL_MS, age / 2)));
+    return restUntil(later(now, Math.max(FIRST_POLL_MS, age / 5)));
   }
   await settle(
     turn,

@@ -1,11 +1,14 @@
 import type { Storefront } from '@rumfa/contract';
+import { LRUCache } from 'lru-cache';
 import Papa from 'papaparse';
 import type { Context } from '../../../context';
 import type { MetaProduct } from '../../../gateways/channels';
-import { findItems } from '../../catalogue';
+import { catalogueVersion, findItems } from '../../catalogue';
+import { markOf } from '../listings';
 import { productsOf } from './products';
 
 const ITEMS_PER_READ = 500;
+const MOST_CHARACTERS_HELD = 20_000_000;
 
 const COLUMNS: (keyof MetaProduct)[] = [
   'id',
@@ -34,10 +37,7 @@ function linesOf(products: MetaProduct[]): string {
 }
 
 /** Built whole before it is sent, since Meta deletes what a short file lacks. */
-export async function writeFeed(
-  ctx: Context,
-  store: Storefront,
-): Promise<string> {
+async function writeFeed(ctx: Context, store: Storefront): Promise<string> {
   const onSale = await ctx.db
     .selectFrom('items')
     .select('id')
@@ -55,4 +55,25 @@ export async function writeFeed(
     parts.push(linesOf(items.flatMap(item => productsOf(ctx, store, item))));
   }
   return `${parts.filter(Boolean).join('\r\n')}\r\n`;
+}
+
+const feeds = new LRUCache<string, string, () => Promise<string>>({
+  maxSize: MOST_CHARACTERS_HELD,
+  sizeCalculation: feed => feed.length,
+  ignoreFetchAbort: true,
+  fetchMethod: (_mark, _stale, { context: write }) => write(),
+});
+
+/** The `mark` changes whenever the text may have. */
+export async function feedOf(
+  ctx: Context,
+  store: Storefront,
+): Promise<{ mark: string; text(): Promise<string> }> {
+  const version = await catalogueVersion(ctx, store.id);
+  const mark = markOf([store.id, store.name, store.url, version]);
+  return {
+    mark,
+    text: () =>
+      feeds.forceFetch(mark, { context: () => writeFeed(ctx, store) }),
+  };
 }
