@@ -12,7 +12,6 @@ import { insightsFeature } from './insights';
 import { noticesFeature } from './notices';
 import { ordersFeature } from './orders';
 import { payLinksFeature } from './payLinks';
-import { paymentsFeature } from './payments';
 import { payoutsFeature } from './payouts';
 import { photosFeature } from './photos';
 import { refundsFeature } from './refunds';
@@ -28,7 +27,6 @@ export const productFeatures: Feature[] = [
   accountsFeature,
   storesFeature,
   catalogueFeature,
-  paymentsFeature,
   payoutsFeature,
   refundsFeature,
   ordersFeature,

@@ -67,7 +67,8 @@ create index on orders (store_id, status, seq) include (search_text);
 create index on orders (buyer_phone, seq);
 create index on orders (buyer_email, seq) where buyer_email is not null;
 create index on orders (check_at) where check_at is not null;
-create index on orders (ship_by) where status = 'paid';
+create index on orders (store_id, ship_by) where status = 'paid';
+create index on orders (ship_by) where status = 'paid' and reminded;
 create index on orders (store_id, booked_for) where booked_for is not null;
 create index on orders (store_id) where frozen;
 create index on orders (paid_at) where unfunded;
@@ -109,6 +110,7 @@ create table stock_claims (
   item_id uuid not null,
   option_id uuid,
   qty integer not null check (qty > 0),
+  holder_id uuid not null,
   taken boolean not null default false,
   expires_at timestamptz not null,
   unique nulls not distinct (order_id, item_id, option_id)

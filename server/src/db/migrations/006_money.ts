@@ -3,6 +3,7 @@ create table payments (
   id uuid primary key,
   seq bigint generated always as identity,
   order_id uuid not null references orders,
+  method text not null check (method in ('card', 'transfer', 'crypto')),
   provider text not null check (provider in ('paystack', 'crypto')),
   provider_ref text not null unique,
   provider_id text,
@@ -39,7 +40,7 @@ create table refunds (
   reason text not null,
   stage text not null default 'queued' check (stage in (
     'queued', 'pending', 'needs_account', 'claimable',
-    'failed', 'processed', 'charged_back'
+    'failed', 'processed', 'settled'
   )),
   attempt integer not null default 1,
   provider_id text,
@@ -51,7 +52,7 @@ create table refunds (
 create index on refunds (order_id);
 create index on refunds (check_at) where check_at is not null;
 create index on refunds (created_at)
-  where stage not in ('processed', 'charged_back');
+  where stage not in ('processed', 'settled');
 
 create table chargebacks (
   id text primary key,
@@ -82,6 +83,7 @@ create table payouts (
   end) stored,
   problem text,
   destination text,
+  cost_kobo bigint,
   check_at timestamptz,
   sent_at timestamptz,
   created_at timestamptz not null,
@@ -89,7 +91,8 @@ create table payouts (
 );
 create index on payouts (store_id, seq);
 create index on payouts (check_at) where check_at is not null;
-create index on payouts (store_id) where stage in ('sending', 'pending');
+create index on payouts (store_id)
+  where stage in ('open', 'sending', 'pending');
 create unique index one_open_payout on payouts (store_id) where stage = 'open';
 
 create table shares (
@@ -200,9 +203,9 @@ create trigger add_to_balances after insert on postings
   for each statement execute function add_to_balances();
 
 create table audits (
-  id date primary key,
+  day date primary key,
   breaks jsonb,
-  check_at timestamptz,
+  taken_until timestamptz not null,
   finished_at timestamptz
 );
 `;

@@ -1,4 +1,4 @@
-import type { Payout } from '@rumfa/contract';
+import type { PaymentMethod, Payout } from '@rumfa/contract';
 import type {
   ColumnType,
   Generated,
@@ -46,6 +46,7 @@ export type PaymentStage =
   | 'accepted'
   | 'returned';
 
+/** `settled`: the buyer got the money another way, by chargeback or by hand. */
 export type RefundStage =
   | 'queued'
   | 'pending'
@@ -53,7 +54,7 @@ export type RefundStage =
   | 'claimable'
   | 'failed'
   | 'processed'
-  | 'charged_back';
+  | 'settled';
 
 /** An `open` payout still gathers money. From `sending` on, its amount is fixed. */
 export type PayoutStage = 'open' | 'sending' | 'pending' | 'paid' | 'failed';
@@ -82,6 +83,7 @@ export interface MoneyTables {
     id: string;
     seq: GeneratedAlways<number>;
     orderId: string;
+    method: PaymentMethod;
     provider: 'paystack' | 'crypto';
     /** The reference that we gave the attempt. */
     providerRef: string;
@@ -138,6 +140,7 @@ export interface MoneyTables {
     /** On an open payout, what went wrong with the one that it replaces. */
     problem: PayoutProblem | null;
     destination: string | null;
+    costKobo: number | null;
     checkAt: Date | null;
     sentAt: Date | null;
     createdAt: Date;
@@ -183,10 +186,9 @@ export interface MoneyTables {
     debt: number;
   };
   audits: {
-    /** The Lagos day. */
-    id: string;
+    day: string;
     breaks: OptionalJson<AuditBreak[]>;
-    checkAt: Date | null;
+    takenUntil: Date;
     finishedAt: Date | null;
   };
 }

@@ -88,6 +88,8 @@ export interface OrdersTables {
     itemId: string;
     optionId: string | null;
     qty: number;
+    /** The order, or its pay link: a link's orders share one claim. */
+    holderId: string;
     /** The units have left the item's stock. */
     taken: Generated<boolean>;
     expiresAt: Date;

@@ -1,3 +1,56 @@
 import type { Feature } from '../../feature';
+import { rooms } from '../../realtime';
+import { purchaseRoutes, searchRoutes } from './buyerRoutes';
+import { deadlineSweeps } from './deadlines';
+import { sellerRoutes } from './sellerRoutes';
 
-export const ordersFeature: Feature = {};
+export { withOrder } from './actions';
+export { purchaseRoute } from './buyerRoutes';
+export {
+  confirmReceipt,
+  dropPurchase,
+  findPurchases,
+  getPurchase,
+  giveRefundAccount,
+  payAgain,
+  requestOrderCode,
+} from './buying';
+export { hearOfChargeback } from './chargebacks';
+export { moveOrder } from './moveOrder';
+export { searchTextOf } from './reading';
+export { closePayLink, receivePayment } from './receiving';
+export { saveOrder } from './saving';
+export { orderRoute, ownOrder } from './sellerRoutes';
+export { getOrder } from './selling';
+export {
+  decideOrder,
+  dismissPayment,
+  recordCryptoFunding,
+  refundParkedPayment,
+} from './staff';
+export {
+  eraseOrderDetails,
+  ordersNeedingAction,
+  unfinishedBusiness,
+} from './standing';
+export { presentLine } from './views';
+
+export const ordersFeature: Feature = {
+  routes(app, ctx) {
+    purchaseRoutes(app, ctx);
+    searchRoutes(app, ctx);
+  },
+  sellerRoutes,
+  async rooms(ctx, { buyerToken }) {
+    if (!buyerToken) {
+      return [];
+    }
+    const orders = await ctx.db
+      .selectFrom('orders')
+      .select('id')
+      .where('buyerToken', '=', buyerToken)
+      .execute();
+    return orders.map(({ id }) => rooms.order(id));
+  },
+  sweeps: deadlineSweeps,
+};

@@ -1,3 +1,9 @@
 import type { Feature } from '../../feature';
+import { offerRoutes, payLinkRoutes } from './routes';
 
-export const payLinksFeature: Feature = {};
+export { getPayLinkOffer, orderFromPayLink } from './offers';
+
+export const payLinksFeature: Feature = {
+  routes: offerRoutes,
+  sellerRoutes: payLinkRoutes,
+};

@@ -1,0 +1,7 @@
+export {
+  countStaffTasks,
+  listStaffTasks,
+  type StaffAction,
+  type StaffTask,
+  type StaffTaskKind,
+} from './tasks';

@@ -1,0 +1,124 @@
+import {
+  formatDate,
+  formatDateTime,
+  formatNaira,
+  fulfilmentWords,
+  type MoneyNote,
+} from '@rumfa/contract';
+import { owedOn } from '../payments';
+import { presentRefund } from '../refunds';
+import { describeParked } from './parking';
+import type { FullOrder } from './reading';
+
+function unpaidNote(order: FullOrder): MoneyNote {
+  if (order.parked) {
+    return {
+      tone: order.unconfirmed ? 'waiting' : 'alarm',
+      ...describeParked(order.parked, order.totalKobo),
+    };
+  }
+  const then = order.protected
+    ? 'Rumfa then holds it until you have your order.'
+    : 'This order is not protected, so the money goes straight to the seller.';
+  return {
+    tone: 'waiting',
+    title: 'Waiting for your payment',
+    detail: `Pay ${formatNaira(order.totalKobo)} by ${formatDateTime(
+      order.expiresAt,
+    )}. ${then} If you have just paid, it can take a few minutes to show.`,
+  };
+}
+
+function endedNote({ refunds, frozen }: FullOrder): MoneyNote {
+  const refund =
+    refunds.find(one => owedOn(one) > 0) ??
+    refunds.find(one => one.paidOrder) ??
+    refunds.at(-1);
+  if (refund) {
+    const { tone, title, detail } = presentRefund(refund, frozen);
+    return { tone, title, detail };
+  }
+  return {
+    tone: 'neutral',
+    title: 'No payment was received',
+    detail:
+      'If one arrives late, it goes back to you in full without your asking.',
+  };
+}
+
+function nextStep(order: FullOrder, now: Date): string {
+  if (order.autoReleaseAt) {
+    const deadline = formatDateTime(order.autoReleaseAt);
+    return order.protected
+      ? `The seller is paid when you confirm, or on ${deadline}. If anything is wrong or nothing has come, report it before then.`
+      : `If anything is wrong, you can still report it until ${deadline}.`;
+  }
+  const done = fulfilmentWords[order.fulfilment].done.toLowerCase();
+  const shipBy = order.shipBy ?? now;
+  const due =
+    shipBy <= now
+      ? `It was due by ${formatDate(
+          shipBy,
+        )}, so you can report a problem to ask for your money back.`
+      : `If it is not ${done} by ${formatDate(
+          shipBy,
+        )}, you can ask for your money back.`;
+  return order.protected
+    ? `The seller is paid when you confirm, or 72 hours after it is ${done}. ${due}`
+    : due;
+}
+
+function disputedNote(order: FullOrder): MoneyNote {
+  const next =
+    'Rumfa looks at both sides and decides, and we will message you. If it is sorted out first, confirm that you received it.';
+  return order.share?.keptKobo === order.share?.amountKobo
+    ? {
+        tone: 'alarm',
+        title: `Your ${formatNaira(
+          order.totalKobo,
+        )} is frozen while we look into it`,
+        detail: next,
+      }
+    : {
+        tone: 'alarm',
+        title: 'We are looking into it',
+        detail: `The seller has been paid, but we can still return your money. ${next}`,
+      };
+}
+
+/** Where the buyer's money is, what happens next, and when. */
+export function buyerNote(order: FullOrder, now: Date): MoneyNote {
+  const total = formatNaira(order.totalKobo);
+  if (order.status === 'awaiting_payment') {
+    return unpaidNote(order);
+  }
+  if (!order.paidAt || order.status === 'refunded') {
+    return endedNote(order);
+  }
+  if (order.frozen) {
+    return {
+      tone: 'alarm',
+      title: 'Your bank is deciding a chargeback',
+      detail:
+        'Until it has, Rumfa can neither return this money nor release it.',
+    };
+  }
+  if (order.status === 'disputed') {
+    return disputedNote(order);
+  }
+  if (order.status === 'completed') {
+    const detail = `Your ${total} has been released to ${order.storeName}.`;
+    return { tone: 'good', title: 'This order is complete', detail };
+  }
+  return order.protected
+    ? {
+        tone: 'info',
+        title: `Your ${total} is held by Rumfa`,
+        detail: nextStep(order, now),
+      }
+    : {
+        tone: 'neutral',
+        title: `Your ${total} goes to ${order.storeName}`,
+        detail: `This order is not protected. ${nextStep(order, now)}`,
+      };
+}

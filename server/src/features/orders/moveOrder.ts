@@ -1,0 +1,134 @@
+import { DAY_MS, HOUR_MS, inLagos, later, statusLabel } from '@rumfa/contract';
+import type { Tx } from '../../db/transaction';
+import { conflict } from '../../http/refusal';
+import { paymentsOf } from '../payments';
+import { placeShare, takeBackShare } from '../payouts';
+import { openRefund } from '../refunds';
+import { releaseStock } from '../stock';
+import { addToTimeline, announce, tellBuyer, type OrderRow } from '../timeline';
+import { newsOf, refundReasonOf } from './news';
+import { returnWaitingPayments } from './returns';
+import { saveOrder, type OrderChanges } from './saving';
+import { obstacleTo, type Move } from './stateTable';
+
+const AUTO_RELEASE_MS = 72 * HOUR_MS;
+
+interface MoveRequest extends Move {
+  /** For the timeline, which both sides read. */
+  note?: string | null;
+  changes?: OrderChanges;
+}
+
+function shipByOf({ bookedFor, daysToShip }: OrderRow, now: Date): Date {
+  return bookedFor
+    ? inLagos(bookedFor > now ? bookedFor : now)
+        .endOf('day')
+        .toDate()
+    : later(now, daysToShip * DAY_MS);
+}
+
+function changesOn(order: OrderRow, move: Move, now: Date): OrderChanges {
+  switch (move.to) {
+    case 'paid':
+      return { paidAt: now, shipBy: shipByOf(order, now) };
+    case 'shipped':
+      return { shippedAt: now, autoReleaseAt: later(now, AUTO_RELEASE_MS) };
+    case 'completed':
+      return { confirmedAt: move.actor === 'buyer' ? now : null };
+    case 'refunded':
+      return { unfunded: false };
+    default:
+      return {};
+  }
+}
+
+async function countCompleted(
+  tx: Tx,
+  storeId: string,
+  change: 1 | -1,
+): Promise<void> {
+  await tx.db
+    .updateTable('stores')
+    .set(eb => ({ completedOrders: eb('completedOrders', '+', change) }))
+    .where('id', '=', storeId)
+    .execute();
+}
+
+async function refundPayment(
+  tx: Tx,
+  order: OrderRow,
+  { actor }: Move,
+): Promise<void> {
+  for (const payment of await paymentsOf(tx, order.id, ['accepted'])) {
+    await openRefund(tx, payment, refundReasonOf(actor));
+    await takeBackShare(tx, order, {
+      onCredit: actor !== 'seller',
+      chargedKobo: payment.returnedKobo,
+    });
+  }
+}
+
+async function followThrough(
+  tx: Tx,
+  before: OrderRow,
+  order: OrderRow,
+  move: Move,
+): Promise<void> {
+  const { to } = move;
+  if (before.flagged || before.unconfirmed) {
+    await returnWaitingPayments(tx, order);
+  }
+  if (before.status === 'disputed') {
+    await tx.db
+      .updateTable('disputes')
+      .set({ outcome: to === 'completed' ? 'released' : 'refunded' })
+      .where('orderId', '=', order.id)
+      .execute();
+  }
+  if (to === 'refunded' || to === 'cancelled' || to === 'expired') {
+    await releaseStock(tx, order);
+  }
+  if (to === 'completed' || before.status === 'completed') {
+    await countCompleted(tx, order.storeId, to === 'completed' ? 1 : -1);
+  }
+  if (to === 'refunded') {
+    await refundPayment(tx, order, move);
+  } else if (to === 'completed' || to === 'disputed') {
+    await placeShare(tx, order);
+  }
+}
+
+/** The only way that a status changes. The caller has locked the order. */
+export async function moveOrder(
+  tx: Tx,
+  before: OrderRow,
+  move: MoveRequest,
+): Promise<OrderRow> {
+  const obstacle = obstacleTo(before, move, tx.now);
+  if (obstacle) {
+    throw conflict('not_allowed', obstacle);
+  }
+  const order = await saveOrder(
+    tx,
+    { ...before, status: move.to },
+    {
+      flagged: false,
+      unconfirmed: false,
+      reminded: false,
+      ...changesOn(before, move, tx.now),
+      ...move.changes,
+    },
+  );
+  const news = newsOf(order, move.actor);
+  await addToTimeline(tx, order, {
+    actor: move.actor,
+    title: news.title ?? statusLabel(order),
+    note: move.note,
+  });
+  await announce(tx, order, news.seller);
+  if (news.buyer) {
+    tellBuyer(tx, order, news.buyer);
+  }
+  await followThrough(tx, before, order, move);
+  return order;
+}

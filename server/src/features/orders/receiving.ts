@@ -1,0 +1,128 @@
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { inTransaction, type Tx } from '../../db/transaction';
+import {
+  arrivalOf,
+  isInLedger,
+  lockPayment,
+  lookUpReceipt,
+  paymentsOf,
+  savePayment,
+  type PaymentRow,
+  type Receipt,
+} from '../payments';
+import { openShare } from '../payouts';
+import { takeStock } from '../stock';
+import type { OrderRow } from '../timeline';
+import { moveOrder } from './moveOrder';
+import { parkPayment } from './parking';
+import { returnPayment, returnReasons } from './returns';
+
+async function isPayLinkOpen(tx: Tx, payLinkId: string): Promise<boolean> {
+  const { status } = await tx.db
+    .selectFrom('payLinks')
+    .select('status')
+    .where('id', '=', payLinkId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  return status === 'open';
+}
+
+/** Ends an open pay link, and lets its other unpaid orders expire at once. */
+export async function closePayLink(
+  tx: Tx,
+  payLinkId: string,
+  paidByRef: string | null,
+): Promise<void> {
+  await tx.db
+    .updateTable('payLinks')
+    .set({ status: paidByRef ? 'paid' : 'withdrawn', orderRef: paidByRef })
+    .where(eb => eb.and({ id: payLinkId, status: 'open' }))
+    .execute();
+  // A locked order may be waiting for this link, and will find it closed.
+  await sql`
+    update orders set expires_at = ${tx.now}, check_at = ${tx.now}
+    where id in (
+      select id from orders
+      where pay_link_id = ${payLinkId} and status = 'awaiting_payment'
+        and not unconfirmed
+      for no key update skip locked
+    )`.execute(tx.db);
+}
+
+async function payOrder(
+  tx: Tx,
+  unpaid: OrderRow,
+  payment: PaymentRow,
+): Promise<void> {
+  const { payLinkId } = unpaid;
+  const linkClosed = payLinkId && !(await isPayLinkOpen(tx, payLinkId));
+  if (linkClosed || !(await takeStock(tx, unpaid))) {
+    const reason = returnReasons[linkClosed ? 'linkClosed' : 'soldOut'];
+    await returnPayment(tx, unpaid, payment, reason);
+    await moveOrder(tx, unpaid, { to: 'refunded', actor: 'processor' });
+    return;
+  }
+  await savePayment(tx, payment, 'accepted');
+  const order = await moveOrder(tx, unpaid, {
+    to: 'paid',
+    actor: 'processor',
+    changes: { method: payment.method, unfunded: payment.method === 'crypto' },
+  });
+  if (payLinkId) {
+    await closePayLink(tx, payLinkId, order.ref);
+  }
+  await openShare(tx, order, arrivalOf(order, payment));
+}
+
+/**
+ * Gives money that has arrived its one outcome; hearing of it again changes
+ * nothing. Only a signed webhook can pay an order. A look-up can do the rest.
+ */
+export function receivePayment(
+  ctx: Context,
+  attempt: Pick<PaymentRow, 'id' | 'orderId'>,
+  { standing, facts }: Receipt,
+  heardBy: 'webhook' | 'look-up',
+): Promise<void> {
+  return inTransaction(ctx, async tx => {
+    const { order, payment: known } = await lockPayment(tx, attempt);
+    if (isInLedger(known)) {
+      return;
+    }
+    const payment = { ...known, ...facts };
+    const matches =
+      payment.currency === 'NGN' && payment.receivedKobo === order.totalKobo;
+    if (standing === 'doubtful' || standing === 'rejected') {
+      await parkPayment(tx, order, payment, standing);
+    } else if (order.status !== 'awaiting_payment') {
+      const reason = returnReasons[order.paidAt ? 'alreadyPaid' : 'ended'];
+      await returnPayment(tx, order, payment, reason);
+    } else if (!matches || standing === 'lapsed') {
+      await parkPayment(tx, order, payment, 'mismatched');
+    } else if (heardBy === 'look-up') {
+      await parkPayment(tx, order, payment, 'unconfirmed');
+    } else {
+      await payOrder(tx, order, payment);
+    }
+  });
+}
+
+/** Finds a payment whose webhook has gone missing. */
+export async function checkAttempt(
+  ctx: Context,
+  attempt: PaymentRow,
+): Promise<void> {
+  const receipt = await lookUpReceipt(ctx, attempt);
+  if (receipt) {
+    await receivePayment(ctx, attempt, receipt, 'look-up');
+  }
+}
+
+export async function checkOpenAttempts(
+  ctx: Context,
+  orderId: string,
+): Promise<void> {
+  const open = await paymentsOf(ctx, orderId, ['open', 'rejected']);
+  await Promise.all(open.map(attempt => checkAttempt(ctx, attempt)));
+}

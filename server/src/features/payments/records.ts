@@ -1,0 +1,153 @@
+import { formatNaira, nairaDigits } from '@rumfa/contract';
+import { sql, type Selectable } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../db/tables';
+import type { LedgerAccount, PaymentStage } from '../../db/tables/money';
+import type { Tx } from '../../db/transaction';
+import { notFound } from '../../http/refusal';
+import { post, postArrival, type Arrival } from '../ledger';
+import { lockOrder, type OrderRow } from '../timeline';
+
+export type PaymentRow = Selectable<Database['payments']>;
+
+const IN_LEDGER: PaymentStage[] = ['mismatched', 'accepted', 'returned'];
+
+export function isInLedger({ stage }: Pick<PaymentRow, 'stage'>): boolean {
+  return IN_LEDGER.includes(stage);
+}
+
+export function owedOn(
+  payment: Pick<PaymentRow, 'receivedKobo' | 'returnedKobo'>,
+): number {
+  return Math.max(0, payment.receivedKobo - payment.returnedKobo);
+}
+
+export function describeAmount({
+  receivedKobo,
+  currency,
+}: Pick<PaymentRow, 'receivedKobo' | 'currency'>): string {
+  return currency === 'NGN'
+    ? formatNaira(receivedKobo)
+    : `${nairaDigits(receivedKobo)} ${currency}`;
+}
+
+export async function findPayment(
+  ctx: Context,
+  reference: string,
+): Promise<PaymentRow | undefined> {
+  const { rows } = await sql<PaymentRow>`
+    select * from payments where provider_ref = ${reference}`.execute(ctx.db);
+  return rows[0];
+}
+
+export function getPayment(ctx: Context, id: string): Promise<PaymentRow> {
+  return ctx.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('payment'));
+}
+
+/** The payment as it is once its order is locked. */
+export async function lockPayment(
+  tx: Tx,
+  { id, orderId }: Pick<PaymentRow, 'id' | 'orderId'>,
+): Promise<{ order: OrderRow; payment: PaymentRow }> {
+  const order = await lockOrder(tx, { id: orderId });
+  return { order, payment: await getPayment(tx, id) };
+}
+
+export function paymentsOf(
+  ctx: Context,
+  orderId: string,
+  stages: PaymentStage[],
+): Promise<PaymentRow[]> {
+  return ctx.db
+    .selectFrom('payments')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .where(sql<boolean>`stage = any(${stages})`)
+    .orderBy('seq')
+    .execute();
+}
+
+/** Stores what is now known of a payment. */
+export async function savePayment(
+  tx: Tx,
+  payment: PaymentRow,
+  stage: PaymentStage,
+): Promise<void> {
+  const watched = stage !== 'abandoned' && !isInLedger({ stage });
+  await sql`
+    update payments set
+      stage = ${stage},
+      provider_id = ${payment.providerId},
+      received_kobo = ${payment.receivedKobo},
+      cost_kobo = ${payment.costKobo},
+      currency = ${payment.currency},
+      raw = ${payment.raw && JSON.stringify(payment.raw)},
+      check_at = case when ${watched} then check_at end
+    where id = ${payment.id}`.execute(tx.db);
+}
+
+function sourceOf(payment: PaymentRow): Arrival['source'] {
+  return payment.provider === 'crypto' ? 'crypto' : 'processor';
+}
+
+export function arrivalOf(order: OrderRow, payment: PaymentRow): Arrival {
+  return {
+    cause: `payment:${payment.id}`,
+    storeId: order.storeId,
+    orderId: order.id,
+    source: sourceOf(payment),
+    costKobo: payment.costKobo,
+  };
+}
+
+/**
+ * Books money that is still the buyer's. The ledger is in naira, so another
+ * currency is recorded on the payment alone, and goes back as it came.
+ */
+export async function keepForBuyer(
+  tx: Tx,
+  order: OrderRow,
+  payment: PaymentRow,
+  stage: 'mismatched' | 'returned',
+): Promise<void> {
+  await savePayment(tx, payment, stage);
+  if (!isInLedger(payment) && payment.currency === 'NGN') {
+    await postArrival(tx, arrivalOf(order, payment), [
+      ['buyers', payment.receivedKobo],
+    ]);
+  }
+}
+
+interface Return {
+  cause: string;
+  kobo: number;
+  /** Whose money it was, if not the buyer's own. */
+  from?: LedgerAccount;
+  /** What paid it, if not the provider that took it. */
+  through?: LedgerAccount;
+}
+
+/** Books money that has reached the buyer. Any more than was owed is our loss. */
+export async function recordReturn(
+  tx: Tx,
+  order: OrderRow,
+  payment: PaymentRow,
+  { cause, kobo, from = 'buyers', through = sourceOf(payment) }: Return,
+): Promise<void> {
+  const owed = Math.min(kobo, owedOn(payment));
+  await tx.db
+    .updateTable('payments')
+    .set({ returnedKobo: payment.returnedKobo + kobo })
+    .where('id', '=', payment.id)
+    .execute();
+  if (payment.currency === 'NGN') {
+    await post(tx, { cause, storeId: order.storeId, orderId: order.id }, [
+      [from, through, owed],
+      ['costs', through, kobo - owed],
+    ]);
+  }
+}
