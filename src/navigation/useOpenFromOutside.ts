@@ -48,10 +48,12 @@ export function useOpenFromOutside(
       return;
     }
     const current = navigation.getCurrentRoute();
-    if (
+    const isShowing =
       current?.name === wanted.name &&
-      JSON.stringify(current.params) === JSON.stringify(wanted.params)
-    ) {
+      (wanted.name === 'Share' ||
+        JSON.stringify(current.params) === JSON.stringify(wanted.params));
+    if (isShowing) {
+      navigation.setParams({ ...wanted.params });
       dispatch(appResumed());
     } else {
       navigation.dispatch(StackActions.push(wanted.name, wanted.params));

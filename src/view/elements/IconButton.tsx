@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.35 },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: -3,
+    top: -5,
+    right: -6,
     borderWidth: 1.5,
     borderColor: colors.slate,
   },

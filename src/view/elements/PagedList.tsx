@@ -1,5 +1,11 @@
 import { colors, space } from '@rumfa/contract';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 import type { QueryView } from '../../shared/redux/keptQueries';
 import { layout } from '../assets/styles/layout';
@@ -19,6 +25,25 @@ interface PagedListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
   query: PagedQuery;
   empty: ReactElement;
   skeleton?: ReactNode;
+}
+
+/** The list reports its end only once, so that is remembered through a refetch. */
+function useNextPage({
+  hasNextPage,
+  isFetching,
+  error,
+  fetchNextPage,
+}: PagedQuery): () => void {
+  const [atEnd, setAtEnd] = useState(false);
+  useEffect(() => {
+    if (atEnd && !isFetching) {
+      setAtEnd(false);
+      if (hasNextPage && !error) {
+        fetchNextPage?.();
+      }
+    }
+  }, [atEnd, error, fetchNextPage, hasNextPage, isFetching]);
+  return () => setAtEnd(true);
 }
 
 function MoreRows({ query }: { query: PagedQuery }): ReactElement {
@@ -52,12 +77,7 @@ export function PagedList<Row>({
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(query.refetch)}
       onEndReachedThreshold={1.5}
-      onEndReached={() =>
-        query.hasNextPage &&
-        !query.isFetching &&
-        !query.error &&
-        query.fetchNextPage?.()
-      }
+      onEndReached={useNextPage(query)}
       ListEmptyComponent={
         rows ? empty : <Pending query={query} skeleton={skeleton} />
       }

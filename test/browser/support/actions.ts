@@ -19,7 +19,8 @@ export async function openFromMenu(page: Page, name: string) {
 /** Answers the open camera-or-gallery sheet with a plain picture of each colour. */
 export async function choosePhotos(page: Page, ...colours: string[]) {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from gallery' }).click();
+  const gallery = page.getByRole('button', { name: 'Choose from gallery' });
+  await gallery.click();
   const files = colours.map(async background => ({
     name: `${background}.jpg`,
     mimeType: 'image/jpeg',
@@ -30,4 +31,5 @@ export async function choosePhotos(page: Page, ...colours: string[]) {
       .toBuffer(),
   }));
   await (await chooser).setFiles(await Promise.all(files));
+  await gallery.waitFor({ state: 'detached' });
 }

@@ -18,7 +18,7 @@ async function freePort() {
 export async function startServerProcess() {
   const databaseUrl = newTestDatabaseUrl();
   const port = await freePort();
-  const url = `http://localhost:${port}`;
+  const url = `http://127.0.0.1:${port}`;
   const child = spawn(
     process.execPath,
     ['--import', 'tsx', 'dev/server/main.ts'],

@@ -70,7 +70,9 @@ export function ContactStep({ last, onSend }: ContactStepProps): ReactElement {
     <SignInFrame
       step={1}
       title="Welcome to Rumfa"
-      line="Sell from your phone and get paid safely. Sign in or start a store with a code."
+      line={
+        'Sell from your phone and get paid safely.\nSign in or start a store with a code.'
+      }
     >
       {expired && (
         <Notice

@@ -38,8 +38,8 @@ export function NotificationStep({ onDone }: { onDone(): void }): ReactElement {
       line="You are signed in. Allow notifications, or look for the badge on Home instead."
     >
       <View style={styles.benefits}>
-        <Benefit icon="wallet">Know when a buyer has really paid</Benefit>
-        <Benefit icon="chat">Step in when a question needs you</Benefit>
+        <Benefit icon="wallet">Know when a buyer has paid</Benefit>
+        <Benefit icon="chat">Reply when a chat needs you</Benefit>
       </View>
       <Button
         size="large"
