@@ -127,7 +127,7 @@ dd {
 label {
   display: grid;
   gap: var(--space-xs);
-  flex: 1 1 130px;
+  flex: 1 1 34%;
   font-size: var(--text-support);
   font-weight: 700;
 }

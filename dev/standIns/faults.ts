@@ -9,8 +9,12 @@ type Act = () => unknown;
 const breakDown = (): never => {
   throw new Refusal(500, 'unknown', 'An error occurred');
 };
-const stayQuiet = (reply: FastifyReply): void => void reply.hijack();
-const hangUp = (reply: FastifyReply): void => void reply.hijack().raw.destroy();
+const stayQuiet = (reply: FastifyReply): void => {
+  reply.hijack();
+};
+const hangUp = (reply: FastifyReply): void => {
+  reply.hijack().raw.destroy();
+};
 
 function afterActing(fail: (reply: FastifyReply) => void) {
   return (reply: FastifyReply, act: Act): void => {

@@ -75,7 +75,7 @@ test('an error never repeats an account number', async () => {
   const message = `Account ${account.accountNumber} is restricted`;
   const paystack = await paystackAnswering(400, { status: false, message });
   await expect(paystack.resolveAccount(account)).rejects.toThrow(
-    'Paystack bank call was refused: Account … is restricted',
+    'Paystack refused: Account … is restricted',
   );
 });
 

@@ -25,7 +25,9 @@ export async function scriptedServer(answer: (request: Received) => Answer) {
     response.writeHead(status).end(isRaw ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  const close = () => void server.close().closeAllConnections();
+  const close = () => {
+    server.close().closeAllConnections();
+  };
   onTestFinished(close);
   const { port } = server.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, port, received, close };

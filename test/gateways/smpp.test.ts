@@ -27,7 +27,9 @@ async function smsGateway(onSubmit = accept) {
     session.on('unbind', pdu => session.send(pdu.response()));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
+  onTestFinished(() => {
+    server.close();
+  });
   const url = `smpp://127.0.0.1:${server.address().port}`;
   const sender = (settings = {}) =>
     createSmppSender({ url, ...account, ...settings });

@@ -27,7 +27,9 @@ async function mailServer(handlers = {}) {
     ...handlers,
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void server.close());
+  onTestFinished(() => {
+    server.close();
+  });
   const url = `smtp://rumfa:p%40ss@127.0.0.1:${server.server.address().port}`;
   return { url, received };
 }

@@ -9,7 +9,7 @@ import { Card, Control, Select, inWords } from './parts';
 
 const JUMPS = {
   'Run due work': 0,
-  '+10 minutes': 600,
+  '+10 min': 600,
   '+1 hour': 3600,
   '+1 day': 24 * 3600,
   '+3 days': 72 * 3600,

@@ -70,8 +70,12 @@ export function createS3Storage(settings: S3Settings): FileStorage {
   }
 
   return {
-    put: async (key, bytes) => void (await send('PUT', key, bytes)),
+    async put(key, bytes) {
+      await send('PUT', key, bytes);
+    },
     get: key => send('GET', key),
-    remove: async key => void (await send('DELETE', key)),
+    async remove(key) {
+      await send('DELETE', key);
+    },
   };
 }

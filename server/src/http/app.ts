@@ -18,6 +18,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Settings } from '../context';
 import { MAX_JSON_BYTES, allowEmptyJson } from './bodies';
+import { dropConnectionsAsTheyFinish } from './closing';
 import { answerError } from './errors';
 import { logReply, loggerOptions } from './logging';
 import { tooManyTries } from './rateLimits';
@@ -89,6 +90,7 @@ export async function createHttpApp(settings: Settings): Promise<Routes> {
   });
   app.addHook('onResponse', logReply);
   allowEmptyJson(app);
+  dropConnectionsAsTheyFinish(app);
   await addPlugins(app, settings);
   return app;
 }

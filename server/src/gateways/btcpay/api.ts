@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { GatewayError } from '../gatewayError';
-import {
-  isRefusal,
-  jsonIn,
-  sendHttpCall,
-  unusableReply,
-  type HttpCall,
-} from '../httpCall';
+import { sendJsonCall } from '../jsonCall';
 
 export interface BtcPaySettings {
   baseUrl: string;
@@ -23,41 +17,32 @@ export type BtcPayApi = <Data>(
   body?: object,
 ) => Promise<Data>;
 
-const refusalSchema = z.union([
-  z.object({ code: z.string(), message: z.string() }),
-  z
-    .array(z.object({ path: z.string(), message: z.string() }))
-    .transform(all => ({
-      code: 'invalid',
-      message: all.map(({ path, message }) => `${path}: ${message}`).join('; '),
-    })),
-]);
+const refusalSchema = z
+  .union([
+    z.object({ code: z.string(), message: z.string() }),
+    z
+      .array(z.object({ path: z.string(), message: z.string() }))
+      .transform(all => ({
+        code: 'invalid',
+        message: all
+          .map(({ path, message }) => `${path}: ${message}`)
+          .join('; '),
+      })),
+  ])
+  .transform(
+    ({ code, message }) =>
+      new GatewayError('refused', `BTCPay refused: ${message}`, code),
+  );
 
 export function btcPayApi(settings: BtcPaySettings): BtcPayApi {
-  return async (path, schema, body) => {
-    const call: HttpCall = {
+  return (path, answerSchema, body) =>
+    sendJsonCall({
       name: 'A BTCPay call',
-      method: body ? 'POST' : 'GET',
       url: `${settings.baseUrl}/api/v1${path}`,
-      headers: {
-        authorization: `token ${settings.apiKey}`,
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
+      authorization: `token ${settings.apiKey}`,
       timeoutMs: settings.timeoutMs,
-    };
-    const reply = await sendHttpCall(call);
-    const json = jsonIn(reply.bytes);
-
-    const refusal = isRefusal(reply) && refusalSchema.safeParse(json).data;
-    if (refusal) {
-      const message = `${call.name} was refused: ${refusal.message}`;
-      throw new GatewayError('refused', message, refusal.code);
-    }
-    const answer = schema.safeParse(json);
-    if (reply.status >= 300 || !answer.success) {
-      throw unusableReply(call, reply);
-    }
-    return answer.data;
-  };
+      body,
+      answerSchema,
+      refusalSchema,
+    });
 }

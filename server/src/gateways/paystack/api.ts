@@ -1,12 +1,6 @@
 import { z } from 'zod';
 import { GatewayError } from '../gatewayError';
-import {
-  isRefusal,
-  jsonIn,
-  sendHttpCall,
-  unusableReply,
-  type HttpCall,
-} from '../httpCall';
+import { sendJsonCall } from '../jsonCall';
 
 export interface PaystackSettings {
   baseUrl: string;
@@ -24,21 +18,9 @@ interface Answer<Data> {
 /** A POST when there is a body, otherwise a GET. */
 export type PaystackApi = <Data>(
   path: string,
-  dataSchema: z.ZodType<Data>,
+  answerSchema: z.ZodType<Answer<Data>>,
   body?: object,
 ) => Promise<Answer<Data>>;
-
-const answerSchema = z.object({
-  status: z.literal(true),
-  data: z.unknown(),
-  meta: z.object({ next: z.string().nullish() }).nullish(),
-});
-
-const refusalSchema = z.object({
-  status: z.literal(false),
-  message: z.string(),
-  code: z.string().nullish(),
-});
 
 // Some refusals come with only a message, so the wording is matched too.
 const KNOWN_REFUSALS: [code: string, sign: RegExp][] = [
@@ -50,45 +32,40 @@ const KNOWN_REFUSALS: [code: string, sign: RegExp][] = [
   ['no_such_account', /invalid_account_number|could not resolve account/i],
 ];
 
-function errorFor(
-  call: HttpCall,
-  { code, message }: z.infer<typeof refusalSchema>,
-): GatewayError {
-  const said = `${code} ${message}`;
-  const known = KNOWN_REFUSALS.find(([, sign]) => sign.test(said))?.[0];
-  return new GatewayError(
-    known === 'invalid_key' ? 'unavailable' : 'refused',
-    `${call.name} was refused: ${message.replace(/\d{10,}/g, '…')}`,
-    known ?? code ?? undefined,
-  );
+const refusalSchema = z
+  .object({
+    status: z.literal(false),
+    message: z.string(),
+    code: z.string().nullish(),
+  })
+  .transform(({ code, message }) => {
+    const said = `${code} ${message}`;
+    const known = KNOWN_REFUSALS.find(([, sign]) => sign.test(said))?.[0];
+    return new GatewayError(
+      known === 'invalid_key' ? 'unavailable' : 'refused',
+      `Paystack refused: ${message.replace(/\d{10,}/g, '…')}`,
+      known ?? code ?? undefined,
+    );
+  });
+
+/** Paystack's envelope around the data of one kind of reply. */
+export function answerOf<Data>(data: z.ZodType<Data>): z.ZodType<Answer<Data>> {
+  return z.object({
+    status: z.literal(true),
+    data,
+    meta: z.object({ next: z.string().nullish() }).nullish(),
+  });
 }
 
 export function paystackApi(settings: PaystackSettings): PaystackApi {
-  return async (path, dataSchema, body) => {
-    const call: HttpCall = {
+  return (path, answerSchema, body) =>
+    sendJsonCall({
       name: `Paystack ${path.split(/[/?]/)[1]} call`,
-      method: body ? 'POST' : 'GET',
       url: settings.baseUrl + path,
-      headers: {
-        authorization: `Bearer ${settings.secretKey}`,
-        accept: 'application/json',
-        ...(body && { 'content-type': 'application/json' }),
-      },
-      body: body && JSON.stringify(body),
+      authorization: `Bearer ${settings.secretKey}`,
       timeoutMs: settings.timeoutMs,
-    };
-    const reply = await sendHttpCall(call);
-    const json = jsonIn(reply.bytes);
-
-    const refusal = isRefusal(reply) && refusalSchema.safeParse(json).data;
-    if (refusal) {
-      throw errorFor(call, refusal);
-    }
-    const answer = answerSchema.safeParse(json).data;
-    const data = dataSchema.safeParse(answer?.data);
-    if (reply.status >= 300 || !data.success) {
-      throw unusableReply(call, reply);
-    }
-    return { data: data.data, meta: answer?.meta };
-  };
+      body,
+      answerSchema,
+      refusalSchema,
+    });
 }

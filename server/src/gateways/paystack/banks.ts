@@ -1,7 +1,7 @@
 import type { Bank } from '@rumfa/contract';
 import { z } from 'zod';
 import { GatewayError } from '../gatewayError';
-import type { PaystackApi } from './api';
+import { answerOf, type PaystackApi } from './api';
 import { recordIdSchema } from './records';
 
 interface ListedBank extends Bank {
@@ -36,7 +36,7 @@ async function fetchRows(api: PaystackApi): Promise<Rows> {
     perPage: '100',
   });
   for (let page = 0; page < MAX_PAGES; page++) {
-    const { data, meta } = await api(`/bank?${query}`, rowsSchema);
+    const { data, meta } = await api(`/bank?${query}`, answerOf(rowsSchema));
     rows.push(...data);
     if (!meta?.next) {
       break;

@@ -5,7 +5,12 @@ import type {
   PaymentProcessor,
   ProcessorRefund,
 } from '../paymentProcessor';
-import { paystackApi, type PaystackApi, type PaystackSettings } from './api';
+import {
+  answerOf,
+  paystackApi,
+  type PaystackApi,
+  type PaystackSettings,
+} from './api';
 import { bankDirectory } from './banks';
 import {
   chargeSchema,
@@ -20,24 +25,29 @@ type Banks = ReturnType<typeof bankDirectory>;
 
 const REFUNDS_PER_PAGE = 50;
 
-const checkoutSchema = z.object({
-  authorization_url: z.url({ protocol: /^https?$/ }),
-});
-const accountSchema = z.object({ account_name: z.string().trim().min(1) });
-const recipientSchema = z.object({ recipient_code: z.string().min(1) });
-const refundsSchema = z.array(listedRefundSchema);
+const checkoutAnswer = answerOf(
+  z.object({ authorization_url: z.url({ protocol: /^https?$/ }) }),
+);
+const accountAnswer = answerOf(
+  z.object({ account_name: z.string().trim().min(1) }),
+);
+const recipientAnswer = answerOf(z.object({ recipient_code: z.string() }));
+const chargeAnswer = answerOf(chargeSchema);
+const transferAnswer = answerOf(transferSchema);
+const refundAnswer = answerOf(refundSchema);
+const refundsAnswer = answerOf(z.array(listedRefundSchema));
 
 function chargeCalls(
   api: PaystackApi,
 ): Calls<'startCharge' | 'findCharge' | 'findChargeById'> {
   const find = (path: string, key: string): Promise<Charge | null> =>
-    api(`${path}/${encodeURIComponent(key)}`, chargeSchema).then(
+    api(`${path}/${encodeURIComponent(key)}`, chargeAnswer).then(
       ({ data }) => data,
       nullIfRefused('not_found'),
     );
   return {
     async startCharge(charge) {
-      const { data } = await api('/transaction/initialize', checkoutSchema, {
+      const { data } = await api('/transaction/initialize', checkoutAnswer, {
         reference: charge.reference,
         amount: charge.amountKobo,
         currency: 'NGN',
@@ -66,13 +76,13 @@ function accountCalls(
         account_number: accountNumber,
         bank_code: bankCode,
       });
-      return api(`/bank/resolve?${query}`, accountSchema).then(
+      return api(`/bank/resolve?${query}`, accountAnswer).then(
         ({ data }) => data.account_name,
         nullIfRefused('no_such_account'),
       );
     },
     async createRecipient(account) {
-      const { data } = await api('/transferrecipient', recipientSchema, {
+      const { data } = await api('/transferrecipient', recipientAnswer, {
         type: 'nuban',
         name: account.accountName,
         account_number: account.accountNumber,
@@ -89,7 +99,7 @@ function transferCalls(
 ): Calls<'sendTransfer' | 'findTransfer'> {
   return {
     async sendTransfer(transfer) {
-      const { data } = await api('/transfer', transferSchema, {
+      const { data } = await api('/transfer', transferAnswer, {
         source: 'balance',
         reference: transfer.reference,
         amount: transfer.amountKobo,
@@ -102,7 +112,7 @@ function transferCalls(
     findTransfer: reference =>
       api(
         `/transfer/verify/${encodeURIComponent(reference)}`,
-        transferSchema,
+        transferAnswer,
       ).then(({ data }) => data, nullIfRefused('not_found')),
   };
 }
@@ -113,7 +123,7 @@ function refundCalls(
 ): Calls<'createRefund' | 'listRefunds' | 'sendRefundToAccount'> {
   return {
     async createRefund({ chargeId, amountKobo, note }) {
-      const { data } = await api('/refund', refundSchema, {
+      const { data } = await api('/refund', refundAnswer, {
         transaction: chargeId,
         amount: amountKobo,
         merchant_note: note,
@@ -128,7 +138,7 @@ function refundCalls(
       });
       for (let page = 1; ; page++) {
         const path = `/refund?${query}&page=${page}`;
-        const { data } = await api(path, refundsSchema);
+        const { data } = await api(path, refundsAnswer);
         // Another charge's refund, taken for ours, would leave a buyer unpaid.
         for (const { transaction, ...refund } of data) {
           if (transaction === chargeId) {
@@ -147,7 +157,7 @@ function refundCalls(
       }
       const { data } = await api(
         `/refund/retry_with_customer_details/${encodeURIComponent(refundId)}`,
-        refundSchema,
+        refundAnswer,
         {
           refund_account_details: {
             currency: 'NGN',
