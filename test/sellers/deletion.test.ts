@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
 import { auditBooks } from '../../server/src/features/audit';
+import { startChannelServer } from '../channels/support';
 import { DAYS, MINUTES, newPhone } from '../support/market';
-import { startTestServer } from '../support/testServer';
 import { statusOf, upload } from './pictures';
 import { listenAs } from './sockets';
 
-const server = await startTestServer();
+const server = await startChannelServer();
 const { anyone, ctx } = server;
 const DELETION = '/api/account/deletion';
 afterEach(() => server.standIns.reset());
@@ -185,6 +185,17 @@ test('every name, number and photo is erased, and the ledger is not', async () =
     .execute();
   expect(postings).toContainEqual({ amountKobo: 5760_00 });
   expect(await auditBooks(server.ctx.db)).toEqual([]);
+});
+
+test('Meta and Google tokens go with the account', async () => {
+  const seller = await server.newSeller();
+  await seller.link('meta');
+  await seller.link('google');
+  expect(await tablesHolding(seller.store.id)).toContain('channel_links');
+
+  await seller.post(DELETION);
+  await server.advance(2 * MINUTES);
+  expect(await tablesHolding(seller.store.id)).toEqual(['balances', 'stores']);
 });
 
 test('the number can start afresh, but the old handle goes to nobody', async () => {

@@ -189,6 +189,20 @@ describe('editing a store', () => {
     expect((await seller.tryOrder(lines)).body.ref).toBeDefined();
   });
 
+  test('a suspended store says so, and its owner cannot reopen it', async () => {
+    const seller = await server.newSeller();
+    await server.ctx.db
+      .updateTable('stores')
+      .set({ suspendedAt: server.clock.now() })
+      .where('id', '=', seller.store.id)
+      .execute();
+
+    expect(
+      (await seller.patch('/api/store', { paused: false })).suspended,
+    ).toBe(true);
+    expect((await shopOf(seller)).closedNotice).toContain('suspended');
+  });
+
   test('outside its hours a store says when it opens, in Lagos time', async () => {
     const seller = await server.newSeller();
     async function noticeWith(weekday, opens, closes) {

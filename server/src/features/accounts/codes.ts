@@ -15,7 +15,7 @@ const reasons = {
   find_order: 'to find your orders',
   reviewer: 'to open the review desk',
 };
-export type CodePurpose = keyof typeof reasons;
+type CodePurpose = keyof typeof reasons;
 
 export function addressOf({ phone, email }: Contact): string {
   return phone ?? email ?? '';

@@ -3,7 +3,7 @@ import { forgetOldCodes } from './codes';
 import { codeRoutes, sessionRoutes } from './routes';
 import { endIdleSessions, sellerRooms } from './sessions';
 
-export { checkCode, sendCode, type CodePurpose } from './codes';
+export { checkCode, sendCode } from './codes';
 export { contactOf, getSeller, signIn } from './sellers';
 export { endSessionsOf, joinStoreRoom, requireSeller } from './sessions';
 

@@ -2,6 +2,7 @@ import type { CodeProof, Contact, Seller } from '@rumfa/contract';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { SellersTable } from '../../db/tables/accounts';
+import { inTransaction } from '../../db/transaction';
 import { addressOf, checkCode } from './codes';
 import { startSession } from './sessions';
 
@@ -17,13 +18,19 @@ export async function signIn(
 ): Promise<{ token: string; seller: Seller }> {
   await checkCode(ctx, 'sign_in', contact, code);
   const authId = addressOf(contact);
-  const row = await ctx.db
-    .insertInto('sellers')
-    .values({ ...contact, authId, createdAt: ctx.clock.now() })
-    .onConflict(existing => existing.column('authId').doUpdateSet({ authId }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { token: await startSession(ctx, row.id), seller: presentSeller(row) };
+  // The row stays locked, so an erasure cannot miss the new session.
+  return inTransaction(ctx, async tx => {
+    const row = await tx.db
+      .insertInto('sellers')
+      .values({ ...contact, authId, createdAt: tx.now })
+      .onConflict(existing => existing.column('authId').doUpdateSet({ authId }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return {
+      token: await startSession(tx, row.id),
+      seller: presentSeller(row),
+    };
+  });
 }
 
 export async function getSeller(ctx: Context, id: string): Promise<Seller> {

@@ -15,7 +15,7 @@ import { isUrgent } from './reminderWording';
 
 const UNSEEN_FOR_MS = 2 * MINUTE_MS;
 
-export interface NewAlert extends EventAlert {
+interface NewAlert extends EventAlert {
   storeId: string;
   kind: AlertKind;
   orderRef?: string | null;

@@ -17,7 +17,7 @@ export interface Wording {
   smsText: string;
 }
 
-export interface Notice extends Wording {
+interface Notice extends Wording {
   phone?: string | null;
   email?: string | null;
 }

@@ -3,8 +3,8 @@ import { deliveryJobs } from './delivery';
 import { remindSellers } from './reminders';
 import { alertRoutes } from './routes';
 
-export { alertSeller, markAlertsSeen, type NewAlert } from './alerts';
-export { sendNotice, sendSellerNotice, type Notice } from './delivery';
+export { alertSeller, markAlertsSeen } from './alerts';
+export { sendNotice, sendSellerNotice } from './delivery';
 
 export const noticesFeature: Feature = {
   sellerRoutes: alertRoutes,

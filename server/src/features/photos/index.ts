@@ -9,7 +9,7 @@ export {
   previewPhotoUrl,
 } from './addresses';
 export { clearUnusedPhotos, type DuePhoto } from './clearing';
-export { photoIdsOf, savePhoto, type PhotoOwner } from './library';
+export { photoIdsOf, savePhoto } from './library';
 
 export const photosFeature: Feature = {
   routes: photoRoutes,

@@ -9,7 +9,7 @@ import { webpKey } from './files';
 import { sizesOf } from './images';
 
 /** A seller's photos are public; an order's are private evidence. */
-export type PhotoOwner = { sellerId: string } | { orderId: string };
+type PhotoOwner = { sellerId: string } | { orderId: string };
 
 /** Checks, rate-limits and stores an upload. Call it outside a transaction. */
 export async function savePhoto(

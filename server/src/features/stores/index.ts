@@ -5,7 +5,6 @@ import { bankRoutes, storeRoutes } from './routes';
 export { listBanks, resolveAccountName } from './banks';
 export { storeIdByHandle } from './handles';
 export { announceChange, payoutAccountChanged, storeChanged } from './jobs';
-export { presentStorefront, storefrontColumns } from './present';
 export { getStore, getStorefront, getStorefrontById } from './reading';
 
 export const storesFeature: Feature = {
