@@ -12,6 +12,13 @@ import { startRuntime } from './support/startRuntime';
 
 const selectDrafts = (state: RootState) => state.lastResults.drafts;
 
+// The same change under a mark of its own, since a restoring action is not saved.
+const restored: any = (payload: any) => ({
+  ...lastResultsChanged(payload),
+  meta: 'restored',
+});
+restored.match = (action: any) => action.meta === 'restored';
+
 areas.push({
   kept: [
     keptState({
@@ -23,7 +30,7 @@ areas.push({
         name: 'drafts',
         results,
       })),
-      restored: lastResultsChanged,
+      restored,
     }),
   ],
 });
