@@ -23,3 +23,9 @@ test('typed text loses what cannot be stored and keeps the rest', () => {
 test('initials come from the first two words', () => {
   expect(initialsOf('ọjà & sons stores')).toBe('ỌS');
 });
+
+test('a long stack of accents is dropped before it is normalised', () => {
+  const stacked = `Ọ̀la${'\u0301\u0323'.repeat(160_000)}`;
+
+  expect(lineSchema(80, 'Enter a name').parse(stacked)).toBe('Ọ̀la');
+});

@@ -26,11 +26,18 @@ export function foldText(text: string): string {
 // Control characters and half emoji cannot be stored, mailed or exported.
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/gu;
 
+// No script stacks this many accents, and normalising a long run takes seconds.
+const STACKED_ACCENTS = /\p{M}{32}/gu;
+
+function storable(typed: string): string {
+  return typed.replace(UNSTORABLE, '').replace(STACKED_ACCENTS, '').normalize();
+}
+
 /** Text that a person typed, which may run over several lines. */
 export function paragraphSchema(maxLength: number): z.ZodString {
   return z
     .string('Fill this in')
-    .overwrite(typed => typed.replace(UNSTORABLE, '').normalize().trim())
+    .overwrite(typed => storable(typed).trim())
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 
@@ -38,9 +45,7 @@ export function paragraphSchema(maxLength: number): z.ZodString {
 export function lineSchema(maxLength: number, whenEmpty: string): z.ZodString {
   return z
     .string(whenEmpty)
-    .overwrite(typed =>
-      typed.replace(UNSTORABLE, '').replace(/\s+/g, ' ').normalize().trim(),
-    )
+    .overwrite(typed => storable(typed).replace(/\s+/g, ' ').trim())
     .min(1, whenEmpty)
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
