@@ -3,9 +3,36 @@ create function lagos_day(instant timestamptz) returns date
   language sql immutable parallel safe
   return (instant at time zone interval '1 hour')::date;
 
-create index orders_sold on orders (store_id, paid_at) include (id, total_kobo)
+create index orders_sold on orders (store_id, paid_at) include (total_kobo)
   where paid_at is not null and status <> 'refunded';
-create index order_lines_by_item on order_lines (item_id) include (order_id, qty);
+
+-- Only ever added to, so sales wait for no lock here: a refund is a negative row.
+create table item_sales (
+  item_id uuid not null,
+  day date not null,
+  units integer not null
+);
+create index on item_sales (item_id, day, units);
+
+create function sale_day(status text, paid_at timestamptz) returns date
+  language sql immutable
+  return case when status <> 'refunded' then lagos_day(paid_at) end;
+
+create function note_changed_sale() returns trigger language plpgsql as $$
+begin
+  insert into item_sales
+  select item_id, day, qty * sign
+  from order_lines, (values
+    (sale_day(old.status, old.paid_at), -1), (sale_day(new.status, new.paid_at), 1)
+  ) change (day, sign)
+  where order_id = new.id and item_id is not null and day is not null;
+  return null;
+end $$;
+
+create trigger note_changed_sale after update on orders for each row
+  when (old.paid_at is distinct from new.paid_at
+    or (old.status = 'refunded') <> (new.status = 'refunded'))
+  execute function note_changed_sale();
 
 -- Each view of an item, or order for it, until it is counted into item_interest.
 -- A buyer key is a browser's or phone's anonymous key, or a phone number.
@@ -45,8 +72,12 @@ create table visited_stores (store_id uuid primary key);
 create function note_ordered_items() returns trigger language plpgsql as $$
 begin
   with placed as (
-    select store_id, item_id, buyer_phone, viewer_key, created_at, seq
+    select store_id, item_id, buyer_phone, viewer_key, created_at, seq, qty,
+      sale_day(status, paid_at) as sold_on
     from ordered join orders on orders.id = ordered.order_id
+  ), sold as (
+    insert into item_sales select item_id, sold_on, qty
+    from placed where item_id is not null and sold_on is not null
   ), noted as (
     insert into view_events
     select store_id, item_id, buyer_phone, created_at

@@ -7,6 +7,7 @@ interface Interest {
 }
 
 export interface InsightsTables {
+  itemSales: { itemId: string; day: string; units: number };
   viewEvents: Interest & { at: Date };
   knownViewers: {
     storeId: string;

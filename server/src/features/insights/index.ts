@@ -1,5 +1,5 @@
 import type { Feature } from '../../feature';
-import { countWaitingInterest, forgetOldInterest } from './interest';
+import { countWaitingInterest, forgetOldDays } from './interest';
 import { addInsightsRoute, addViewRoute } from './routes';
 import { flushViews } from './views';
 
@@ -16,7 +16,7 @@ export const insightsFeature: Feature = {
       run: ctx => flushViews(ctx).then(() => 0),
     },
     { name: 'interest', everySeconds: 10, run: countWaitingInterest },
-    { name: 'old interest', everySeconds: 6 * 3600, run: forgetOldInterest },
+    { name: 'old insights', everySeconds: 6 * 3600, run: forgetOldDays },
   ],
   close: flushViews,
 };

@@ -81,10 +81,13 @@ export async function countWaitingInterest(ctx: Context): Promise<number> {
   return waiting.length === STORES_AT_ONCE ? waiting.length : 0;
 }
 
-export async function forgetOldInterest(ctx: Context): Promise<number> {
-  const { numDeletedRows } = await ctx.db
+/** Drops what no window reaches back to. */
+export async function forgetOldDays(ctx: Context): Promise<number> {
+  const oldest = lagosDay(later(ctx.clock.now(), -KEPT_MS));
+  await ctx.db
     .deleteFrom('itemInterest')
-    .where('lastDay', '<', lagosDay(later(ctx.clock.now(), -KEPT_MS)))
-    .executeTakeFirst();
-  return Number(numDeletedRows);
+    .where('lastDay', '<', oldest)
+    .execute();
+  await ctx.db.deleteFrom('itemSales').where('day', '<', oldest).execute();
+  return 0;
 }

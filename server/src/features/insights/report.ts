@@ -9,18 +9,18 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { countInterest } from './interest';
-import { isSaleOf, salesByDay, sumSales } from './sales';
+import { salesByDay, sumSales } from './sales';
 import { flushViews } from './views';
 
 const TOP_PRODUCTS = 10;
 
 type TopProduct = Insights['topProducts'][number];
 
-/** The items that most buyers viewed or ordered on two or more days since `from`. */
+/** The items that most buyers viewed or ordered on two or more days. */
 async function topProductsSince(
   ctx: Context,
   storeId: string,
-  from: Date,
+  firstDay: string,
 ): Promise<TopProduct[]> {
   await flushViews(ctx);
   await countInterest(ctx, [storeId]);
@@ -29,21 +29,18 @@ async function topProductsSince(
       select item_id, name, repeat_buyers
       from (
         select item_id, count(*) as repeat_buyers from item_interest
-        where store_id = ${storeId} and earlier_day >= ${lagosDay(from)}
+        where store_id = ${storeId} and earlier_day >= ${firstDay}
         group by item_id
       ) repeated join items on items.id = item_id
       where items.store_id = ${storeId} and deleted_at is null
       order by repeat_buyers desc, name, item_id
       limit ${sql.lit(TOP_PRODUCTS)}
-    ), sold as materialized (
-      select item_id, sum(qty) as units
-      from order_lines join orders on orders.id = order_id
-      where item_id = any(array(select item_id from top))
-        and ${isSaleOf(storeId)} and paid_at >= ${from}
-      group by item_id
     )
-    select top.*, coalesce(units, 0) as units_sold
-    from top left join sold using (item_id)
+    select top.*, (
+      select coalesce(sum(units), 0) from item_sales
+      where item_id = top.item_id and day >= ${firstDay}
+    ) as units_sold
+    from top
     order by repeat_buyers desc, name, item_id
   `.execute(ctx.db);
   return rows;
@@ -60,7 +57,7 @@ export async function getInsights(
   );
   const [sales, topProducts] = await Promise.all([
     salesByDay(ctx, storeId, bothPeriods),
-    topProductsSince(ctx, storeId, from),
+    topProductsSince(ctx, storeId, lagosDay(from)),
   ]);
   const current = sales.slice(length);
   return {

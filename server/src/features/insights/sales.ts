@@ -1,5 +1,5 @@
 import { startOfLagosDay, type Sales } from '@rumfa/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 
 interface DaySales {
@@ -8,12 +8,10 @@ interface DaySales {
   orderCount: number;
 }
 
-/** An order is a sale on the day it was paid, unless it has been refunded. */
-export function isSaleOf(storeId: string): RawBuilder<boolean> {
-  return sql`orders.store_id = ${storeId} and status <> 'refunded'`;
-}
-
-/** The sales of each Lagos day that starts at one of these instants. */
+/**
+ * The sales of each Lagos day that starts at one of these instants. An order
+ * counts on the day it was paid, unless it has been refunded.
+ */
 export async function salesByDay(
   ctx: Context,
   storeId: string,
@@ -24,7 +22,7 @@ export async function salesByDay(
     from unnest(${starts}::timestamptz[]) start, lateral (
       select coalesce(sum(total_kobo), 0) as revenue_kobo, count(*) as order_count
       from orders
-      where ${isSaleOf(storeId)}
+      where store_id = ${storeId} and status <> 'refunded'
         and paid_at >= start and paid_at < start + interval '24 hours'
     ) sold
     order by start
