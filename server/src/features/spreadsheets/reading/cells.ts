@@ -15,6 +15,7 @@ const EXCEL_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 const figure = z
   .string()
+  .max(40, { error: 'That is too long for a number', abort: true })
   .normalize('NFKC')
   .overwrite(cell => (EXPONENT_FORM.test(cell) ? String(Number(cell)) : cell));
 

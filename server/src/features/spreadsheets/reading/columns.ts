@@ -43,10 +43,12 @@ export type Field = keyof typeof TITLES;
 /** Where each field is. Only `option` can span columns, like Size and Colour. */
 export type Columns = Partial<Record<Field, number[]>>;
 
+export function titleOf(cell: string): string {
+  return cell.trim().slice(0, MAX_TITLE_LENGTH);
+}
+
 function plainTitle(cell: string): string {
-  const words = cell
-    .slice(0, MAX_TITLE_LENGTH)
-    .replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
+  const words = titleOf(cell).replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
   return foldText(words).replace(
     /(?: in)? (?:n|ngn|naira|pcs|pieces|units)$/,
     '',

@@ -1,6 +1,6 @@
 import { MAX_IMPORT_ROWS } from '@rumfa/contract';
 import { invalid } from '../../../http/refusal';
-import { findHeader, readColumns, type Columns } from './columns';
+import { findHeader, readColumns, titleOf, type Columns } from './columns';
 import { readCsv } from './csv';
 import { isWorkbook, readWorkbook } from './excel';
 import { noHeader, tooManyRows } from './refusals';
@@ -51,7 +51,7 @@ export async function readTable(bytes: Buffer): Promise<Table> {
     throw noHeader();
   }
   const headerRow = findHeader(sheet.rows) + 1;
-  const header = sheet.rows[headerRow - 1]?.map(title => title.trim()) ?? [];
+  const header = sheet.rows[headerRow - 1]?.map(titleOf) ?? [];
   const lines = sheet.rows
     .map((cells, index) => ({ row: index + 1, cells }))
     .filter(
