@@ -1,3 +1,4 @@
+import { lineSchema } from '@rumfa/contract';
 import { z } from 'zod';
 import type { Db } from '../../server/src/db/connection';
 import { conflict, invalid, notFound } from '../../server/src/http/refusal';
@@ -19,7 +20,7 @@ type Control = (tools: DevTools, body: unknown) => Promise<unknown>;
 
 const TEN_YEARS = 3650 * 24 * 3600;
 
-const refSchema = z.string('Enter an order reference').trim();
+const refSchema = lineSchema(40, 'Enter an order reference');
 const countSchema = z.coerce.number('Enter a whole number').int().min(0);
 
 function control<Shape extends z.ZodRawShape>(
@@ -140,7 +141,12 @@ export const controls: Record<string, Control> = {
   ),
   reset: control({}, ({ standIns }) => standIns.reset()),
   clock: control(
-    { advanceSeconds: z.coerce.number().min(0).max(TEN_YEARS) },
+    {
+      advanceSeconds: z.coerce
+        .number('Enter the seconds to move forward')
+        .min(0)
+        .max(TEN_YEARS),
+    },
     async (tools, { advanceSeconds }) => {
       // Work already under way belongs to the time before the jump.
       await tools.drain();

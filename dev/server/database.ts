@@ -1,5 +1,9 @@
+import { rm } from 'node:fs/promises';
 import { userInfo } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
+
+const DATA_FOLDER = join(import.meta.dirname, '../../.data');
 
 export function devDatabaseUrl(): string {
   const url = new URL(
@@ -15,9 +19,12 @@ export function withDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
+function nameIn(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 function quotedName(databaseUrl: string): string {
-  const { pathname } = new URL(databaseUrl);
-  return pg.escapeIdentifier(decodeURIComponent(pathname.slice(1)));
+  return pg.escapeIdentifier(nameIn(databaseUrl));
 }
 
 async function runOnce<Row extends pg.QueryResultRow>(
@@ -60,23 +67,30 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
+/**
+ * Where a database's photos and stand-in records are kept. Its oid changes
+ * when it is dropped and made again under the same name.
+ */
+export async function dataPlaceOf(
+  databaseUrl: string,
+): Promise<{ parent: string; oid: string }> {
+  const name = nameIn(databaseUrl);
+  const [row] = await runOnce<{ cluster: string; oid: number | null }>(
+    withDatabaseName(databaseUrl, 'postgres'),
+    `select system_identifier::text as cluster, oid from pg_control_system()
+     left join pg_database on datname = ${pg.escapeLiteral(name)}`,
+  );
+  return {
+    parent: join(DATA_FOLDER, `${encodeURIComponent(name)}-${row?.cluster}`),
+    oid: String(row?.oid),
+  };
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runOnce(
     withDatabaseName(databaseUrl, 'postgres'),
     `drop database if exists ${quotedName(databaseUrl)} with (force)`,
   );
-}
-
-type DatabaseIdentity = Record<'cluster' | 'name' | 'oid', string>;
-
-/** The oid changes when a database is dropped and made again. */
-export async function identifyDatabase(
-  databaseUrl: string,
-): Promise<DatabaseIdentity> {
-  const [identity] = await runOnce<DatabaseIdentity>(
-    databaseUrl,
-    `select system_identifier::text as cluster, datname as name, oid::text
-     from pg_database, pg_control_system() where datname = current_database()`,
-  );
-  return identity as DatabaseIdentity;
+  const { parent } = await dataPlaceOf(databaseUrl);
+  await rm(parent, { recursive: true, force: true });
 }

@@ -17,7 +17,7 @@ import { createDevClock, type DevClock } from './clock';
 import { ensureDatabase } from './database';
 import { keptData, passingData } from './keptData';
 import { addDevRoutes } from './routes';
-import { drain, settle } from './settle';
+import { drain, settle, sharingRuns } from './settle';
 
 export const DEV_REVIEWER = 'reviewer@example.com';
 
@@ -101,7 +101,7 @@ async function assemble(
     clock,
     standIns,
     guide: { logins: [] },
-    drain: () => drain(server.ctx.db, standIns),
+    drain: sharingRuns(() => drain(server.ctx.db, standIns)),
     settle: () => settle(server, standIns),
   };
   const files = createDiskStorage(data.photoFolder);

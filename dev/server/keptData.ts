@@ -6,7 +6,7 @@ import {
   tablesInMemory,
   type OpenTable,
 } from '../standIns/tables';
-import { identifyDatabase } from './database';
+import { dataPlaceOf } from './database';
 
 /** What a dev server holds outside its database. */
 export interface DevData {
@@ -14,8 +14,6 @@ export interface DevData {
   openTable: OpenTable;
   close(): void | Promise<void>;
 }
-
-const DATA_FOLDER = join(import.meta.dirname, '../../.data');
 
 const removeFolder = (path: string): Promise<void> =>
   rm(path, { recursive: true, force: true });
@@ -31,8 +29,7 @@ export async function passingData(): Promise<DevData> {
 
 /** Lasts as long as the database: one made anew under its name starts empty. */
 export async function keptData(databaseUrl: string): Promise<DevData> {
-  const { cluster, name, oid } = await identifyDatabase(databaseUrl);
-  const parent = join(DATA_FOLDER, `${encodeURIComponent(name)}-${cluster}`);
+  const { parent, oid } = await dataPlaceOf(databaseUrl);
   const folder = join(parent, oid);
   await mkdir(folder, { recursive: true });
   for (const other of await readdir(parent)) {

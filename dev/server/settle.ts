@@ -71,6 +71,20 @@ export function drain(
   });
 }
 
+/** Callers that come during a run share the next one, so load adds no polling. */
+export function sharingRuns(
+  run: () => Promise<unknown>,
+): () => Promise<unknown> {
+  let running: Promise<unknown> = Promise.resolve();
+  let next: Promise<unknown> | undefined;
+  const start = (): Promise<unknown> => {
+    next = undefined;
+    running = run();
+    return running;
+  };
+  return () => (next ??= running.then(start, start));
+}
+
 /** Runs all that is due. A failing job or webhook gets one more try. */
 export async function settle(
   { ctx: { db }, background }: RumfaServer,

@@ -1,22 +1,29 @@
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { dropDatabase, ensureDatabase } from '../../dev/server/database';
+import {
+  dataPlaceOf,
+  dropDatabase,
+  withDatabaseName,
+} from '../../dev/server/database';
 import { startDevServer } from '../../dev/server/devServer';
-import { keptData } from '../../dev/server/keptData';
 import { newTestDatabaseUrl } from '../support/database';
 import { DAYS, marketAt } from '../support/market';
 
-async function newDatabase() {
+function newDatabase() {
   const databaseUrl = newTestDatabaseUrl();
-  await ensureDatabase(databaseUrl);
-  const { photoFolder, close } = await keptData(databaseUrl);
   onTestFinished(async () => {
-    await close();
-    await rm(join(photoFolder, '../..'), { recursive: true });
     await dropDatabase(databaseUrl);
+    expect(existsSync((await dataPlaceOf(databaseUrl)).parent)).toBe(false);
   });
   return databaseUrl;
+}
+
+async function dropByHand(databaseUrl: string) {
+  const client = new pg.Client(withDatabaseName(databaseUrl, 'postgres'));
+  await client.connect();
+  await client.query(`drop database ${new URL(databaseUrl).pathname.slice(1)}`);
+  await client.end();
 }
 
 async function start(databaseUrl: string) {
@@ -30,7 +37,7 @@ async function start(databaseUrl: string) {
 }
 
 test('payments, photos and the clock last exactly as long as their database', async () => {
-  const databaseUrl = await newDatabase();
+  const databaseUrl = newDatabase();
   const first = await start(databaseUrl);
   const later = await first.advance(5 * DAYS);
   const seller = await first.newSeller();
@@ -46,7 +53,7 @@ test('payments, photos and the clock last exactly as long as their database', as
   expect(String(await restarted.files.get('kept.jpg'))).toBe('photo');
   await restarted.close();
 
-  await dropDatabase(databaseUrl);
+  await dropByHand(databaseUrl);
   const fresh = await start(databaseUrl);
   expect((await fresh.processor()).charges).toEqual([]);
   expect(+fresh.clock.now()).toBeLessThan(+later);
@@ -54,7 +61,7 @@ test('payments, photos and the clock last exactly as long as their database', as
 });
 
 test('two dev servers on one database share payments, the outbox and the clock', async () => {
-  const databaseUrl = await newDatabase();
+  const databaseUrl = newDatabase();
   const [one, other] = await Promise.all([
     start(databaseUrl),
     start(databaseUrl),

@@ -221,3 +221,17 @@ test('a refund that needs an account goes on once it has one', async () => {
     { fault: 'refused' },
   );
 });
+
+test("the stand-in's webhooks pass under both signature schemes", async () => {
+  standIn.webhooks.mode = 'hold';
+  const charge = await paidCharge();
+  const { body } = standIn.webhooks.held.pop()!;
+  const headers = standIn.webhooks.sign(body);
+  for (const signingSecret of [undefined, standIn.signingSecret]) {
+    const { readWebhook } = createPaystack({ ...settings, signingSecret });
+    expect(readWebhook(Buffer.from(body), headers, new Date())).toEqual({
+      kind: 'charge',
+      charge,
+    });
+  }
+});

@@ -14,12 +14,7 @@ import {
   type Statement,
 } from './books';
 import { stepChargeback, type ChargebackStep } from './chargebacks';
-import {
-  declineCharge,
-  payCharge,
-  rejectBankTransfer,
-  type Payment,
-} from './charges';
+import { payCharge, rejectBankTransfer, type Payment } from './charges';
 import { checkoutPages } from './checkoutPages';
 import { endRefund, type RefundEnding } from './refunds';
 import { endTransfer, type TransferEnding } from './transfers';
@@ -39,7 +34,6 @@ export interface PaystackStandIn {
   statement(): Statement;
   findCharge(reference: string): ChargeRow | undefined;
   pay(reference: string, payment?: Payment): void;
-  decline(reference: string): void;
   rejectBankTransfer(reference: string, amountKobo: number): void;
   chargeback(reference: string, step: ChargebackStep): void;
   endTransfer(reference: string, ending: TransferEnding): void;
@@ -101,7 +95,6 @@ export async function startPaystackStandIn(
     statement: () => statementOf(books),
     findCharge: reference => books.charges.get(reference),
     pay: payCharge.bind(null, books),
-    decline: declineCharge.bind(null, books),
     rejectBankTransfer: rejectBankTransfer.bind(null, books),
     chargeback: stepChargeback.bind(null, books),
     endTransfer: endTransfer.bind(null, books),
