@@ -169,13 +169,11 @@ test('a problem is reported with a photo that the browser shrinks', async ({
     await drawJpeg(3000, 2000),
     Buffer.alloc(10 * 2 ** 20),
   ]);
-  await page
-    .getByLabel('Photos')
-    .setInputFiles({
-      name: 'torn.jpg',
-      mimeType: 'image/jpeg',
-      buffer: overTheLimit,
-    });
+  await page.getByLabel('Photos').setInputFiles({
+    name: 'torn.jpg',
+    mimeType: 'image/jpeg',
+    buffer: overTheLimit,
+  });
   await button(page, 'Send report').click();
   await expect(page.getByLabel('Send photo 1')).toBeChecked();
   await expect(page.getByLabel('What went wrong?')).toBeFocused();

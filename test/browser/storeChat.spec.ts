@@ -60,7 +60,7 @@ test('chat loads when opened, and the assistant answers until the seller joins',
   await expect(
     page.getByRole('button', { name: 'Chat with the store' }),
   ).toBeFocused();
-  await page.goto(seller.store.url);
+  await page.getByRole('link', { name: 'Back to the store' }).click();
   await openChat(page);
   await expect(bodies(page)).toHaveText([
     'hw much',

@@ -21,8 +21,13 @@ export function Timeline({
 }): VNode {
   return (
     <ol class="timeline typed">
-      {order.timeline.map(({ status, title, note, at }) => (
-        <li class={`done ${status}`}>
+      {order.timeline.map(({ status, title, note, at }, index) => (
+        <li
+          class={`done ${status}`}
+          aria-current={
+            index === order.timeline.length - 1 ? 'step' : undefined
+          }
+        >
           <span class="marker">
             <Icon name={setbackIcons[status] ?? 'check'} />
           </span>
@@ -34,10 +39,9 @@ export function Timeline({
         </li>
       ))}
       {order.stepsAhead.map((title, index) => (
-        <li aria-current={index === 0 ? 'step' : undefined}>
+        <li>
           <span class="marker" />
-          <span class="unseen">Still to come: </span>
-          {title}
+          {index === 0 ? 'Next' : 'Then'}: {title.toLowerCase()}
         </li>
       ))}
     </ol>

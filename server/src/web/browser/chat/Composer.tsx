@@ -9,6 +9,14 @@ interface ComposerProps {
   onSend(message: NewMessage): Promise<void>;
 }
 
+/** `crypto.randomUUID` is missing from older in-app browsers. */
+function newMessageId(): string {
+  return [...crypto.getRandomValues(new Uint8Array(32))]
+    .map(byte => (byte % 16).toString(16))
+    .join('')
+    .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
 export function Composer({ live, onSend }: ComposerProps): VNode {
   const [text, setText] = useState('');
   const [fault, setFault] = useState('');
@@ -25,7 +33,7 @@ export function Composer({ live, onSend }: ComposerProps): VNode {
       return;
     }
     if (unanswered.current?.body !== text) {
-      unanswered.current = { id: crypto.randomUUID(), body: text };
+      unanswered.current = { id: newMessageId(), body: text };
     }
     setBusy(true);
     setFault('');

@@ -10,6 +10,7 @@ function showAmounts(): void {
     const { kobo } = readPricedChoice(choice?.value);
     if (kobo !== undefined) {
       shown.textContent = formatNaira(Number(plus) + kobo);
+      shown.parentElement!.querySelector('[data-unchosen]')?.remove();
     }
   }
 }

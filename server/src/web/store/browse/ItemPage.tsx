@@ -48,9 +48,6 @@ function ItemFacts({ item }: { item: ShopItem }): VNode {
           </span>
         )}
       </p>
-      {item.description && (
-        <p class="description written">{item.description}</p>
-      )}
     </div>
   );
 }
@@ -85,6 +82,12 @@ export function ItemPage({
           <div class="stack">
             <ItemFacts item={item} />
             {item.stock !== 0 && <ItemForm {...props} />}
+            {item.description && (
+              <section class="card stack item-facts">
+                <h2>Description</h2>
+                <p class="description typed written">{item.description}</p>
+              </section>
+            )}
             <ProtectionNotice isProtected={item.protectDefault} />
             <ItemActions {...props} />
           </div>

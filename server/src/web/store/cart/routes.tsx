@@ -15,9 +15,12 @@ export function cartRoutes(app: Routes, ctx: Context): void {
 
   app.get('/s/:handle/cart', options, async ({ params }, reply) => {
     const visit = await startVisit(ctx, reply, params.handle);
-    return reply.page(
-      <CartPage visit={visit} quote={await quoteVisit(ctx, visit)} />,
-    );
+    const quote = await quoteVisit(ctx, visit);
+    if (quote?.lines.length === 0) {
+      // The page names what has gone; once is enough.
+      saveCart(ctx, reply, visit, []);
+    }
+    return reply.page(<CartPage visit={visit} quote={quote} />);
   });
 
   app.post(

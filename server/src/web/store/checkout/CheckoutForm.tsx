@@ -84,6 +84,9 @@ export function CheckoutForm(props: CheckoutFormProps): VNode {
           <div class="action-bar">
             <p class="sum" aria-live="polite">
               Total
+              {ways.length > 0 && !way && (
+                <span data-unchosen> before delivery</span>
+              )}
               <b
                 class="amount"
                 data-shows="delivery"

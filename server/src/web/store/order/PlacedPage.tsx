@@ -29,6 +29,9 @@ export function PlacedPage({
         <Total kobo={purchase.totalKobo} />
       </section>
       <ProtectionNotice isProtected={purchase.protected} />
+      <a class="button plain" href={`/o/${order.token}`}>
+        Pay another way
+      </a>
       <div class="action-bar">
         <a class="button" href={checkoutUrl}>
           <Icon name="lock" />

@@ -16,10 +16,18 @@ html {
 body {
   --gutter: var(--space-lg);
   --focus: var(--deep-pink);
+  display: flex;
+  flex-direction: column;
+  min-height: 100vh;
+  min-height: 100dvh;
   background: var(--page);
   color: var(--ink);
   font: var(--text-body) / 1.5 'DM Sans', system-ui, sans-serif;
   overflow-wrap: anywhere;
+}
+
+main {
+  flex: 1;
 }
 
 /* DM Sans has neither ₦ nor the letters that people's names need. */

@@ -120,6 +120,7 @@
   gap: var(--space-sm);
   padding-block: 48px;
   text-align: center;
+  text-wrap: balance;
 }
 
 :is(.card, form) > .headline {

@@ -67,14 +67,19 @@
   color: var(--amber);
 }
 
+.segments {
+  flex-wrap: nowrap;
+}
+
 .segments label {
-  flex: 1;
+  flex: auto;
+  min-width: 68px;
 }
 
 .segments .choice {
   justify-content: start;
   gap: var(--space-xs);
-  padding: var(--space-md) 2px;
+  padding: var(--space-md) var(--space-xs);
   font: var(--text-support) / 1.2 'DM Sans', sans-serif;
 }
 

@@ -38,6 +38,20 @@
   border-color: var(--red);
 }
 
+.field > select:enabled {
+  padding-right: 36px;
+  background-image: conic-gradient(
+    from -45deg at bottom,
+    var(--ink) 90deg,
+    transparent 0
+  );
+  background-position: right var(--space-lg) center;
+  background-repeat: no-repeat;
+  background-size: 10px 5px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 .field > input[type='file'] {
   padding: var(--space-sm);
   border-style: dashed;

@@ -25,6 +25,11 @@ main > .wrap {
   gap: var(--space-md);
 }
 
+.columns,
+.columns > .stack:last-child {
+  flex-grow: 1;
+}
+
 .spread {
   display: flex;
   flex-wrap: wrap;

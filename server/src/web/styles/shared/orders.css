@@ -61,8 +61,7 @@
   stroke-width: 3;
 }
 
-.timeline .done,
-.timeline [aria-current] {
+.timeline .done {
   color: var(--ink);
 }
 
@@ -74,15 +73,14 @@
   --mark: var(--grey);
 }
 
-.timeline li.done::before,
-.done .marker,
-[aria-current] .marker {
+.timeline .done:not([aria-current])::before,
+.done .marker {
   border-color: var(--mark);
   background: var(--mark);
 }
 
 [aria-current] .marker {
-  box-shadow: inset 0 0 0 4px var(--white);
+  box-shadow: 0 0 0 4px var(--tint);
 }
 
 .sides {

@@ -94,17 +94,16 @@
 
 .action-bar {
   position: sticky;
-  bottom: var(--space-sm);
+  bottom: 0;
   z-index: 2;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: var(--space-sm) var(--space-md);
-  padding: var(--space-md);
-  border: 1px solid var(--line);
-  border-radius: var(--radius-section);
+  margin: auto calc(var(--gutter) * -1) calc(var(--gutter) * -1);
+  padding: var(--space-md) var(--space-lg);
   background: var(--white);
-  box-shadow: var(--shadow-large);
+  box-shadow: 0 0 0 1px var(--line), var(--shadow-large);
 }
 
 .action-bar .button {
@@ -114,7 +113,7 @@
 
 .sum {
   flex: 1 0 auto;
-  padding-left: var(--space-xs);
+
   color: var(--grey);
   font-size: var(--text-caption);
   line-height: 1.3;
@@ -132,6 +131,14 @@
   gap: var(--space-xs);
 }
 
+@media (min-width: 600px) {
+  .action-bar {
+    bottom: var(--space-md);
+    margin: 0;
+    border-radius: var(--radius-card);
+  }
+}
+
 /* With the keyboard open there is no room to spare. */
 @media (max-height: 480px) {
   .action-bar {
@@ -140,6 +147,10 @@
 }
 
 @media (min-width: 840px) {
+  .checkout .action-bar {
+    position: static;
+  }
+
   .summary {
     position: sticky;
     top: var(--space-lg);

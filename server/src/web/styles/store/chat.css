@@ -31,6 +31,10 @@
   padding: var(--space-md) var(--space-lg);
 }
 
+.chat-head {
+  background: var(--slate);
+}
+
 .chat-offline {
   padding-block: var(--space-sm);
   background: var(--tone-fill);

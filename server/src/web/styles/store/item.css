@@ -59,7 +59,6 @@
 }
 
 .description {
-  margin-top: var(--space-xs);
   color: var(--grey);
   line-height: 1.6;
 }

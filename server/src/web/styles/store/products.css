@@ -20,7 +20,7 @@
   display: -webkit-box;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
-  margin: 10px 10px 0;
+  margin: 10px 10px 2px;
   overflow: hidden;
   outline: 0;
   font-size: var(--text-support);
@@ -217,6 +217,13 @@
 
   :is(.add, .chat-bubble, .cart-bar, .stepper :enabled):hover {
     filter: brightness(1.15);
+  }
+}
+
+@media (max-width: 359px) {
+  .product p,
+  .cart-bar {
+    font-size: var(--text-caption);
   }
 }
 
