@@ -12,9 +12,13 @@ export interface Placed {
 }
 
 /** A seller with one ₦5,000 item, and short ways to look at and act on orders. */
-export async function openStall(server: TestServer, itemFields = {}) {
+export async function openStall(
+  server: TestServer,
+  itemFields = {},
+  storeFields = {},
+) {
   const { ctx, anyone } = server;
-  const seller = await server.newSeller();
+  const seller = await server.newSeller(storeFields);
   const item = await seller.addItem(itemFields);
   const storeId: string = seller.store.id;
   const payouts = () => seller.get('/api/payouts');
@@ -32,6 +36,12 @@ export async function openStall(server: TestServer, itemFields = {}) {
     buyerAct: ({ buyerToken }: Placed, action: string, body?: object) =>
       anyone.send('POST', `/api/purchases/${buyerToken}/${action}`, body),
     stock: async () => (await seller.get(`/api/items/${item.id}`)).stock,
+    setStore: (changes: object) =>
+      ctx.db
+        .updateTable('stores')
+        .set(changes)
+        .where('id', '=', storeId)
+        .execute(),
     tasks: () => listStaffTasks(ctx, { storeId }),
     alerts: async (kind: string) =>
       (await seller.get('/api/alerts')).data.filter(
@@ -86,10 +96,26 @@ export async function startMoneyServer(options = {}) {
       inTransaction(ctx, act),
     dev: (control: string, body: object) =>
       server.anyone.post(`/dev/${control}`, body),
+    /** Sends a webhook of the test's own making, signed as the processor would. */
+    webhook(event: string, data: object) {
+      const body = JSON.stringify({
+        event,
+        data: { domain: 'test', currency: 'NGN', ...data },
+      });
+      return server.anyone.send(
+        'POST',
+        '/webhooks/paystack',
+        Buffer.from(body),
+        {
+          'content-type': 'application/json',
+          ...standIns.paystack.webhooks.sign(body),
+        },
+      );
+    },
     refundsOf: ({ ref }: Placed) =>
       standIns.paystack
         .statement()
-        .refunds.filter(({ reference }) => reference.startsWith(ref)),
+        .refunds.filter(row => row.chargeReference.startsWith(ref)),
     /** What the buyer has been sent by SMS, newest first. */
     async textsTo({ buyerToken }: Placed) {
       const { buyerPhone } = await server.anyone.get(

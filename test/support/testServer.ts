@@ -7,8 +7,8 @@ import {
 import { newTestDatabaseUrl } from './database';
 import { marketAt } from './market';
 
-/** The real server on a new database. Call it at the top of a test file. */
-export async function startTestServer(options: Partial<DevServerOptions> = {}) {
+/** The real server on a new database, which closing it drops. */
+export async function openTestServer(options: Partial<DevServerOptions> = {}) {
   const databaseUrl = newTestDatabaseUrl();
   const server = await startDevServer({
     databaseUrl,
@@ -20,11 +20,18 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
     await dropDatabase(databaseUrl);
     throw error;
   });
-  afterAll(async () => {
+  async function close() {
     await server.close();
     await dropDatabase(databaseUrl);
-  });
-  return { ...server, ...marketAt(server.url) };
+  }
+  return { ...server, ...marketAt(server.url), close };
+}
+
+/** A server that lasts for one test file. Call it at the top of the file. */
+export async function startTestServer(options: Partial<DevServerOptions> = {}) {
+  const server = await openTestServer(options);
+  afterAll(server.close);
+  return server;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -97,7 +97,8 @@ function orderBooks(stores: RawBuilder<unknown>): RawBuilder<unknown> {
 
 const payoutRules: Rules = {
   'The ledger did not pay out its amount exactly once': `
-    -available <> case when stage in ('open', 'failed') then 0 else amount_kobo end`,
+    available + debt <>
+      case when stage in ('open', 'failed') then 0 else -amount_kobo end`,
   'Its money is not where its state says': `
     paying_out <> case when stage = 'sending' then amount_kobo else 0 end`,
 };
@@ -107,7 +108,7 @@ function payoutBooks(stores: RawBuilder<unknown>): RawBuilder<unknown> {
     select concat_ws(' ', 'payout', provider_ref, array_to_string(order_refs[1:5], ' '))
       as subject, stage, amount_kobo, ledger.*
     from payouts, lateral (
-      select ${totalsOf('available', 'paying_out')}
+      select ${totalsOf('available', 'debt', 'paying_out')}
       from ledger_entries where payout_id = payouts.id
     ) ledger
     where store_id in (${stores})`;

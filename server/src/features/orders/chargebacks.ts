@@ -1,7 +1,8 @@
-import { formatNaira } from '@rumfa/contract';
+import { formatDateTime, formatNaira } from '@rumfa/contract';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import type { Chargeback } from '../../gateways/paymentProcessor';
+import { sendNotice } from '../notices';
 import {
   findPayment,
   getPayment,
@@ -78,6 +79,17 @@ async function report(
   });
 }
 
+/** An unanswered chargeback is lost within hours, so it cannot wait in a queue. */
+function warnStaff(tx: Tx, { ref }: OrderRow, chargeback: Chargeback): void {
+  const { amountKobo, dueAt } = chargeback;
+  const subject = `Chargeback of ${formatNaira(amountKobo)} on order ${ref}`;
+  const deadline = dueAt ? formatDateTime(dueAt) : 'its deadline';
+  const text = `${subject}. Answer it at the processor before ${deadline}, or it is lost.`;
+  for (const email of tx.settings.reviewerEmails) {
+    sendNotice(tx, { email, subject, text, smsText: '' });
+  }
+}
+
 /** Losing all of an order's payment is its refund; losing part is a debt. */
 async function bookLoss(
   tx: Tx,
@@ -130,7 +142,9 @@ export async function hearOfChargeback(
     }
     let order = await freezeWhileOpen(tx, locked.order);
     await report(tx, order, chargeback);
-    if (chargeback.status === 'lost') {
+    if (chargeback.status === 'open') {
+      warnStaff(tx, order, chargeback);
+    } else if (chargeback.status === 'lost') {
       order = await bookLoss(tx, order, payment, chargeback);
     }
     await wakeRefunds(tx, order.id);

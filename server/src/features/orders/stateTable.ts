@@ -15,7 +15,7 @@ const REFUNDERS = ['seller', 'reviewer', 'processor'] as const;
  * Who may move an order from which status to which. Each side can only give
  * way to the other; the processor refunds when a bank chargeback is lost.
  */
-export const stateTable: Record<OrderStatus, Moves> = {
+const stateTable: Record<OrderStatus, Moves> = {
   awaiting_payment: {
     paid: ['processor'],
     refunded: ['processor'],
