@@ -103,6 +103,8 @@ export const storeSchema = storefrontSchema.extend({
   accountName: z.string(),
   payoutRecipientCode: z.string().nullable(),
   payoutsPausedUntil: timeSchema.nullable(),
+  /** The platform's fee on each new order. 400 is 4%. */
+  feeBasisPoints: z.int(),
   metaLinked: z.boolean(),
   googleProfileStatus: googleProfileStatusSchema,
   paused: z.boolean(),

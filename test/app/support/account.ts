@@ -33,6 +33,7 @@ export const account = {
     accountName: 'TEST STALL',
     payoutRecipientCode: null,
     payoutsPausedUntil: null,
+    feeBasisPoints: 400,
     metaLinked: false,
     googleProfileStatus: 'none',
     paused: false,

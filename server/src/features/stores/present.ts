@@ -61,6 +61,7 @@ export function presentStore(ctx: Context, row: StoreRow): Store {
     payoutRecipientCode: row.payoutRecipientCode,
     payoutsPausedUntil:
       pause && pause > ctx.clock.now() ? pause.toISOString() : null,
+    feeBasisPoints: ctx.settings.feeBasisPoints,
     metaLinked: row.metaLinked,
     googleProfileStatus: row.googleProfileStatus,
     paused: row.paused,
