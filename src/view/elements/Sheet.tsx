@@ -16,6 +16,8 @@ interface SheetProps {
   onClose(): void;
   /** Pinned under the scrolling content. */
   footer?: ReactNode;
+  /** Set when the content scrolls by itself, as a list does. */
+  fixed?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function Sheet({
   typedTitle,
   onClose,
   footer,
+  fixed,
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -66,13 +69,17 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {fixed ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </FadeUp>
       </KeyboardAvoidingView>

@@ -1,3 +1,87 @@
-import type { Area } from '../types';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { toast } from '../../../view/elements/toast';
+import { editQueued } from '../../catalogue/editing';
+import { photosIn } from '../../catalogue/queue';
+import { editAccepted, editRefused } from '../../catalogue/sending';
+import { discardPhotos, keptCache, keptQueue } from '../../catalogue/storage';
+import { syncCatalogue } from '../../catalogue/sync';
+import { itemApi } from '../../services/itemService';
+import { importEnded } from '../../services/spreadsheetService';
+import { appResumed, orderUpdated, socketConnected } from '../events';
+import { cacheReplaced } from '../slices/catalogue';
+import { cameOnline, selectOnline } from '../slices/connection';
+import { selectQueue, selectRefusal } from '../slices/editQueue';
+import { selectStore } from '../slices/session';
+import type { Area, Listen } from '../types';
+import { refetchOn } from './refetchOn';
 
-export const catalogueArea: Area = {};
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 60_000;
+
+const { repriceItems, retryItemSync } = itemApi.endpoints;
+
+const callsForSync = isAnyOf(
+  appResumed,
+  cameOnline,
+  editQueued,
+  importEnded,
+  orderUpdated,
+  socketConnected,
+  repriceItems.matchFulfilled,
+  retryItemSync.matchFulfilled,
+);
+
+function keepInSync(listen: Listen): void {
+  listen({
+    predicate: (action, state, before) =>
+      selectStore(state) !== null &&
+      (selectStore(before) === null || callsForSync(action)),
+    async effect(_action, listener) {
+      const { delay, dispatch, getState, signal } = listener;
+      listener.cancelActiveListeners();
+      for (let waitMs = FIRST_RETRY_MS; selectStore(getState()); waitMs *= 2) {
+        const [round] = await Promise.allSettled([
+          dispatch(syncCatalogue(signal)),
+        ]);
+        // Offline, it is coming back that starts the next round.
+        if (round.status === 'fulfilled' || !selectOnline(getState())) {
+          return;
+        }
+        await delay(
+          Math.min(waitMs, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2),
+        );
+      }
+    },
+  });
+}
+
+function tellOutcomes(listen: Listen): void {
+  listen({
+    actionCreator: editAccepted,
+    effect({ payload: { edit, item } }) {
+      if (edit.kind === 'delete' && item) {
+        toast.failed(`${item.name} has open orders, so it was hidden instead`);
+      }
+    },
+  });
+  listen({
+    actionCreator: editRefused,
+    effect({ payload }, { getState }) {
+      const refusal = selectRefusal(getState(), payload.itemId);
+      if (refusal) {
+        toast.failed(`${refusal.itemName} was not saved. Fix it in Catalogue`);
+      }
+    },
+  });
+}
+
+export const catalogueArea: Area = {
+  kept: [keptQueue, keptCache],
+  listen(listen) {
+    keepInSync(listen);
+    tellOutcomes(listen);
+    refetchOn(listen, [cacheReplaced], ['Home', 'Alerts', 'Shop']);
+  },
+  beforeSignOut: (dispatch, getState) =>
+    dispatch(discardPhotos(photosIn(selectQueue(getState())))),
+};

@@ -1,0 +1,70 @@
+import type { CatalogueChanges, Item } from '@rumfa/contract';
+import {
+  cacheReplaced,
+  fetchFailed,
+  fetchStarted,
+  selectCache,
+  type Cache,
+} from '../redux/slices/catalogue';
+import { selectAnswers } from '../redux/slices/editQueue';
+import type { AppDispatch, RootState } from '../redux/types';
+import { problemOf } from '../services/apiError';
+import { fetchChanges } from '../services/itemService';
+import { changeQueue, keptCache } from './storage';
+
+function merged(items: Item[], pages: CatalogueChanges[]): Item[] {
+  const changed = pages.flatMap(({ data }) => data);
+  const changedById = new Map(changed.map(item => [item.id, item]));
+  const deleted = new Set(pages.flatMap(({ deletedIds }) => deletedIds));
+  const known = new Set(items.map(({ id }) => id));
+  return [
+    ...changed.filter(({ id }) => !known.has(id)),
+    ...items.map(item => changedById.get(item.id) ?? item),
+  ].filter(({ id }) => !deleted.has(id));
+}
+
+/** Resolves to whether anything changed. */
+async function updateCache(
+  dispatch: AppDispatch,
+  cache: Cache | null,
+): Promise<boolean> {
+  const since = cache?.mark ?? undefined;
+  const first = await dispatch(fetchChanges({ since }));
+  if (!cache && first.nextCursor) {
+    dispatch(cacheReplaced({ items: first.data, mark: null }));
+  }
+  const pages = [first];
+  for (let cursor = first.nextCursor; cursor; ) {
+    const page = await dispatch(fetchChanges({ since, cursor }));
+    pages.push(page);
+    cursor = page.nextCursor;
+  }
+  const { mark, data, deletedIds } = first;
+  if (mark === since && data.length + deletedIds.length === 0) {
+    return false;
+  }
+  const items = merged(cache?.mark ? cache.items : [], pages);
+  dispatch(cacheReplaced({ items, mark }));
+  return true;
+}
+
+/** Must not overlap a send: it takes the cache to be newer than every answer. */
+export async function catchUp(
+  dispatch: AppDispatch,
+  state: RootState,
+): Promise<void> {
+  dispatch(fetchStarted());
+  const changed = await updateCache(dispatch, selectCache(state)).catch(
+    error => {
+      dispatch(fetchFailed(problemOf(error)));
+      throw error;
+    },
+  );
+  const hasAnswers = selectAnswers(state).length > 0;
+  if (changed || hasAnswers) {
+    await dispatch(keptCache.save);
+  }
+  if (hasAnswers) {
+    await dispatch(changeQueue(queue => ({ ...queue, answers: [] })));
+  }
+}

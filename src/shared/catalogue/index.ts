@@ -1,0 +1,20 @@
+export type { ItemFields } from './changesBetween';
+export {
+  addItem,
+  changeItem,
+  deleteItem,
+  discardRefusal,
+  sellOne,
+  undoSale,
+} from './editing';
+export { blankItem, type Edit, type SellerItem } from './edits';
+export { typedIn, type Refusal } from './refusals';
+export { searchItems } from './searchItems';
+export {
+  selectIsWaiting,
+  selectItem,
+  selectItems,
+  selectItemsOnSale,
+} from './selectors';
+export { stockInWords } from './stockWording';
+export { useItems } from './useItems';
