@@ -44,12 +44,12 @@ async function addRoutes(
 export async function buildServer(parts: ServerParts): Promise<RumfaServer> {
   const { settings, gateways, clock } = parts;
   const app = await createHttpApp(settings);
-  const { db, pool } = openDatabase(settings.databaseUrl, err =>
+  const { db, pool, relayPool } = openDatabase(settings.databaseUrl, err =>
     app.log.warn({ err }, 'database connection lost'),
   );
   await migrate(db, pool);
 
-  const sockets = openSockets(app.server, pool, app.log);
+  const sockets = openSockets(app.server, relayPool, app.log);
   const ctx: Context = { db, clock, settings, gateways, sockets, log: app.log };
   const features = [...productFeatures, ...webFeatures(parts.assets)];
 
@@ -67,7 +67,7 @@ export async function buildServer(parts: ServerParts): Promise<RumfaServer> {
   app.addHook('onClose', async () => {
     await background.stop();
     await sockets.of('/').adapter.close();
-    await pool.end();
+    await Promise.all([pool.end(), relayPool.end()]);
   });
   return { app, ctx, background };
 }

@@ -11,8 +11,10 @@ import type { Database } from './tables';
 /** The pool, or a transaction on it. */
 export type Db = Kysely<Database>;
 
-// The job queue and the socket relay each keep one of these for listening.
-const POOL_SIZE = 14;
+// The job queue keeps one of these for listening.
+const POOL_SIZE = 13;
+// One listens and one publishes, so socket events cannot overtake each other.
+const RELAY_POOL_SIZE = 2;
 const MAX_PREPARED_STATEMENTS = 600;
 const MAX_PREPARED_LENGTH = 8000;
 
@@ -55,20 +57,22 @@ function preparing(pool: pg.Pool): PostgresPool {
 export function openDatabase(
   connectionString: string,
   onConnectionLost: (error: Error) => void,
-): { db: Db; pool: pg.Pool } {
-  const pool = new pg.Pool({
-    connectionString,
-    max: POOL_SIZE,
-    idleTimeoutMillis: 5 * 60_000,
-    connectionTimeoutMillis: 30_000,
-  });
-  pool.on('error', onConnectionLost);
-  pool.on('connect', client => client.on('error', onConnectionLost));
+): { db: Db; pool: pg.Pool; relayPool: pg.Pool } {
+  const openPool = (max: number): pg.Pool =>
+    new pg.Pool({
+      connectionString,
+      max,
+      idleTimeoutMillis: 5 * 60_000,
+      connectionTimeoutMillis: 30_000,
+    })
+      .on('error', onConnectionLost)
+      .on('connect', client => client.on('error', onConnectionLost));
+  const pool = openPool(POOL_SIZE);
   const db = new Kysely<Database>({
     dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, pool };
+  return { db, pool, relayPool: openPool(RELAY_POOL_SIZE) };
 }
 
 /** Whether the database refused a write because of the named constraint. */
