@@ -25,9 +25,9 @@ interface HostedPageProps {
   backUrl?: string;
 }
 
-function Choices({ choices }: { choices: Choice[] }): VNode {
+export function Choices({ choices }: { choices: Choice[] }): VNode {
   return (
-    <form method="post" class="stack">
+    <>
       {choices.map(({ value, label }, index) => (
         <button
           key={value}
@@ -38,7 +38,7 @@ function Choices({ choices }: { choices: Choice[] }): VNode {
           {label}
         </button>
       ))}
-    </form>
+    </>
   );
 }
 
@@ -73,7 +73,9 @@ export function HostedPage(props: HostedPageProps): VNode {
           {done ? (
             <p class="notice tone-good">{done}</p>
           ) : (
-            <Choices choices={props.choices} />
+            <form method="post" class="stack">
+              <Choices choices={props.choices} />
+            </form>
           )}
           {backUrl && (
             <a class="button quiet" href={backUrl}>

@@ -104,7 +104,9 @@ describe.each(['meta', 'google'] as const)('linking %s', channel => {
   }) => {
     const seller = await newSeller();
     const configured = ctx.gateways.channels;
-    onTestFinished(() => void (ctx.gateways.channels = configured));
+    onTestFinished(() => {
+      ctx.gateways.channels = configured;
+    });
     ctx.gateways.channels = { ...configured, [channel]: null };
 
     expect((await seller.channels())[channel].link).toBe('not_configured');

@@ -21,7 +21,9 @@ function useGateway(
   const usual = ctx.gateways.channels;
   const gateway = createMetaGateway({ ...meta.settings, ...settings });
   ctx.gateways.channels = { ...usual, meta: gateway };
-  onTestFinished(() => void (ctx.gateways.channels = usual));
+  onTestFinished(() => {
+    ctx.gateways.channels = usual;
+  });
   return gateway;
 }
 

@@ -206,6 +206,21 @@ test('finds its own catalogue on a later page, and touches no other', async () =
   );
 });
 
+test('passes over a portfolio in which the seller is only an employee', async () => {
+  const seller = await newSeller();
+  meta.state.businesses.push({
+    id: '77',
+    account: seller.account,
+    employee: true,
+  });
+  const businessId = meta.addBusiness(seller.account);
+
+  await seller.link('meta');
+  await sync();
+
+  expect(meta.catalogsOf(seller.account)).toMatchObject([{ businessId }]);
+});
+
 test('waits for a business portfolio, and goes on when there is one', async () => {
   const seller = await newSeller();
   await seller.addProduct();

@@ -1,6 +1,7 @@
 import type { VNode } from 'preact';
 import { z } from 'zod';
 import { newToken } from '../../../server/src/secrets';
+import { Choices } from '../../pages/HostedPage';
 import { sendPage } from '../../pages/page';
 import type { Part } from './wire';
 
@@ -50,16 +51,12 @@ function consentForm(
           Account
           <input name="account" value={account} required />
         </label>
-        {Object.entries(choices).map(([value, label], index) => (
-          <button
-            key={value}
-            name="choice"
-            value={value}
-            class={index === 0 ? 'primary' : undefined}
-          >
-            {label}
-          </button>
-        ))}
+        <Choices
+          choices={Object.entries(choices).map(([value, label]) => ({
+            value,
+            label,
+          }))}
+        />
         <button name="choice" value="refuse" class="quiet">
           Cancel
         </button>

@@ -8,6 +8,7 @@ import type {
   VerificationMethod,
 } from '@rumfa/contract';
 import type { AxiosRequestConfig } from 'axios';
+import { SLOW_REQUEST_TIMEOUT_MS } from '../../config';
 import type { QueryView } from '../redux/keptQueries';
 import { api } from './api';
 
@@ -15,7 +16,12 @@ const BUSY_POLL_MS = 1500;
 const IDLE_POLL_MS = 15_000;
 
 function post(path: string, data?: object): AxiosRequestConfig {
-  return { method: 'POST', url: `/api/channels/${path}`, data };
+  return {
+    method: 'POST',
+    url: `/api/channels/${path}`,
+    data,
+    timeout: SLOW_REQUEST_TIMEOUT_MS,
+  };
 }
 
 const reading = api.injectEndpoints({

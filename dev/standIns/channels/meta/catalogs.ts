@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   businessIdsOf,
   callerOf,
+  graphError,
   listReply,
   newId,
   noSuchObject,
@@ -62,6 +63,9 @@ export function addCatalogs(app: FastifyInstance, state: MetaState): void {
 
   app.post('/:id/owned_product_catalogs', request => {
     const businessId = businessOf(request);
+    if (state.businesses.some(one => one.id === businessId && one.employee)) {
+      throw graphError(200, 'Only an admin can create a catalogue');
+    }
     const { name } = newCatalog.parse(request.body);
     return { id: addCatalog(state, businessId, name) };
   });

@@ -31,7 +31,7 @@ export interface Token {
 export interface MetaState {
   clock: Clock;
   tokens: Map<string, Token>;
-  businesses: { id: string; account: string }[];
+  businesses: { id: string; account: string; employee?: boolean }[];
   catalogs: Catalog[];
   /** Products whose title matches are refused: at once, or in the background. */
   rejects: { atOnce?: RegExp; later?: RegExp };

@@ -1,21 +1,13 @@
 import { formatPhone, googleCodeSchema } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import { useOnline } from '../../../shared/redux/hooks';
 import { useEnterGoogleCodeMutation } from '../../../shared/services/channelService';
-import {
-  Button,
-  Card,
-  FormProblem,
-  TextField,
-  ValueRow,
-  useSchemaForm,
-} from '../../elements';
+import { Card, TextField, ValueRow, useSchemaForm } from '../../elements';
 import { MethodList, methodLooks } from './MethodStep';
+import { SendButton } from './SendButton';
 import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
 
 export function CodeStep({ google }: StepProps): ReactElement {
   const { codeSentBy, methods } = google;
-  const online = useOnline();
   const [enter] = useEnterGoogleCodeMutation();
   const form = useSchemaForm(googleCodeSchema, { code: '' }, code =>
     enter(code).unwrap(),
@@ -23,17 +15,7 @@ export function CodeStep({ google }: StepProps): ReactElement {
   return (
     <StepFrame
       google={google}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button
-            label="Verify"
-            busy={form.busy}
-            disabled={!online}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SendButton form={form} label="Verify" />}
     >
       <Card>
         {codeSentBy && (

@@ -1,16 +1,10 @@
 import { formatPhone, googleDetailsSchema } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import {
-  useAppSelector,
-  useMyStore,
-  useOnline,
-} from '../../../shared/redux/hooks';
+import { useAppSelector, useMyStore } from '../../../shared/redux/hooks';
 import { selectSeller } from '../../../shared/redux/slices/session';
 import { useSubmitGoogleDetailsMutation } from '../../../shared/services/channelService';
 import {
-  Button,
   Card,
-  FormProblem,
   Notice,
   PickerField,
   SegmentedField,
@@ -18,6 +12,7 @@ import {
   UnsavedGuard,
   useSchemaForm,
 } from '../../elements';
+import { SendButton } from './SendButton';
 import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
 import { stateOptions } from './states';
 
@@ -34,7 +29,6 @@ const ADDRESS_HINTS = {
 export function DetailsStep({ google }: StepProps): ReactElement {
   const { name, city } = useMyStore();
   const signInPhone = useAppSelector(selectSeller)?.phone;
-  const online = useOnline();
   const [submit] = useSubmitGoogleDetailsMutation();
   const form = useSchemaForm(
     googleDetailsSchema,
@@ -55,17 +49,7 @@ export function DetailsStep({ google }: StepProps): ReactElement {
   return (
     <StepFrame
       google={google}
-      footer={
-        <>
-          <FormProblem form={form} />
-          <Button
-            label="Send to Google"
-            busy={form.busy}
-            disabled={!online}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SendButton form={form} label="Send to Google" />}
     >
       {google.problem !== null && (
         <>

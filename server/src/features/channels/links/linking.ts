@@ -120,6 +120,13 @@ export async function unlink(
 
 /** Unlinks both channels and forgets all that was kept about them. */
 export async function eraseChannels(tx: Tx, storeId: string): Promise<void> {
+  // A turn locks its link before the store, so both links are locked first.
+  await tx.db
+    .selectFrom('channelLinks')
+    .select('channel')
+    .where('storeId', '=', storeId)
+    .forUpdate()
+    .execute();
   await unlink(tx, storeId, 'meta');
   await unlink(tx, storeId, 'google');
   for (const table of ['channelConsents', 'channelListings'] as const) {

@@ -90,7 +90,6 @@ function unlessLeaseLost(error: unknown): void {
   }
 }
 
-/** Takes turns side by side, so that one slow store holds up no other. */
 async function takeTurns(ctx: Context, channel: Channel): Promise<number> {
   const running = new Set<Promise<unknown>>();
   let taken = 0;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { channelCodes } from '../channelSync';
 import type { Graph, MetaSettings } from './graph';
 import type { MetaGateway } from './metaGateway';
+import { checkAccess } from './metaLogin';
 
 const identified = z.object({ id: z.string() });
 const named = identified.extend({ name: z.string() });
@@ -25,30 +27,44 @@ export function metaCatalogs(
     return businessId ? [businessId] : [];
   }
 
+  /** Null where the token is sound but its owner's role in a business is not. */
+  function ifAllowed<Reply>(
+    token: string,
+    call: Promise<Reply>,
+  ): Promise<Reply | null> {
+    return call.catch(async error => {
+      if (error.code !== channelCodes.revoked) {
+        throw error;
+      }
+      await checkAccess(graph, token);
+      return null;
+    });
+  }
+
   return {
     async findOrCreateCatalog(token, { name, tag }) {
-      const edges = (await businessIdsOf(token)).map(
+      const paths = (await businessIdsOf(token)).map(
         businessId => `${businessId}/owned_product_catalogs`,
       );
       // Creating takes no idempotency key, so an earlier try is looked for first.
-      for (const edge of edges) {
-        const catalogs = await graph.list(edge, token, named);
-        const found = catalogs.find(catalog => catalog.name.includes(tag));
+      for (const path of paths) {
+        const catalogs = await ifAllowed(token, graph.list(path, token, named));
+        const found = catalogs?.find(catalog => catalog.name.includes(tag));
         if (found) {
           return found;
         }
       }
-      if (!edges[0]) {
-        return null;
+      const json = { name, vertical: 'commerce' };
+      for (const path of paths) {
+        const made = await ifAllowed(
+          token,
+          graph.call({ method: 'POST', path, token, json, reply: identified }),
+        );
+        if (made) {
+          return { id: made.id, name };
+        }
       }
-      const { id } = await graph.call({
-        method: 'POST',
-        path: edges[0],
-        token,
-        json: { name, vertical: 'commerce' },
-        reply: identified,
-      });
-      return { id, name };
+      return null;
     },
   };
 }

@@ -42,7 +42,7 @@ export interface MetaGateway extends Linkable {
   checkAccess(token: string): Promise<void>;
   /**
    * Finds the catalogue whose name holds `tag`, or makes one called `name`.
-   * Null when the person has no business portfolio to keep it in.
+   * Null when the person manages no business portfolio to keep it in.
    */
   findOrCreateCatalog(
     token: string,

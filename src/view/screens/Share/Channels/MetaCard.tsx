@@ -33,7 +33,7 @@ function NeedsBusiness({ meta }: MetaProps): ReactElement {
         tone="waiting"
         icon="info"
         title="Create a business portfolio"
-        detail="Meta keeps catalogues in a business portfolio, and your account has none. It is free. Make one, then check again."
+        detail="Meta keeps catalogues in a business portfolio, and your account manages none. It is free. Make one, then check again."
       />
       <OutsideLink
         label="Open Meta Business"

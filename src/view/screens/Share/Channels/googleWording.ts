@@ -45,7 +45,7 @@ export const googleStepWords: Record<
   },
   removed: {
     title: 'Your profile is gone from Google',
-    detail: 'Send your details to make a new one.',
+    detail: 'Send your details again, and Rumfa finds or makes another.',
   },
   verification_failed: {
     title: 'Verification did not work',
@@ -54,7 +54,7 @@ export const googleStepWords: Record<
   duplicate: {
     title: 'Google already lists this business',
     detail:
-      'Ask for access to that profile on Google’s site. Then unlink Google here and link it again.',
+      'On Google’s site, ask for access to that profile and remove this one. Then check again.',
   },
   suspended: {
     title: 'Google has suspended your profile',
