@@ -20,6 +20,7 @@ export * from './naira';
 export * from './openingHours';
 export * from './orderWording';
 export * from './orders';
+export * from './orderSearch';
 export * from './payLinks';
 export * from './payouts';
 export * from './photos';

@@ -4,6 +4,7 @@ import { buyerSlice } from './slices/buyer';
 import { catalogueSlice } from './slices/catalogue';
 import { connectionSlice } from './slices/connection';
 import { editQueueSlice } from './slices/editQueue';
+import { knownOrdersSlice } from './slices/knownOrders';
 import { lastResultsSlice } from './slices/lastResults';
 import { sessionEnded, sessionSlice } from './slices/session';
 
@@ -13,6 +14,7 @@ const slices = combineSlices(
   catalogueSlice,
   connectionSlice,
   editQueueSlice,
+  knownOrdersSlice,
   lastResultsSlice,
   sessionSlice,
 );

@@ -91,3 +91,5 @@ export function DisputeCard({
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({ side: { gap: space.sm } });

@@ -20,6 +20,8 @@ interface StatementSheetProps {
   /** Of the text box. */
   label: string;
   wordsSchema: z.ZodString;
+  /** What was sent before, to add to. */
+  earlier?: { words: string; photos: string[] };
   /** Where the photos are uploaded. */
   evidenceRoute: string;
   sendLabel: string;
@@ -35,6 +37,7 @@ export function StatementSheet({
   intro,
   label,
   wordsSchema,
+  earlier = { words: '', photos: [] },
   evidenceRoute,
   sendLabel,
   onSend,
@@ -46,21 +49,17 @@ export function StatementSheet({
     () => z.object({ words: wordsSchema, photos: z.array(z.string()) }),
     [wordsSchema],
   );
-  const form = useSchemaForm(
-    schema,
-    { words: '', photos: [] },
-    async ({ words, photos }) => {
-      const urls: string[] = [];
-      for (const uri of photos) {
-        urls.push(await dispatch(uploadPhoto(uri, evidenceRoute)));
-        // On patchy data, a second try sends only the photos that are left.
-        form.setValue('photos', [...urls, ...photos.slice(urls.length)]);
-      }
-      await onSend(words, urls);
-      form.reset();
-      onClose();
-    },
-  );
+  const form = useSchemaForm(schema, earlier, async ({ words, photos }) => {
+    const urls: string[] = [];
+    for (const uri of photos) {
+      urls.push(await dispatch(uploadPhoto(uri, evidenceRoute)));
+      // On patchy data, a second try sends only the photos that are left.
+      form.setValue('photos', [...urls, ...photos.slice(urls.length)]);
+    }
+    await onSend(words, urls);
+    form.reset({ words, photos: urls });
+    onClose();
+  });
 
   return (
     <>

@@ -1,6 +1,32 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../elements';
+import { useKept } from '../../../shared/redux/keptQueries';
+import { useRows } from '../../../shared/services/paging';
+import {
+  keptPayouts,
+  usePayoutsInfiniteQuery,
+} from '../../../shared/services/payoutService';
+import { EmptyState, PagedList, Screen } from '../../elements';
+import { PayoutCard } from './PayoutCard';
+import { Standing } from './Standing';
 
 export function PayoutsScreen(): ReactElement {
-  return <Screen title="Payouts" />;
+  const query = useKept(keptPayouts, 'payouts', usePayoutsInfiniteQuery());
+  const first = query.data?.pages[0];
+  return (
+    <Screen fixed title="Payouts">
+      <PagedList
+        rows={useRows(query.data)}
+        query={query}
+        renderItem={({ item }) => <PayoutCard payout={item} />}
+        ListHeaderComponent={first && <Standing page={first} />}
+        empty={
+          <EmptyState
+            icon="wallet"
+            title="No payouts yet"
+            detail="Money goes to your bank about ten minutes after it becomes yours."
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatPhone, type Order } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDevice } from '../../../shared/context/ServicesContext';
+import {
+  Avatar,
+  Button,
+  Divider,
+  IconButton,
+  layout,
+  SectionCard,
+  Text,
+  toast,
+} from '../../elements';
+import { styles } from './OrderDetailStyle';
+
+function Address({ order }: { order: Order }): ReactElement {
+  const { copyText } = useDevice();
+
+  async function copyForRider(): Promise<void> {
+    await copyText(
+      [order.buyerName, formatPhone(order.buyerPhone), order.address].join(
+        '\n',
+      ),
+    );
+    toast.done('Name, number and address copied');
+  }
+
+  const delivered = order.fulfilment === 'delivery';
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Text variant="label">{delivered ? 'Deliver to' : "Buyer's note"}</Text>
+        <Text typed selectable>
+          {order.address}
+        </Text>
+      </View>
+      {delivered && (
+        <IconButton
+          kind="soft"
+          icon="copy"
+          label="Copy delivery details"
+          onPress={() => copyForRider().catch(toast.failed)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function BuyerCard({ order }: { order: Order }): ReactElement {
+  const navigation = useNavigation();
+  const { links } = useDevice();
+  const open = (url: string): unknown => links.open(url).catch(toast.failed);
+  const look = {
+    kind: 'outline',
+    size: 'small',
+    style: styles.sharedButton,
+  } as const;
+  return (
+    <SectionCard title="Buyer">
+      <View style={layout.row}>
+        <Avatar name={order.buyerName} size={44} />
+        <View style={layout.fill}>
+          <Text variant="cardTitle" typed>
+            {order.buyerName}
+          </Text>
+          <Text typed selectable color="deepPink">
+            {formatPhone(order.buyerPhone)}
+          </Text>
+        </View>
+      </View>
+      {order.fulfilment === 'pickup' && (
+        <Text color="grey">Collects the order from you</Text>
+      )}
+      {order.address ? <Address order={order} /> : null}
+      <Divider />
+      <View style={layout.wrap}>
+        <Button
+          {...look}
+          icon="phone"
+          label="Call"
+          onPress={() => open(`tel:${order.buyerPhone}`)}
+        />
+        <Button
+          {...look}
+          icon="send"
+          label="WhatsApp"
+          onPress={() => open(`https://wa.me/${order.buyerPhone.slice(1)}`)}
+        />
+        <Button
+          {...look}
+          icon="chat"
+          label="Open chat"
+          onPress={() =>
+            navigation.navigate('ChatThread', { orderRef: order.ref })
+          }
+        />
+      </View>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  formatDateTime,
+  methodLabels,
+  type Escrow,
+  type Order,
+} from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { Pill, SectionCard, ValueRow } from '../../elements';
+
+const escrowLabels: Record<Escrow, string> = {
+  none: 'Nothing held',
+  held: 'Held',
+  released: 'Released',
+  refunded: 'Refunded',
+};
+
+function escrowLabel(order: Order): string {
+  if (!order.protected) {
+    return 'Not protected';
+  }
+  return order.status === 'awaiting_payment'
+    ? 'Held once paid'
+    : escrowLabels[order.escrow];
+}
+
+export function PaymentCard({ order }: { order: Order }): ReactElement {
+  const releasing = order.status === 'shipped' && order.escrow === 'held';
+  return (
+    <SectionCard
+      title="Payment"
+      right={
+        order.flagged && (
+          <Pill tone="bad" icon="alert" label="Flagged for review" />
+        )
+      }
+    >
+      <ValueRow label="Method" value={methodLabels[order.method]} />
+      {order.paidAt && (
+        <ValueRow label="Paid on" value={formatDateTime(order.paidAt)} />
+      )}
+      <ValueRow label="Escrow" value={escrowLabel(order)} />
+      {releasing && order.autoReleaseAt && (
+        <ValueRow
+          label="Released by"
+          value={formatDateTime(order.autoReleaseAt)}
+        />
+      )}
+    </SectionCard>
+  );
+}

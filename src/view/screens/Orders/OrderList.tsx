@@ -1,0 +1,58 @@
+import type { Order } from '@rumfa/contract';
+import { memo, useMemo, type ReactElement } from 'react';
+import type { ListRenderItem } from 'react-native';
+import { useAppSelector, useOnline } from '../../../shared/redux/hooks';
+import { filterOrders } from '../../../shared/redux/slices/knownOrders';
+import { useOrdersInfiniteQuery } from '../../../shared/services/orderService';
+import { useRows } from '../../../shared/services/paging';
+import { PagedList } from '../../elements';
+import { OrderBones } from '../../elements/order';
+import { NoOrders } from './NoOrders';
+import { OrderRow } from './OrderRow';
+import type { OrderTab } from './tabs';
+
+interface OrderListProps {
+  tab: OrderTab;
+  search: string;
+  onSearchAll(): void;
+}
+
+const refOf = ({ ref }: Order): string => ref;
+const renderOrder: ListRenderItem<Order> = ({ item }) => (
+  <OrderRow order={item} />
+);
+
+export const OrderList = memo(
+  ({ tab, search, onSearchAll }: OrderListProps): ReactElement => {
+    const online = useOnline();
+    const filter = useMemo(
+      () => ({ status: tab.value, q: search || undefined }),
+      [tab, search],
+    );
+    const query = useOrdersInfiniteQuery(filter);
+    const fetched = useRows(query.currentData);
+    const known = useAppSelector(state => (fetched ? null : state.knownOrders));
+    const saved = useMemo(
+      () => (known ? filterOrders(known, filter) : []),
+      [known, filter],
+    );
+
+    return (
+      <PagedList
+        rows={fetched ?? (saved.length > 0 || !online ? saved : undefined)}
+        query={query}
+        keyExtractor={refOf}
+        renderItem={renderOrder}
+        initialNumToRender={4}
+        skeleton={<OrderBones />}
+        empty={
+          <NoOrders
+            tab={tab}
+            searching={search !== ''}
+            onSearchAll={onSearchAll}
+          />
+        }
+      />
+    );
+  },
+);

@@ -1,0 +1,72 @@
+import {
+  formatDate,
+  formatDateTime,
+  fulfilmentWords,
+  lagosDay,
+  type Order,
+} from '@rumfa/contract';
+import type { OrderHint } from '../../elements/order';
+
+function dueHint(
+  { bookedFor, clashes, fulfilment, shipBy }: Order,
+  now: number,
+): OrderHint | undefined {
+  if (!shipBy) {
+    return undefined;
+  }
+  if (Date.parse(shipBy) < now) {
+    return {
+      icon: 'alert',
+      tone: 'bad',
+      label: `Late: was due ${formatDate(shipBy)}`,
+    };
+  }
+  const tone = lagosDay(shipBy) === lagosDay(now) ? 'waiting' : undefined;
+  if (!bookedFor) {
+    const day = tone ? 'today' : formatDate(shipBy);
+    return {
+      icon: 'clock',
+      tone,
+      label: `${fulfilmentWords[fulfilment].due} ${day}`,
+    };
+  }
+  return clashes.length > 0
+    ? {
+        icon: 'alert',
+        tone: 'waiting',
+        label: `Clash on ${formatDateTime(bookedFor)}`,
+      }
+    : {
+        icon: 'calendar',
+        tone,
+        label: `Booked for ${formatDateTime(bookedFor)}`,
+      };
+}
+
+/** What an open order waits for. A finished one has no hint. */
+export function orderHint(order: Order, now: number): OrderHint | undefined {
+  switch (order.status) {
+    case 'awaiting_payment':
+      return order.flagged
+        ? { icon: 'alert', tone: 'bad', label: 'Payment flagged for review' }
+        : {
+            icon: 'clock',
+            label: `Expires ${formatDateTime(order.expiresAt)}`,
+          };
+    case 'paid':
+      return dueHint(order, now);
+    case 'shipped':
+      return order.autoReleaseAt
+        ? {
+            icon: 'clock',
+            label: `Completes by ${formatDateTime(order.autoReleaseAt)}`,
+          }
+        : undefined;
+    case 'disputed':
+      return order.dispute?.sellerResponse
+        ? { icon: 'clock', label: 'Rumfa is reviewing both sides' }
+        : { icon: 'alert', tone: 'bad', label: 'Waiting for your side' };
+    default:
+      return undefined;
+  }
+}
