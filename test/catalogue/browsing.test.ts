@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { inTransaction } from '../../server/src/db/transaction';
-import { moveStock } from '../../server/src/features/catalogue';
+import { lockItems, moveStock } from '../../server/src/features/catalogue';
 import { startTestServer } from '../support/testServer';
 
 const market = await startTestServer();
@@ -116,7 +116,8 @@ describe("the changes that keep a phone's copy current", () => {
     ];
 
     const { mark } = await inTransaction(market.ctx, async tx => {
-      await moveStock(tx, seller.store.id, [
+      const locked = await lockItems(tx, seller.store.id, [slow.id]);
+      await moveStock(tx, seller.store.id, locked, [
         { itemId: slow.id, optionId: null, delta: -1 },
       ]);
       await seller.patch(`/api/items/${quick.id}`, { name: 'Gele' });

@@ -137,7 +137,9 @@ test('a shipped order completes after 72 hours, with one reminder a day before',
 test('nothing that the seller can read holds the order link', async () => {
   const stall = await server.stall();
   const order = await stall.shippedOrder(stall.item);
-  await stall.buyerAct(order, 'dispute', { reason: 'Torn' });
+  await stall.buyerAct(order, 'dispute', {
+    reason: `Torn, see ${server.url}/o/${order.buyerToken}`,
+  });
   await server.advance(3 * MINUTES);
 
   const paths = ['orders', `orders/${order.ref}`, 'alerts', 'payouts'];

@@ -4,4 +4,6 @@ export {
   type StaffAction,
   type StaffTask,
   type StaffTaskKind,
+  type TaskCount,
+  type TaskQuery,
 } from './tasks';

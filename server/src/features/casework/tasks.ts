@@ -117,12 +117,20 @@ export interface StaffTask extends Guidance {
   dueAt: Date | null;
 }
 
-const MAX_TASKS = 200;
+export interface TaskQuery {
+  storeId?: string;
+  orderId?: string;
+  kind?: StaffTaskKind;
+  id?: string;
+  offset?: number;
+  limit?: number;
+}
 
-/** The most urgent tasks of all, or of one store or order. */
+const BY_URGENCY = sql`array_position(${Object.keys(guidance)}::text[], kind)`;
+
 export async function listStaffTasks(
   ctx: Context,
-  { storeId, orderId }: { storeId?: string; orderId?: string } = {},
+  { storeId, orderId, kind, id, offset = 0, limit = 200 }: TaskQuery = {},
 ): Promise<StaffTask[]> {
   const { rows } = await sql<Omit<StaffTask, keyof Guidance>>`
     select kind, task.id, problem, order_id, ref as order_ref,
@@ -133,24 +141,24 @@ export async function listStaffTasks(
     left join stores on stores.id = coalesce(task.store_id, orders.store_id)
     where ${storeId ? sql`stores.id = ${storeId}` : sql`true`}
       and ${orderId ? sql`order_id = ${orderId}` : sql`true`}
-    order by array_position(${Object.keys(
-      guidance,
-    )}::text[], kind), due_at, since
-    limit ${MAX_TASKS}`.execute(ctx.db);
+      and ${kind ? sql`kind = ${kind}` : sql`true`}
+      and ${id ? sql`task.id = ${id}` : sql`true`}
+    order by ${BY_URGENCY}, due_at, since, task.id
+    offset ${offset} limit ${limit}`.execute(ctx.db);
   return rows.map(task => ({ ...task, ...guidance[task.kind] }));
 }
 
 export interface TaskCount {
   kind: StaffTaskKind;
+  title: string;
   count: number;
   oldest: Date;
 }
 
 export async function countStaffTasks(ctx: Context): Promise<TaskCount[]> {
-  const { rows } = await sql<TaskCount>`
+  const { rows } = await sql<Omit<TaskCount, 'title'>>`
     select kind, count(*), min(since) as oldest
-    from (${waitingForStaff(ctx.clock.now())}) task group by kind`.execute(
-    ctx.db,
-  );
-  return rows;
+    from (${waitingForStaff(ctx.clock.now())}) task
+    group by kind order by ${BY_URGENCY}`.execute(ctx.db);
+  return rows.map(row => ({ ...row, title: guidance[row.kind].title }));
 }

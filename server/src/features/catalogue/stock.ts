@@ -1,7 +1,7 @@
 import { LOW_STOCK, nameWithOption, settleItem } from '@rumfa/contract';
 import type { Tx } from '../../db/transaction';
 import { alertSeller } from '../notices';
-import { lockItems, type ItemRecord } from './records';
+import type { ItemRecord } from './records';
 import { saveItems } from './saving';
 
 export interface StockMove {
@@ -72,11 +72,11 @@ function withMove(
 export async function moveStock(
   tx: Tx,
   storeId: string,
+  locked: ItemRecord[],
   moves: StockMove[],
 ): Promise<void> {
-  const itemIds = moves.map(move => move.itemId);
   const moved: ItemRecord[] = [];
-  for (const item of await lockItems(tx, storeId, itemIds)) {
+  for (const item of locked) {
     const after = moves
       .filter(move => move.itemId === item.id)
       .reduce(withMove, item);

@@ -1,105 +1,19 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import {
-  DAY_MS,
-  later,
-  shareOf,
-  type BuyerDetails,
-  type Checkout,
-  type PlacedOrder,
-} from '@rumfa/contract';
-import { sql } from 'kysely';
+import type { BuyerDetails, Checkout, PlacedOrder } from '@rumfa/contract';
 import type { Context } from '../../context';
 import { violates } from '../../db/connection';
-import type { LineSnapshot } from '../../db/tables/orders';
 import { inTransaction, type Tx } from '../../db/transaction';
+import { write } from '../../db/writes';
 import { countUse } from '../../http/rateLimits';
-import { newToken } from '../../secrets';
 import { lockItems } from '../catalogue';
-import { searchTextOf } from '../orders';
-import { addAttempt, openCheckout } from '../payments';
-import { claimStock, needsOf } from '../stock';
+import { newAttempt, openCheckout } from '../payments';
+import { needsOf, newClaims } from '../stock';
 import { getStorefront } from '../stores';
-import { addToTimeline, announce, type OrderRow } from '../timeline';
+import { announce, timelineEntry } from '../timeline';
 import { checkBuyer, checkOrder } from './checks';
 import { offerOfCart } from './lines';
-import { priceBasket, type Basket, type PricedBasket } from './pricing';
-import {
-  findRepeat,
-  fingerprintOf,
-  type Caller,
-  type Fingerprint,
-} from './repeats';
-
-// No vowels, which could spell a word, and nothing mistaken for 0 or 1.
-const REF_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXYZ';
-
-type OrderRequest = BuyerDetails & Partial<Fingerprint>;
-
-function newRef(): string {
-  return 'R###-#####'.replace(/#/g, () =>
-    REF_ALPHABET.charAt(randomInt(REF_ALPHABET.length)),
-  );
-}
-
-async function insertOrder(
-  tx: Tx,
-  { store, offer }: Basket,
-  priced: PricedBasket,
-  request: OrderRequest,
-): Promise<OrderRow> {
-  const ref = newRef();
-  const expiresAt = later(tx.now, DAY_MS);
-  const order = await tx.db
-    .insertInto('orders')
-    .values({
-      id: randomUUID(),
-      storeId: store.id,
-      ref,
-      buyerToken: newToken(),
-      buyerName: request.buyerName,
-      buyerPhone: request.buyerPhone,
-      buyerEmail: request.buyerEmail ?? null,
-      searchText: searchTextOf(ref, request.buyerName, request.buyerPhone),
-      viewerKey: request.viewerKey ?? null,
-      address: request.address || null,
-      totalKobo: priced.totalKobo,
-      feeKobo: shareOf(priced.totalKobo, tx.settings.feeBasisPoints),
-      protected: priced.protected,
-      method: request.method,
-      fulfilment: priced.fulfilment,
-      daysToShip: priced.daysToShip,
-      payLinkId: offer.payLinkId,
-      idempotencyHash: request.idempotencyHash ?? null,
-      requestHash: request.requestHash ?? null,
-      bookedFor: request.bookedFor ? new Date(request.bookedFor) : null,
-      checkAt: expiresAt,
-      expiresAt,
-      createdAt: tx.now,
-      updatedAt: tx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { ...order, storeName: store.name };
-}
-
-async function insertLines(
-  tx: Tx,
-  orderId: string,
-  lines: LineSnapshot[],
-): Promise<void> {
-  await sql`
-    insert into order_lines (
-      order_id, kind, item_id, option_id, name_snapshot, description_snapshot,
-      photo_ids, unit_kobo, qty, note, position
-    )
-    select ${orderId}, lines.* from rows from (
-      json_to_recordset(${JSON.stringify(lines)}) as (
-        kind text, "itemId" uuid, "optionId" uuid, "nameSnapshot" text,
-        "descriptionSnapshot" text, "photoIds" uuid[], "unitKobo" bigint,
-        qty integer, note text
-      )
-    ) with ordinality lines`.execute(tx.db);
-}
+import { newOrder, type OrderRequest } from './newOrder';
+import { priceBasket, type Basket } from './pricing';
+import { findRepeat, fingerprintOf, type Caller } from './repeats';
 
 async function placeNew(
   ctx: Context,
@@ -111,12 +25,17 @@ async function placeNew(
     const items = await lockItems(tx, basket.store.id, basket.offer.itemIds);
     const priced = await priceBasket(tx, basket, items);
     checkOrder(basket, priced, request, tx.now);
-    const order = await insertOrder(tx, basket, priced, request);
-    await insertLines(tx, order.id, priced.lines);
-    await claimStock(tx, order, needsOf(priced.lines));
-    await addToTimeline(tx, order, { actor: 'buyer', title: 'Order placed' });
+    const { order, records } = newOrder(tx, basket, priced, request);
+    const attempt = newAttempt(tx, order);
+    await write(
+      tx,
+      ...records,
+      newClaims(tx, order, needsOf(priced.lines)),
+      timelineEntry(tx, order, { actor: 'buyer', title: 'Order placed' }),
+      attempt.record,
+    );
     await announce(tx, order);
-    return { order, attempt: await addAttempt(tx, order) };
+    return { order, attempt };
   });
   const { ref, buyerToken } = placed.order;
   const start = await openCheckout(ctx, placed.order, placed.attempt);

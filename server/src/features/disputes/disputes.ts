@@ -59,8 +59,10 @@ export async function saveSellerEvidence(
 export async function reportProblem(
   ctx: Context,
   buyerToken: string,
-  { reason, photos }: ProblemReport,
+  { photos, ...report }: ProblemReport,
 ): Promise<Purchase> {
+  // The seller reads this, and a pasted order link would let them confirm receipt.
+  const reason = report.reason.replaceAll(buyerToken, '(hidden)');
   await withOrder(ctx, { buyerToken }, async (tx, order) => {
     const orderId = order.id;
     const buyerEvidence = await photoIdsOf(tx, photos, { orderId }, 'photos');

@@ -6,9 +6,9 @@ export {
   type StoreBalances,
 } from './balances';
 export {
+  arrivalPostings,
   listPostings,
   post,
-  postArrival,
   type Arrival,
   type Posting,
 } from './postings';

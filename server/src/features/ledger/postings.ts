@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
 import type { LedgerAccount } from '../../db/tables/money';
 import type { Tx } from '../../db/transaction';
+import { write, type Write } from '../../db/writes';
 
 export type Posting = Selectable<Database['postings']>;
 
@@ -16,10 +17,9 @@ interface Cause {
   payoutId?: string;
 }
 
-/** Moves money between accounts. A leg that moves nothing is left out. */
-export async function post(tx: Tx, why: Cause, legs: Leg[]): Promise<void> {
+function postingsOf(tx: Tx, why: Cause, legs: Leg[]): Write {
   const moving = legs.filter(([from, to, kobo]) => kobo !== 0 && from !== to);
-  await sql`
+  return sql`
     insert into postings (
       cause, store_id, order_id, payout_id, at,
       from_account, to_account, amount_kobo, leg
@@ -30,7 +30,12 @@ export async function post(tx: Tx, why: Cause, legs: Leg[]): Promise<void> {
       ${moving.map(leg => leg[0])}::text[],
       ${moving.map(leg => leg[1])}::text[],
       ${moving.map(leg => leg[2])}::bigint[]
-    ) with ordinality legs`.execute(tx.db);
+    ) with ordinality legs`;
+}
+
+/** Moves money between accounts. A leg that moves nothing is left out. */
+export function post(tx: Tx, why: Cause, legs: Leg[]): Promise<void> {
+  return write(tx, postingsOf(tx, why, legs));
 }
 
 /** A buyer's money coming in. */
@@ -39,12 +44,12 @@ export interface Arrival extends Cause {
   costKobo: number;
 }
 
-export function postArrival(
+export function arrivalPostings(
   tx: Tx,
   arrival: Arrival,
   split: [to: LedgerAccount, kobo: number][],
-): Promise<void> {
-  return post(tx, arrival, [
+): Write {
+  return postingsOf(tx, arrival, [
     ...split.map(([to, kobo]): Leg => [arrival.source, to, kobo]),
     ['costs', arrival.source, arrival.costKobo],
   ]);

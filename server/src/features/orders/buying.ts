@@ -8,10 +8,11 @@ import type {
   PurchaseSummary,
 } from '@rumfa/contract';
 import type { Context } from '../../context';
+import { write } from '../../db/writes';
 import { countUse } from '../../http/rateLimits';
 import { conflict } from '../../http/refusal';
 import { checkCode, sendCode } from '../accounts';
-import { addAttempt, openCheckout, requireMethod } from '../payments';
+import { newAttempt, openCheckout, requireMethod } from '../payments';
 import { sendRefundsToAccount } from '../refunds';
 import { renewClaims } from '../stock';
 import { getStore } from '../stores';
@@ -54,7 +55,9 @@ export async function payAgain(
       throw conflict('not_allowed', obstacle);
     }
     await renewClaims(tx, order);
-    return addAttempt(tx, await saveOrder(tx, order, { method }));
+    const next = newAttempt(tx, await saveOrder(tx, order, { method }));
+    await write(tx, next.record);
+    return next;
   });
   return openCheckout(ctx, found, attempt);
 }

@@ -116,6 +116,23 @@ async function bookLoss(
   return order;
 }
 
+async function followChargeback(
+  tx: Tx,
+  before: OrderRow,
+  payment: PaymentRow,
+  chargeback: Chargeback,
+): Promise<void> {
+  let order = await freezeWhileOpen(tx, before);
+  await report(tx, order, chargeback);
+  if (chargeback.status === 'open') {
+    warnStaff(tx, order, chargeback);
+  } else if (chargeback.status === 'lost') {
+    order = await bookLoss(tx, order, payment, chargeback);
+  }
+  await wakeRefunds(tx, order.id);
+  await placeShare(tx, order);
+}
+
 /** Acts on a chargeback's webhook, or says why a person must. */
 export async function hearOfChargeback(
   ctx: Context,
@@ -132,22 +149,12 @@ export async function hearOfChargeback(
     return `A chargeback names payment ${reference}, which Rumfa did not take`;
   }
   await inTransaction(ctx, async tx => {
-    const locked = await lockPayment(tx, attempt);
-    const payment =
-      charge && !isInLedger(locked.payment)
-        ? { ...locked.payment, ...receiptOfCharge(charge).facts }
-        : locked.payment;
-    if (!(await saveChargeback(tx, payment, chargeback))) {
-      return;
+    const locked = await lockPayment(tx, reference);
+    if (locked && (await saveChargeback(tx, locked.payment, chargeback))) {
+      const { order, payment } = locked;
+      const facts =
+        charge && !isInLedger(payment) && receiptOfCharge(charge).facts;
+      await followChargeback(tx, order, { ...payment, ...facts }, chargeback);
     }
-    let order = await freezeWhileOpen(tx, locked.order);
-    await report(tx, order, chargeback);
-    if (chargeback.status === 'open') {
-      warnStaff(tx, order, chargeback);
-    } else if (chargeback.status === 'lost') {
-      order = await bookLoss(tx, order, payment, chargeback);
-    }
-    await wakeRefunds(tx, order.id);
-    await placeShare(tx, order);
   });
 }

@@ -1,22 +1,26 @@
 import { DAY_MS, HOUR_MS, inLagos, later, statusLabel } from '@rumfa/contract';
 import type { Tx } from '../../db/transaction';
+import { write, type Write } from '../../db/writes';
 import { conflict } from '../../http/refusal';
 import { paymentsOf } from '../payments';
 import { placeShare, takeBackShare } from '../payouts';
 import { openRefund } from '../refunds';
 import { releaseStock } from '../stock';
-import { addToTimeline, announce, tellBuyer, type OrderRow } from '../timeline';
+import { announce, tellBuyer, timelineEntry, type OrderRow } from '../timeline';
 import { newsOf, refundReasonOf } from './news';
 import { returnWaitingPayments } from './returns';
-import { saveOrder, type OrderChanges } from './saving';
+import { changedOrder, orderUpdate, type OrderChanges } from './saving';
 import { obstacleTo, type Move } from './stateTable';
 
 const AUTO_RELEASE_MS = 72 * HOUR_MS;
+const FLAGS_CLEARED = { flagged: false, unconfirmed: false, reminded: false };
 
 interface MoveRequest extends Move {
   /** For the timeline, which both sides read. */
   note?: string | null;
   changes?: OrderChanges;
+  /** Records that go with the move, saved in the same round trip. */
+  alongside?: Write[];
 }
 
 function shipByOf({ bookedFor, daysToShip }: OrderRow, now: Date): Date {
@@ -108,23 +112,16 @@ export async function moveOrder(
   if (obstacle) {
     throw conflict('not_allowed', obstacle);
   }
-  const order = await saveOrder(
-    tx,
+  const { actor, note, alongside = [] } = move;
+  const order = changedOrder(
     { ...before, status: move.to },
-    {
-      flagged: false,
-      unconfirmed: false,
-      reminded: false,
-      ...changesOn(before, move, tx.now),
-      ...move.changes,
-    },
+    { ...FLAGS_CLEARED, ...changesOn(before, move, tx.now), ...move.changes },
+    tx.now,
   );
-  const news = newsOf(order, move.actor);
-  await addToTimeline(tx, order, {
-    actor: move.actor,
-    title: news.title ?? statusLabel(order),
-    note: move.note,
-  });
+  const news = newsOf(order, actor);
+  const title = news.title ?? statusLabel(order);
+  const entry = timelineEntry(tx, order, { actor, title, note });
+  await write(tx, orderUpdate(order), entry, ...alongside);
   await announce(tx, order, news.seller);
   if (news.buyer) {
     tellBuyer(tx, order, news.buyer);

@@ -24,6 +24,7 @@ export interface ShareStanding
 
 /** An order with all that either side's view of it needs. */
 export interface FullOrder extends OrderRow {
+  seq: number;
   store: Payee & {
     handle: string;
     city: string;

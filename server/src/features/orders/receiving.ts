@@ -6,8 +6,9 @@ import {
   isInLedger,
   lockPayment,
   lookUpReceipt,
+  paymentUpdate,
   paymentsOf,
-  savePayment,
+  type LockedPayment,
   type PaymentRow,
   type Receipt,
 } from '../payments';
@@ -63,11 +64,12 @@ async function payOrder(
     await moveOrder(tx, unpaid, { to: 'refunded', actor: 'processor' });
     return;
   }
-  await savePayment(tx, payment, 'accepted');
+
   const order = await moveOrder(tx, unpaid, {
     to: 'paid',
     actor: 'processor',
     changes: { method: payment.method, unfunded: payment.method === 'crypto' },
+    alongside: [paymentUpdate(payment, 'accepted')],
   });
   if (payLinkId) {
     await closePayLink(tx, payLinkId, order.ref);
@@ -75,36 +77,48 @@ async function payOrder(
   await openShare(tx, order, arrivalOf(order, payment));
 }
 
+/** Only a signed webhook can pay an order. A look-up can do all the rest. */
+type HeardBy = 'webhook' | 'look-up';
+
+async function giveOutcome(
+  tx: Tx,
+  { order, payment: known }: LockedPayment,
+  { standing, facts }: Receipt,
+  heardBy: HeardBy,
+): Promise<void> {
+  const payment = { ...known, ...facts };
+  const matches =
+    payment.currency === 'NGN' && payment.receivedKobo === order.totalKobo;
+  if (standing === 'doubtful' || standing === 'rejected') {
+    await parkPayment(tx, order, payment, standing);
+  } else if (order.status !== 'awaiting_payment') {
+    const reason = returnReasons[order.paidAt ? 'alreadyPaid' : 'ended'];
+    await returnPayment(tx, order, payment, reason);
+  } else if (!matches || standing === 'lapsed') {
+    await parkPayment(tx, order, payment, 'mismatched');
+  } else if (heardBy === 'look-up') {
+    await parkPayment(tx, order, payment, 'unconfirmed');
+  } else {
+    await payOrder(tx, order, payment);
+  }
+}
+
 /**
  * Gives money that has arrived its one outcome; hearing of it again changes
- * nothing. Only a signed webhook can pay an order. A look-up can do the rest.
+ * nothing. False if the reference is not one of ours.
  */
 export function receivePayment(
   ctx: Context,
-  attempt: Pick<PaymentRow, 'id' | 'orderId'>,
-  { standing, facts }: Receipt,
-  heardBy: 'webhook' | 'look-up',
-): Promise<void> {
+  reference: string,
+  receipt: Receipt,
+  heardBy: HeardBy,
+): Promise<boolean> {
   return inTransaction(ctx, async tx => {
-    const { order, payment: known } = await lockPayment(tx, attempt);
-    if (isInLedger(known)) {
-      return;
+    const locked = await lockPayment(tx, reference);
+    if (locked && !isInLedger(locked.payment)) {
+      await giveOutcome(tx, locked, receipt, heardBy);
     }
-    const payment = { ...known, ...facts };
-    const matches =
-      payment.currency === 'NGN' && payment.receivedKobo === order.totalKobo;
-    if (standing === 'doubtful' || standing === 'rejected') {
-      await parkPayment(tx, order, payment, standing);
-    } else if (order.status !== 'awaiting_payment') {
-      const reason = returnReasons[order.paidAt ? 'alreadyPaid' : 'ended'];
-      await returnPayment(tx, order, payment, reason);
-    } else if (!matches || standing === 'lapsed') {
-      await parkPayment(tx, order, payment, 'mismatched');
-    } else if (heardBy === 'look-up') {
-      await parkPayment(tx, order, payment, 'unconfirmed');
-    } else {
-      await payOrder(tx, order, payment);
-    }
+    return locked !== undefined;
   });
 }
 
@@ -115,7 +129,7 @@ export async function checkAttempt(
 ): Promise<void> {
   const receipt = await lookUpReceipt(ctx, attempt);
   if (receipt) {
-    await receivePayment(ctx, attempt, receipt, 'look-up');
+    await receivePayment(ctx, attempt.providerRef, receipt, 'look-up');
   }
 }
 

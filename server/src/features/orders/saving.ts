@@ -1,6 +1,7 @@
 import { DAY_MS, later, type Escrow } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction';
+import { write, type Write } from '../../db/writes';
 import type { OrderRow } from '../timeline';
 
 export type OrderChanges = Partial<
@@ -47,15 +48,18 @@ export function nextDeadline(order: OrderRow): Date | null {
   return null;
 }
 
-/** Writes a locked order. Its escrow and next deadline follow from the rest. */
-export async function saveOrder(
-  tx: Tx,
+/** An order's escrow follows from the rest of it. */
+export function changedOrder(
   before: OrderRow,
   changes: OrderChanges,
-): Promise<OrderRow> {
-  const order = { ...before, ...changes, updatedAt: tx.now };
-  order.escrow = escrowOf(order);
-  await sql`
+  now: Date,
+): OrderRow {
+  const order = { ...before, ...changes, updatedAt: now };
+  return { ...order, escrow: escrowOf(order) };
+}
+
+export function orderUpdate(order: OrderRow): Write {
+  return sql`
     update orders set
       status = ${order.status},
       escrow = ${order.escrow},
@@ -74,6 +78,16 @@ export async function saveOrder(
       confirmed_at = ${order.confirmedAt},
       check_at = ${nextDeadline(order)},
       updated_at = ${order.updatedAt}
-    where id = ${order.id}`.execute(tx.db);
+    where id = ${order.id}`;
+}
+
+/** Changes a locked order in any way but its status. */
+export async function saveOrder(
+  tx: Tx,
+  before: OrderRow,
+  changes: OrderChanges,
+): Promise<OrderRow> {
+  const order = changedOrder(before, changes, tx.now);
+  await write(tx, orderUpdate(order));
   return order;
 }

@@ -6,10 +6,10 @@ import {
   getPayment,
   lockPayment,
   savePayment,
-  type PaymentRow,
+  type LockedPayment,
 } from '../payments';
 import { placeShare } from '../payouts';
-import { announce, lockOrder, type OrderRow } from '../timeline';
+import { announce, lockOrder } from '../timeline';
 import { moveOrder } from './moveOrder';
 import { refreshFlags, returnPayment, returnReasons } from './returns';
 import { saveOrder } from './saving';
@@ -35,9 +35,10 @@ async function lockParked(
   tx: Tx,
   paymentId: string,
   stages: PaymentStage[],
-): Promise<{ order: OrderRow; payment: PaymentRow }> {
-  const locked = await lockPayment(tx, await getPayment(tx, paymentId));
-  if (!stages.includes(locked.payment.stage)) {
+): Promise<LockedPayment> {
+  const { providerRef } = await getPayment(tx, paymentId);
+  const locked = await lockPayment(tx, providerRef);
+  if (!locked || !stages.includes(locked.payment.stage)) {
     throw conflict('moved_on', 'That payment no longer needs this');
   }
   return locked;

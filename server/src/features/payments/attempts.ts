@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Tx } from '../../db/transaction';
+import type { Write } from '../../db/writes';
 import { GatewayError } from '../../gateways/gatewayError';
 import { invalid } from '../../http/refusal';
 import { links } from '../../links';
@@ -21,7 +22,10 @@ const FIRST_CHECK_MS = 5 * MINUTE_MS;
 const WATCHED_FOR_MS = 7 * DAY_MS;
 const INVOICE_MINUTES = 30;
 
-type Attempt = Pick<PaymentRow, 'id' | 'providerRef' | 'method'>;
+interface Attempt extends Pick<PaymentRow, 'id' | 'providerRef' | 'method'> {
+  /** Committed before the provider hears the reference, so no webhook is a stranger. */
+  record: Write;
+}
 
 export function paymentMethodsOf(ctx: Context): PaymentMethod[] {
   return ctx.gateways.crypto
@@ -35,20 +39,19 @@ export function requireMethod(ctx: Context, method: PaymentMethod): void {
   }
 }
 
-/** Saves a reference before the provider hears it, so no webhook can be a stranger. */
-export async function addAttempt(tx: Tx, order: OrderRow): Promise<Attempt> {
+export function newAttempt(tx: Tx, order: OrderRow): Attempt {
   const { method } = order;
   const id = randomUUID();
   const providerRef = `${order.ref}-${id.slice(0, 8)}`;
   const provider = method === 'crypto' ? 'crypto' : 'paystack';
-  await sql`
+  const record = sql`
     insert into payments (
       id, order_id, method, provider, provider_ref, amount_kobo, check_at, created_at
     ) values (
       ${id}, ${order.id}, ${method}, ${provider}, ${providerRef},
       ${order.totalKobo}, ${later(tx.now, FIRST_CHECK_MS)}, ${tx.now}
-    )`.execute(tx.db);
-  return { id, providerRef, method };
+    )`;
+  return { id, providerRef, method, record };
 }
 
 function emailFor({ settings }: Context, order: OrderRow): string {
@@ -90,18 +93,24 @@ export async function openCheckout(
   order: OrderRow,
   attempt: Attempt,
 ): Promise<PaymentStart> {
+  const update = ctx.db.updateTable('payments').where('id', '=', attempt.id);
   try {
     const { id, checkoutUrl } = await askForPage(ctx, order, attempt);
-    await sql`
-      update payments
-      set checkout_url = ${checkoutUrl}, provider_id = coalesce(provider_id, ${id})
-      where id = ${attempt.id}`.execute(ctx.db);
+    // Needed only to look an invoice up, or to answer a repeated request.
+    if (id || order.idempotencyHash) {
+      await update.set({ checkoutUrl, providerId: id ?? undefined }).execute();
+    }
     return { checkoutUrl };
   } catch (err) {
     if (!(err instanceof GatewayError)) {
       throw err;
     }
     ctx.log.warn({ err }, 'a checkout page could not be opened');
+    // Nobody can pay on a page whose address was never handed out.
+    await update
+      .set({ stage: 'abandoned', checkAt: null })
+      .where('stage', '=', 'open')
+      .execute();
     return { checkoutUrl: null };
   }
 }
@@ -116,7 +125,7 @@ export async function scheduleNextCheck(
 ): Promise<void> {
   const now = ctx.clock.now();
   const age = now.getTime() - payment.createdAt.getTime();
-  const watched = payment.checkoutUrl !== null && age < WATCHED_FOR_MS;
+  const watched = age < WATCHED_FOR_MS;
   await sql`
     update payments set
       check_at = ${watched ? later(now, age) : null},

@@ -1,5 +1,5 @@
 export {
-  addAttempt,
+  newAttempt,
   openCheckout,
   paymentMethodsOf,
   requireMethod,
@@ -21,8 +21,10 @@ export {
   keepForBuyer,
   lockPayment,
   owedOn,
+  paymentUpdate,
   paymentsOf,
   recordReturn,
   savePayment,
+  type LockedPayment,
   type PaymentRow,
 } from './records';

@@ -62,10 +62,6 @@ export async function lookUpReceipt(
   { gateways }: Context,
   payment: PaymentRow,
 ): Promise<Receipt | null> {
-  // Nobody can pay on a page whose address was never handed out.
-  if (!payment.checkoutUrl) {
-    return null;
-  }
   if (payment.provider === 'crypto') {
     const invoice =
       payment.providerId &&

@@ -4,9 +4,10 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
 import type { LedgerAccount, PaymentStage } from '../../db/tables/money';
 import type { Tx } from '../../db/transaction';
+import { write, type Write } from '../../db/writes';
 import { notFound } from '../../http/refusal';
-import { post, postArrival, type Arrival } from '../ledger';
-import { lockOrder, type OrderRow } from '../timeline';
+import { arrivalPostings, post, type Arrival } from '../ledger';
+import { findOrder, type OrderRow } from '../timeline';
 
 export type PaymentRow = Selectable<Database['payments']>;
 
@@ -48,13 +49,26 @@ export function getPayment(ctx: Context, id: string): Promise<PaymentRow> {
     .executeTakeFirstOrThrow(() => notFound('payment'));
 }
 
-/** The payment as it is once its order is locked. */
+export interface LockedPayment {
+  order: OrderRow;
+  payment: PaymentRow;
+}
+
+/** Locks the order that a reference belongs to, and then the payment. */
 export async function lockPayment(
   tx: Tx,
-  { id, orderId }: Pick<PaymentRow, 'id' | 'orderId'>,
-): Promise<{ order: OrderRow; payment: PaymentRow }> {
-  const order = await lockOrder(tx, { id: orderId });
-  return { order, payment: await getPayment(tx, id) };
+  reference: string,
+): Promise<LockedPayment | undefined> {
+  const { rows } = await sql<PaymentRow>`
+    select * from payments where provider_ref = ${reference} and order_id = (
+      select id from orders
+      where id = (select order_id from payments where provider_ref = ${reference})
+      for no key update
+    ) for no key update`.execute(tx.db);
+  const [payment] = rows;
+  return (
+    payment && { payment, order: await findOrder(tx, { id: payment.orderId }) }
+  );
 }
 
 export function paymentsOf(
@@ -72,13 +86,9 @@ export function paymentsOf(
 }
 
 /** Stores what is now known of a payment. */
-export async function savePayment(
-  tx: Tx,
-  payment: PaymentRow,
-  stage: PaymentStage,
-): Promise<void> {
+export function paymentUpdate(payment: PaymentRow, stage: PaymentStage): Write {
   const watched = stage !== 'abandoned' && !isInLedger({ stage });
-  await sql`
+  return sql`
     update payments set
       stage = ${stage},
       provider_id = ${payment.providerId},
@@ -87,7 +97,15 @@ export async function savePayment(
       currency = ${payment.currency},
       raw = ${payment.raw && JSON.stringify(payment.raw)},
       check_at = case when ${watched} then check_at end
-    where id = ${payment.id}`.execute(tx.db);
+    where id = ${payment.id}`;
+}
+
+export function savePayment(
+  tx: Tx,
+  payment: PaymentRow,
+  stage: PaymentStage,
+): Promise<void> {
+  return write(tx, paymentUpdate(payment, stage));
 }
 
 function sourceOf(payment: PaymentRow): Arrival['source'] {
@@ -116,9 +134,11 @@ export async function keepForBuyer(
 ): Promise<void> {
   await savePayment(tx, payment, stage);
   if (!isInLedger(payment) && payment.currency === 'NGN') {
-    await postArrival(tx, arrivalOf(order, payment), [
-      ['buyers', payment.receivedKobo],
-    ]);
+    const arrival = arrivalOf(order, payment);
+    await write(
+      tx,
+      arrivalPostings(tx, arrival, [['buyers', payment.receivedKobo]]),
+    );
   }
 }
 

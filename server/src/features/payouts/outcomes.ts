@@ -21,6 +21,7 @@ export async function failPayout(
   await savePayout(tx, payout, { stage: 'failed', problem, checkAt: null });
   await post(tx, { cause: `payout_returned:${id}`, storeId, payoutId: id }, [
     [holder, 'available', amountKobo],
+    ['processor', 'costs', payout.costKobo ?? 0],
   ]);
   await recallShares(tx, id);
   await queuePayout(tx, storeId, DAY_MS, problem);

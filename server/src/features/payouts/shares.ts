@@ -2,11 +2,12 @@ import { formatNaira } from '@rumfa/contract';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
+import { write } from '../../db/writes';
 import { conflict } from '../../http/refusal';
 import {
+  arrivalPostings,
   lockBalances,
   post,
-  postArrival,
   type Arrival,
   type StoreBalances,
 } from '../ledger';
@@ -41,14 +42,15 @@ export async function openShare(
   const account = accountFor(order);
   const amountKobo = order.totalKobo - order.feeKobo;
   const keptKobo = account === 'available' ? 0 : amountKobo;
-  await sql`
+  const share = sql`
     insert into shares (order_id, store_id, amount_kobo, account, kept_kobo)
     values (${order.id}, ${order.storeId}, ${amountKobo}, ${account}, ${keptKobo})
-  `.execute(tx.db);
-  await postArrival(tx, arrival, [
+  `;
+  const postings = arrivalPostings(tx, arrival, [
     [account, amountKobo],
     [feeAccountBeside(account), order.feeKobo],
   ]);
+  await write(tx, share, postings);
   if (account === 'available') {
     await queuePayout(tx, order.storeId);
   }

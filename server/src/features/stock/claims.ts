@@ -1,8 +1,14 @@
 import { MINUTE_MS, later } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction';
+import type { Write } from '../../db/writes';
 import { conflict } from '../../http/refusal';
-import { lockItems, moveStock, type StockMove } from '../catalogue';
+import {
+  lockItems,
+  moveStock,
+  type ItemRecord,
+  type StockMove,
+} from '../catalogue';
 import type { OrderRow } from '../timeline';
 import {
   CLAIM_MINUTES,
@@ -29,36 +35,47 @@ function movesOf(needs: Need[], sign: 1 | -1): StockMove[] {
 }
 
 /** Sets units aside for a new order. The caller has locked and counted them. */
-export async function claimStock(
-  tx: Tx,
-  order: OrderRow,
-  needs: Need[],
-): Promise<void> {
-  await sql`
+export function newClaims(tx: Tx, order: OrderRow, needs: Need[]): Write {
+  return sql`
     insert into stock_claims (order_id, holder_id, expires_at, item_id, option_id, qty)
     select ${order.id}, ${holderOf(order)}, ${claimEnd(tx)}, needs.*
     from json_to_recordset(${JSON.stringify(needs)})
-      as needs ("itemId" uuid, "optionId" uuid, qty integer)`.execute(tx.db);
+      as needs ("itemId" uuid, "optionId" uuid, qty integer)`;
 }
 
-/** Locks the order's items. A lapsed claim may have only unclaimed units. */
-async function recount(
+function lockClaimed(
   tx: Tx,
   order: OrderRow,
-): Promise<{ claims: Claim[]; shortage?: Shortage }> {
-  const { rows: claims } = await sql<Claim>`
-    select item_id, option_id, qty, expires_at from stock_claims
-    where order_id = ${order.id}`.execute(tx.db);
-  const itemIds = claims.map(claim => claim.itemId);
-  const items = await lockItems(tx, order.storeId, itemIds);
+  claims: Need[],
+): Promise<ItemRecord[]> {
+  return lockItems(
+    tx,
+    order.storeId,
+    claims.map(claim => claim.itemId),
+  );
+}
+
+/** A live claim needs only the stock. A lapsed one yields to others' claims. */
+async function shortageOf(
+  tx: Tx,
+  order: OrderRow,
+  items: ItemRecord[],
+  claims: Claim[],
+): Promise<Shortage | undefined> {
   const [shortage] = claims.every(claim => claim.expiresAt > tx.clock.now())
     ? shortagesGiven(items, claims, [])
     : await findShortages(tx, items, claims, holderOf(order));
-  return { claims, shortage };
+  return shortage;
 }
 
 export async function renewClaims(tx: Tx, order: OrderRow): Promise<void> {
-  const { shortage } = await recount(tx, order);
+  const claims = await tx.db
+    .selectFrom('stockClaims')
+    .selectAll()
+    .where('orderId', '=', order.id)
+    .execute();
+  const items = await lockClaimed(tx, order, claims);
+  const shortage = await shortageOf(tx, order, items, claims);
   if (shortage) {
     throw conflict('out_of_stock', shortage.message);
   }
@@ -69,16 +86,27 @@ export async function renewClaims(tx: Tx, order: OrderRow): Promise<void> {
     .execute();
 }
 
+async function markClaims(
+  tx: Tx,
+  order: OrderRow,
+  taken: boolean,
+): Promise<Claim[]> {
+  const { rows } = await sql<Claim>`
+    update stock_claims set taken = ${taken} where order_id = ${order.id}
+    returning item_id, option_id, qty, expires_at`.execute(tx.db);
+  return rows;
+}
+
 /** Takes all of the order's units, or none and answers false. */
 export async function takeStock(tx: Tx, order: OrderRow): Promise<boolean> {
-  const { claims, shortage } = await recount(tx, order);
-  if (claims.length > 0 && !shortage) {
-    await sql`update stock_claims set taken = true where order_id = ${order.id}`.execute(
-      tx.db,
-    );
-    await moveStock(tx, order.storeId, movesOf(claims, -1));
+  const claims = await markClaims(tx, order, true);
+  const items = await lockClaimed(tx, order, claims);
+  if (await shortageOf(tx, order, items, claims)) {
+    await markClaims(tx, order, false);
+    return false;
   }
-  return !shortage;
+  await moveStock(tx, order.storeId, items, movesOf(claims, -1));
+  return true;
 }
 
 /** Ends the order's claims, and puts back only the units that it took. */
@@ -89,7 +117,6 @@ export async function releaseStock(tx: Tx, order: OrderRow): Promise<void> {
     .returning(['itemId', 'optionId', 'qty', 'taken'])
     .execute();
   const taken = claims.filter(claim => claim.taken);
-  if (taken.length > 0) {
-    await moveStock(tx, order.storeId, movesOf(taken, 1));
-  }
+  const items = await lockClaimed(tx, order, taken);
+  await moveStock(tx, order.storeId, items, movesOf(taken, 1));
 }

@@ -1,2 +1,2 @@
-export { claimStock, releaseStock, renewClaims, takeStock } from './claims';
+export { newClaims, releaseStock, renewClaims, takeStock } from './claims';
 export { findShortages, needsOf, sameUnit } from './shortages';

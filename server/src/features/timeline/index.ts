@@ -9,7 +9,7 @@ export {
   addToTimeline,
   announce,
   tellBuyer,
+  timelineEntry,
   type BuyerNotice,
-  type Happening,
   type SellerAlert,
 } from './telling';

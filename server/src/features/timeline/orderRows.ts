@@ -4,7 +4,7 @@ import type { Database } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
 
-export interface OrderRow extends Selectable<Database['orders']> {
+export interface OrderRow extends Omit<Selectable<Database['orders']>, 'seq'> {
   storeName: string;
 }
 

@@ -1,13 +1,14 @@
 import type { Actor, AlertKind, EventAlert } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/transaction';
+import { write, type Write } from '../../db/writes';
 import { MAX_SMS_LENGTH } from '../../gateways/senders';
 import { links } from '../../links';
 import { rooms } from '../../realtime';
 import { alertSeller, sendNotice } from '../notices';
 import type { OrderRow } from './orderRows';
 
-export interface Happening {
+interface Happening {
   actor: Actor;
   title: string;
   note?: string | null;
@@ -25,18 +26,26 @@ export interface BuyerNotice {
 }
 
 /** The buyer, the seller and staff all read these words. */
-export async function addToTimeline(
+export function timelineEntry(
   tx: Tx,
   order: OrderRow,
   { actor, title, note }: Happening,
-): Promise<void> {
-  await sql`
+): Write {
+  return sql`
     insert into order_events (order_id, status, actor, title, note, at)
     values (
       ${order.id}, ${order.status}, ${actor}, ${title}, ${note || null}, ${
     tx.now
   }
-    )`.execute(tx.db);
+    )`;
+}
+
+export function addToTimeline(
+  tx: Tx,
+  order: OrderRow,
+  happening: Happening,
+): Promise<void> {
+  return write(tx, timelineEntry(tx, order, happening));
 }
 
 /** Refreshes both sides' open screens. Only the seller's gets the alert. */

@@ -4,7 +4,6 @@ import { hearOfChargeback, receivePayment } from '../orders';
 import {
   cryptoGatewayOf,
   describeAmount,
-  findPayment,
   receiptOfCharge,
   receiptOfInvoice,
   type Receipt,
@@ -17,13 +16,11 @@ async function hearOfPayment(
   reference: string,
   receipt: Receipt,
 ): Promise<string | void> {
-  const attempt = await findPayment(ctx, reference);
-  if (!attempt) {
+  if (!(await receivePayment(ctx, reference, receipt, 'webhook'))) {
     return `${describeAmount(
       receipt.facts,
     )} came under ${reference}, a reference that Rumfa did not issue`;
   }
-  await receivePayment(ctx, attempt, receipt, 'webhook');
 }
 
 /** The event names only the processor's id, so the reference is looked up. */
