@@ -33,6 +33,8 @@ interface ScreenProps extends HeaderProps {
   band?: ReactNode;
   /** Scrolls with the content, edge to edge. */
   hero?: ReactNode;
+  /** Set when a list draws the hero as its own header. */
+  onHero?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Set when the content scrolls by itself, as a list does. */
@@ -44,6 +46,7 @@ interface ScreenProps extends HeaderProps {
 export function Screen({
   band,
   hero,
+  onHero = Boolean(hero),
   footer,
   fixed,
   onRefresh,
@@ -79,11 +82,7 @@ export function Screen({
         { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Header
-        leading={inTabs ? 'menu' : 'back'}
-        {...header}
-        onHero={Boolean(hero)}
-      />
+      <Header leading={inTabs ? 'menu' : 'back'} {...header} onHero={onHero} />
       {band}
       <OfflineBanner />
       {fixed ? (

@@ -5,6 +5,7 @@ const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: {
@@ -12,6 +13,14 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     flexWrap: 'wrap',
     gap: space.sm,
+  },
+  /** Two things at opposite ends of a line, or one under the other if they do not fit. */
+  facing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
   stack: { gap: space.md },
   /** Keeps content readable on a tablet. */

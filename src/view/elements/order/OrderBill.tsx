@@ -30,7 +30,7 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
           <Text typed weight="Medium">
             {line.nameSnapshot}
           </Text>
-          <View style={styles.facing}>
+          <View style={layout.facing}>
             <Text typed variant="support">
               {line.qty} × {formatNaira(line.unitKobo)}
             </Text>
@@ -59,7 +59,7 @@ export function TotalRow({
   kobo: number;
 }): ReactElement {
   return (
-    <View accessible style={styles.facing}>
+    <View accessible style={layout.facing}>
       <Text variant="cardTitle">{label}</Text>
       <Amount kobo={kobo} variant="header" color="deepPink" />
     </View>
@@ -88,13 +88,6 @@ export function OrderBill({ order, children }: OrderBillProps): ReactElement {
 
 const styles = StyleSheet.create({
   line: { gap: space.sm },
-  facing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
   note: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -1,6 +1,68 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../elements';
+import type { PayLink } from '@rumfa/contract';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../../constants/routes';
+import { useMyStore } from '../../../shared/redux/hooks';
+import {
+  MenuGroup,
+  Screen,
+  SwitchField,
+  Text,
+  UnsavedGuard,
+  useSchemaForm,
+} from '../../elements';
+import { draftSchema } from './draft';
+import { DraftFooter } from './DraftFooter';
+import { Lines } from './Lines';
+import { LinkReady } from './LinkReady';
+import { useMakeLink } from './useMakeLink';
 
-export function NewPayLinkScreen(): ReactElement {
-  return <Screen title="New pay link" />;
+export function NewPayLinkScreen({
+  navigation,
+  route,
+}: ScreenProps<'NewPayLink'>): ReactElement {
+  const conversationId = route.params?.conversationId;
+  const store = useMyStore();
+  const makeLink = useMakeLink();
+  const [made, setMade] = useState<PayLink>();
+  const form = useSchemaForm(
+    draftSchema,
+    { lines: [], protected: true },
+    async draft => {
+      const link = await makeLink(draft);
+      setMade(link);
+    },
+  );
+
+  if (made) {
+    return <LinkReady link={made} />;
+  }
+  return (
+    <Screen
+      title="New pay link"
+      footer={
+        <DraftFooter
+          form={form}
+          label={conversationId ? 'Send in chat' : 'Make link'}
+        />
+      }
+    >
+      <Lines form={form} />
+      <MenuGroup>
+        <SwitchField
+          control={form.control}
+          name="protected"
+          icon="shield"
+          tone="good"
+          title="Protect this order"
+          detail="Rumfa holds the money until the buyer confirms"
+        />
+      </MenuGroup>
+      {store.deliveryAreas.length > 0 && (
+        <Text variant="caption" centered>
+          If the buyer picks one of your delivery areas, its fee is added.
+        </Text>
+      )}
+      <UnsavedGuard when={form.unsaved} />
+    </Screen>
+  );
 }

@@ -1,3 +1,13 @@
+import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({});
+export const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  price: { flex: 2 },
+  ready: { alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+  address: {
+    padding: space.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.wash,
+  },
+});

@@ -13,13 +13,12 @@ import {
   Text,
   toast,
 } from '../../elements';
-import { styles } from './OrderDetailStyle';
 
 function Address({ order }: { order: Order }): ReactElement {
   const { copyText } = useDevice();
 
-  async function copyForRider(): Promise<void> {
-    await copyText(
+  function copyForRider(): void {
+    copyText(
       [order.buyerName, formatPhone(order.buyerPhone), order.address].join(
         '\n',
       ),
@@ -41,7 +40,7 @@ function Address({ order }: { order: Order }): ReactElement {
           kind="soft"
           icon="copy"
           label="Copy delivery details"
-          onPress={() => copyForRider().catch(toast.failed)}
+          onPress={copyForRider}
         />
       )}
     </View>
@@ -55,7 +54,7 @@ export function BuyerCard({ order }: { order: Order }): ReactElement {
   const look = {
     kind: 'outline',
     size: 'small',
-    style: styles.sharedButton,
+    style: layout.grow,
   } as const;
   return (
     <SectionCard title="Buyer">

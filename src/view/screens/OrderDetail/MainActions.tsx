@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useOnline } from '../../../shared/redux/hooks';
 import { Button, layout, Text } from '../../elements';
 import type { ActionButtonsProps } from './actionProps';
-import { styles } from './OrderDetailStyle';
 
 /** The day that a paid booking waits for before it can be marked done. */
 function dayAwaited({ actions, bookedFor, status }: Order): string | null {
@@ -20,7 +19,7 @@ export function hasMainAction(order: Order): boolean {
 }
 
 function DisputeButtons({ order, onChoose }: ActionButtonsProps): ReactElement {
-  const look = { disabled: !useOnline(), style: styles.sharedButton };
+  const look = { disabled: !useOnline(), style: layout.grow };
   return (
     <View style={layout.wrap}>
       {order.actions.includes('refund') && (

@@ -8,14 +8,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Amount, Card, layout, Notice, Text, ValueRow } from '../../elements';
 import { ProtectedMark, StatusPill } from '../../elements/order';
-import { styles } from './OrderDetailStyle';
 
 export function SummaryCard({ order }: { order: Order }): ReactElement {
   const { bookedFor, shipBy } = order;
   return (
     <Card>
       <View role="group" aria-label="Summary">
-        <View style={styles.facing}>
+        <View style={layout.facing}>
           <Amount kobo={order.totalKobo} variant="total" />
           <StatusPill order={order} />
         </View>

@@ -53,7 +53,7 @@ export const PayoutCard = memo(
   ({ payout }: { payout: Payout }): ReactElement => (
     <Card>
       <View>
-        <View style={[layout.wrap, styles.facing]}>
+        <View style={layout.facing}>
           <Amount kobo={payout.amountKobo} variant="header" />
           <Pill dot {...looks[payout.status]} />
         </View>

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useKept } from '../../../shared/redux/keptQueries';
 import { useRows } from '../../../shared/services/paging';
@@ -9,11 +10,18 @@ import { EmptyState, PagedList, Screen } from '../../elements';
 import { PayoutCard } from './PayoutCard';
 import { Standing } from './Standing';
 
+// A payout leaves on a timer, and no event tells of it.
+const whileOpen = { pollingInterval: MINUTE_MS, skipPollingIfUnfocused: true };
+
 export function PayoutsScreen(): ReactElement {
-  const query = useKept(keptPayouts, 'payouts', usePayoutsInfiniteQuery());
+  const query = useKept(
+    keptPayouts,
+    'payouts',
+    usePayoutsInfiniteQuery(undefined, whileOpen),
+  );
   const first = query.data?.pages[0];
   return (
-    <Screen fixed title="Payouts">
+    <Screen fixed onHero title="Payouts">
       <PagedList
         rows={useRows(query.data)}
         query={query}

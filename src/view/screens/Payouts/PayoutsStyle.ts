@@ -8,7 +8,6 @@ export const styles = StyleSheet.create({
     marginBottom: space.xs,
   },
   historyLabel: { marginTop: space.sm, marginLeft: space.xs },
-  facing: { justifyContent: 'space-between' },
   orderLink: { justifyContent: 'center' },
   orderLinks: { rowGap: 0, marginVertical: -space.sm },
 });

@@ -1,0 +1,61 @@
+import { MAX_CART_LINES } from '@rumfa/contract';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { ItemPickerSheet, MenuGroup, MenuRow } from '../../elements';
+import type { DraftForm } from './draft';
+import { LineCard } from './LineCard';
+
+export function Lines({ form }: { form: DraftForm }): ReactElement {
+  const { fields, append, remove } = useFieldArray({
+    control: form.control,
+    name: 'lines',
+  });
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      {fields.map(({ id, itemId, optionId }, position) => (
+        <LineCard
+          key={id}
+          form={form}
+          position={position}
+          itemId={itemId}
+          optionId={optionId}
+          onRemove={() => remove(position)}
+        />
+      ))}
+      {fields.length < MAX_CART_LINES && (
+        <MenuGroup label={fields.length === 0 ? 'What is it for?' : undefined}>
+          <MenuRow
+            icon="bag"
+            title="Add from catalogue"
+            detail="At the price you agreed"
+            onPress={() => setPicking(true)}
+          />
+          <MenuRow
+            icon="tag"
+            title="Add a custom line"
+            detail="Anything that is not listed"
+            onPress={() => append({ name: '', unitKobo: Number.NaN, qty: 1 })}
+          />
+        </MenuGroup>
+      )}
+      <ItemPickerSheet
+        visible={picking}
+        title="Add from catalogue"
+        withOption
+        onPick={(item, option) =>
+          append(
+            {
+              itemId: item.id,
+              optionId: option?.id ?? null,
+              unitKobo: (option ?? item).priceKobo,
+              qty: 1,
+            },
+            { shouldFocus: false },
+          )
+        }
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}
