@@ -6,6 +6,7 @@ import { catalogueFeature } from './catalogue';
 import { channelsFeature } from './channels';
 import { chatFeature } from './chat';
 import { checkoutFeature } from './checkout';
+import { deskFeature } from './desk';
 import { disputesFeature } from './disputes';
 import { homeFeature } from './home';
 import { insightsFeature } from './insights';
@@ -40,5 +41,6 @@ export const productFeatures: Feature[] = [
   homeFeature,
   spreadsheetsFeature,
   payLinksFeature,
+  deskFeature,
   removalFeature,
 ];

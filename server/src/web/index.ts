@@ -1,4 +1,6 @@
 import type { Feature } from '../feature';
+import type { Routes } from '../http/app';
+import { deskRoutes } from './admin/routes';
 import { assetRoutes, type Assets } from './assets';
 import { brandImageRoutes } from './brandImages';
 import { servePages } from './pages';
@@ -15,5 +17,11 @@ export function webFeatures(assets: Assets): Feature[] {
       await buyerRoutes(app, ctx);
     },
   };
-  return [store];
+  const desk: Feature = {
+    async routes(app, ctx) {
+      await servePages(app, ctx, assets);
+      await app.register((scope: Routes) => deskRoutes(scope, ctx));
+    },
+  };
+  return [store, desk];
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS, later } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
+import { eraseDecisionWords } from '../desk';
 import { payOutClosingStore } from '../payouts';
 import { eraseStore } from './eraseStore';
 import { closeAccount, forgetPayee, lockSeller } from './seller';
@@ -35,6 +36,8 @@ async function advanceDeletion(tx: Tx, sellerId: string): Promise<boolean> {
     await eraseStore(tx, store.id);
     await closeAccount(tx, sellerId);
   }
+  // On every pass, as staff write more while they pay an erased store.
+  await eraseDecisionWords(tx, store.id);
   if (balance === 'paid') {
     await forgetPayee(tx, sellerId);
   }

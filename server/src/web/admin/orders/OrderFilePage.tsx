@@ -1,0 +1,95 @@
+import { formatNaira, methodLabels, type Escrow } from '@rumfa/contract';
+import type { VNode } from 'preact';
+import type { OrderFile } from '../../../features/desk';
+import { StatusPill } from '../../parts/Pill';
+import { Section } from '../../parts/Section';
+import { Timeline } from '../../parts/Timeline';
+import { ActionLinks } from '../parts/ActionLinks';
+import { DecisionList } from '../parts/DecisionList';
+import { Figures } from '../parts/Figures';
+import { Frame } from '../parts/Frame';
+import { TaskCard } from '../parts/TaskCard';
+import { stampOf } from '../wording';
+import { DisputeCase } from './DisputeCase';
+import { Listing } from './Listing';
+import { Parties } from './Parties';
+import { Payments } from './Payments';
+import { Postings } from './Postings';
+
+const escrowLabels: Record<Escrow, string> = {
+  none: 'None',
+  held: 'Held',
+  released: 'Released',
+  refunded: 'Refunded',
+};
+
+function Summary({ order }: OrderFile): VNode {
+  return (
+    <>
+      <div>
+        <div class="title-line">
+          <h1 class="typed">{order.ref}</h1>
+          <StatusPill order={order} />
+        </div>
+        <p class="quiet">
+          {order.protected ? 'Protected' : 'Not protected'} ·{' '}
+          {methodLabels[order.method]} · {stampOf(order.createdAt)}
+        </p>
+      </div>
+      <Figures
+        figures={{
+          Total: formatNaira(order.totalKobo),
+          Escrow: escrowLabels[order.escrow],
+          'Seller’s share': formatNaira(order.sellerShareKobo),
+          'Our fee': formatNaira(order.feeKobo),
+        }}
+      />
+    </>
+  );
+}
+
+export function OrderFilePage({
+  file,
+  now,
+}: {
+  file: OrderFile;
+  now: Date;
+}): VNode {
+  const { order, actions, decisions } = file;
+  const tasks = file.tasks.filter(({ kind }) => kind !== 'dispute');
+  return (
+    <Frame title={order.ref} tab="Orders" hero={<Summary {...file} />}>
+      {tasks.map(task => (
+        <TaskCard task={task} now={now} />
+      ))}
+      {order.dispute && <DisputeCase file={file} dispute={order.dispute} />}
+      <div class="columns">
+        <div class="stack">
+          <Listing {...file} />
+          <Section title="Timeline">
+            <Timeline order={order} />
+          </Section>
+          <Payments {...file} />
+          <Postings {...file} />
+        </div>
+        <div class="stack">
+          <Parties {...file} />
+          {decisions.length > 0 && (
+            <Section title="Decisions">
+              <DecisionList decisions={decisions} />
+            </Section>
+          )}
+          {!order.dispute && actions.length > 0 && (
+            <Section title="Step in">
+              <p class="quiet">
+                Nobody has reported a problem. Refund it only if the seller
+                cannot or will not.
+              </p>
+              <ActionLinks actions={actions} id={order.id} />
+            </Section>
+          )}
+        </div>
+      </div>
+    </Frame>
+  );
+}

@@ -1,0 +1,4 @@
+@import './shared/index.css';
+@import './desk/frame.css';
+@import './desk/lists.css';
+@import './desk/order.css';
