@@ -6,6 +6,7 @@ import { newId } from '../utils/newId';
 import { changesBetween, type ItemFields } from './changesBetween';
 import type { Edit, SellerItem } from './edits';
 import { withEdit, withoutRefusal } from './queue';
+import type { Refusal } from './refusals';
 import { changeQueue, discardPhotos } from './storage';
 
 export const editQueued = createAction('editQueue/editQueued');
@@ -24,8 +25,8 @@ function editOf(
   return { id: newId(), kind, itemId: id, itemName: name, changes };
 }
 
-/** Queues an edit with its photos, in place of the refusal of `fixedItemId`. */
-function enqueue(edit: Edit, fixedItemId?: string): AppThunk<Promise<void>> {
+/** Queues an edit with its photos, in place of the refusal that it fixes. */
+function enqueue(edit: Edit, fixed?: Refusal): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
     const picked = edit.changes.photos;
     const photos: string[] = [];
@@ -36,7 +37,7 @@ function enqueue(edit: Edit, fixedItemId?: string): AppThunk<Promise<void>> {
       const changes = { ...edit.changes, ...(picked && { photos }) };
       await dispatch(
         changeQueue(queue =>
-          withEdit(withoutRefusal(queue, fixedItemId), { ...edit, changes }),
+          withEdit(withoutRefusal(queue, fixed), { ...edit, changes }),
         ),
       );
     } catch {
@@ -49,34 +50,35 @@ function enqueue(edit: Edit, fixedItemId?: string): AppThunk<Promise<void>> {
   };
 }
 
-export function discardRefusal(
-  itemId: string | undefined,
-): AppThunk<Promise<void>> {
-  return changeQueue(queue => withoutRefusal(queue, itemId));
+export function discardRefusal(refusal?: Refusal): AppThunk<Promise<void>> {
+  return changeQueue(queue => withoutRefusal(queue, refusal));
 }
 
-/** `refusedItemId` names the refused item that this one is a second try at. */
 export function addItem(
   typed: ItemFields,
-  refusedItemId?: string,
+  fixed?: Refusal,
 ): AppThunk<Promise<void>> {
   const item = { id: newId(), name: typed.name };
-  return enqueue(editOf('create', item, typed), refusedItemId);
+  return enqueue(editOf('create', item, typed), fixed);
 }
 
 /** `seen` is the item as it was when the seller began typing. */
 export function changeItem(
   seen: SellerItem,
   typed: ItemFields,
+  fixed?: Refusal,
 ): AppThunk<Promise<void>> {
   const changes = changesBetween(seen, typed);
   return Object.keys(changes).length > 0
-    ? enqueue(editOf('change', seen, changes), seen.id)
-    : discardRefusal(seen.id);
+    ? enqueue(editOf('change', seen, changes), fixed)
+    : discardRefusal(fixed);
 }
 
-export function deleteItem(item: SellerItem): AppThunk<Promise<void>> {
-  return enqueue(editOf('delete', item), item.id);
+export function deleteItem(
+  item: SellerItem,
+  fixed?: Refusal,
+): AppThunk<Promise<void>> {
+  return enqueue(editOf('delete', item), fixed);
 }
 
 /** Gives the edit, for `undoSale`. */

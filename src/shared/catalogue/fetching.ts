@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import type { CatalogueChanges, Item } from '@rumfa/contract';
 import {
   cacheReplaced,
@@ -10,7 +11,9 @@ import { selectAnswers } from '../redux/slices/editQueue';
 import type { AppDispatch, RootState } from '../redux/types';
 import { problemOf } from '../services/apiError';
 import { fetchChanges } from '../services/itemService';
-import { changeQueue, keptCache } from './storage';
+import { changeQueue, writeCache } from './storage';
+
+export const itemsChanged = createAction('catalogue/itemsChanged');
 
 function merged(items: Item[], pages: CatalogueChanges[]): Item[] {
   const changed = pages.flatMap(({ data }) => data);
@@ -23,11 +26,11 @@ function merged(items: Item[], pages: CatalogueChanges[]): Item[] {
   ].filter(({ id }) => !deleted.has(id));
 }
 
-/** Resolves to whether anything changed. */
-async function updateCache(
+/** Gives the same cache when nothing has changed. */
+async function fetchInto(
   dispatch: AppDispatch,
   cache: Cache | null,
-): Promise<boolean> {
+): Promise<Cache> {
   const since = cache?.mark ?? undefined;
   const first = await dispatch(fetchChanges({ since }));
   if (!cache && first.nextCursor) {
@@ -40,12 +43,9 @@ async function updateCache(
     cursor = page.nextCursor;
   }
   const { mark, data, deletedIds } = first;
-  if (mark === since && data.length + deletedIds.length === 0) {
-    return false;
-  }
-  const items = merged(cache?.mark ? cache.items : [], pages);
-  dispatch(cacheReplaced({ items, mark }));
-  return true;
+  return cache?.mark === mark && data.length + deletedIds.length === 0
+    ? cache
+    : { items: merged(cache?.mark ? cache.items : [], pages), mark };
 }
 
 /** Must not overlap a send: it takes the cache to be newer than every answer. */
@@ -53,18 +53,16 @@ export async function catchUp(
   dispatch: AppDispatch,
   state: RootState,
 ): Promise<void> {
+  const before = selectCache(state);
   dispatch(fetchStarted());
-  const changed = await updateCache(dispatch, selectCache(state)).catch(
-    error => {
-      dispatch(fetchFailed(problemOf(error)));
-      throw error;
-    },
-  );
-  const hasAnswers = selectAnswers(state).length > 0;
-  if (changed || hasAnswers) {
-    await dispatch(keptCache.save);
-  }
-  if (hasAnswers) {
+  const cache = await fetchInto(dispatch, before).catch(error => {
+    dispatch(fetchFailed(problemOf(error)));
+    throw error;
+  });
+  if (cache !== before || selectAnswers(state).length > 0) {
+    dispatch(cacheReplaced(cache));
+    dispatch(itemsChanged());
+    await dispatch(writeCache(cache));
     await dispatch(changeQueue(queue => ({ ...queue, answers: [] })));
   }
 }

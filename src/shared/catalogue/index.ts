@@ -16,5 +16,5 @@ export {
   selectItems,
   selectItemsOnSale,
 } from './selectors';
-export { stockInWords } from './stockWording';
 export { useItems } from './useItems';
+export { priceInWords, stockInWords } from './wording';

@@ -14,15 +14,10 @@ export interface Queue {
   answers: { itemId: string; item: Item | null }[];
 }
 
+export const EMPTY_QUEUE: Queue = { edits: [], refusals: [], answers: [] };
+
 /** The server's address for each photo that was sent from this phone. */
 export type Uploads = Record<string, string>;
-
-function withoutItem<Entry extends { itemId: string }>(
-  entries: Entry[],
-  itemId: string | undefined,
-): Entry[] {
-  return entries.filter(entry => entry.itemId !== itemId);
-}
 
 function refusedEdits({ refusals }: Queue): Edit[] {
   return refusals.flatMap(({ edits }) => edits);
@@ -86,15 +81,16 @@ export function withRefusal(
   }
   const earlier = refusedEdits(queue).filter(edit => edit.itemId === itemId);
   const refusals = [
-    ...withoutItem(queue.refusals, itemId),
+    ...queue.refusals.filter(refusal => refusal.itemId !== itemId),
     { itemId, itemName, message, field, edits: [...earlier, ...fallen] },
   ];
   return { ...queue, edits, refusals };
 }
 
-export function withoutRefusal(
-  queue: Queue,
-  itemId: string | undefined,
-): Queue {
-  return { ...queue, refusals: withoutItem(queue.refusals, itemId) };
+/** A refusal that has grown since the seller saw it stays. */
+export function withoutRefusal(queue: Queue, seen?: Refusal): Queue {
+  const wasSeen = ({ id }: Edit): boolean =>
+    Boolean(seen?.edits.some(edit => edit.id === id));
+  const refusals = queue.refusals.filter(({ edits }) => !edits.every(wasSeen));
+  return { ...queue, refusals };
 }

@@ -1,38 +1,23 @@
 import { itemSchema } from '@rumfa/contract';
 import { z } from 'zod';
-import { keptState } from '../redux/keptState';
-import {
-  cacheReplaced,
-  selectCache,
-  type Cache,
-} from '../redux/slices/catalogue';
+import { cacheReplaced, type Cache } from '../redux/slices/catalogue';
 import {
   queueReplaced,
   selectQueue,
   selectUploads,
 } from '../redux/slices/editQueue';
 import { selectSeller } from '../redux/slices/session';
-import type { AppThunk, KeptState } from '../redux/types';
+import type { AppThunk } from '../redux/types';
 import type { RecordSpec } from '../services/records';
 import type { Edit } from './edits';
-import { photosIn, withUploads, type Queue } from './queue';
+import { EMPTY_QUEUE, photosIn, withUploads, type Queue } from './queue';
 import type { Refusal } from './refusals';
 import { takingTurns } from './turns';
 
-const cache = keptState<Cache | null>({
+const cacheRecord: RecordSpec<Cache> = {
   name: 'catalogue',
   version: 1,
-  owner: 'seller',
-  schema: z.object({ items: z.array(itemSchema), mark: z.string().nullable() }),
-  select: selectCache,
-  restored: cacheReplaced,
-});
-
-/** A cache that cannot be read is fetched again, and must not stop a launch. */
-export const keptCache: KeptState = {
-  ...cache,
-  restore: sellerId => dispatch =>
-    dispatch(cache.restore(sellerId)).catch(() => undefined),
+  schema: z.object({ items: z.array(itemSchema), mark: z.string() }),
 };
 
 /**
@@ -52,12 +37,20 @@ const queueRecord: RecordSpec<Queue> = {
   }),
 };
 
-export const keptQueue = keptState({
-  ...queueRecord,
-  owner: 'seller',
-  select: selectQueue,
-  restored: queueReplaced,
-});
+/** A cache that cannot be read is fetched again; an unread queue stops the launch. */
+export function restoreCatalogue(sellerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { records }) => {
+    const queue = await records.read(sellerId, queueRecord);
+    const cache = await records.read(sellerId, cacheRecord).catch(() => null);
+    dispatch(queueReplaced(queue ?? EMPTY_QUEUE));
+    dispatch(cacheReplaced(cache));
+  };
+}
+
+export function writeCache(cache: Cache): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { records }) =>
+    records.write(selectSeller(getState())!.id, cacheRecord, cache);
+}
 
 export function discardPhotos(uris: string[]): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { device }) => {

@@ -55,7 +55,7 @@ export function createRuntime(device: Device, serverUrl: string): Runtime {
   function start(): Unsubscribe {
     for (const area of areas) {
       area.listen?.(listeners.startListening);
-      area.kept?.forEach(kept => kept.saveOnChange(listeners.startListening));
+      area.kept?.forEach(kept => kept.saveOnChange?.(listeners.startListening));
     }
     const stopWatchingNetwork = device.onConnectivityChange(connected =>
       connected

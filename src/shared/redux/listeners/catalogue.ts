@@ -1,14 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { toast } from '../../../view/elements/toast';
 import { editQueued } from '../../catalogue/editing';
+import { itemsChanged } from '../../catalogue/fetching';
 import { photosIn } from '../../catalogue/queue';
 import { editAccepted, editRefused } from '../../catalogue/sending';
-import { discardPhotos, keptCache, keptQueue } from '../../catalogue/storage';
+import { discardPhotos, restoreCatalogue } from '../../catalogue/storage';
 import { syncCatalogue } from '../../catalogue/sync';
 import { itemApi } from '../../services/itemService';
 import { importEnded } from '../../services/spreadsheetService';
 import { appResumed, orderUpdated, socketConnected } from '../events';
-import { cacheReplaced } from '../slices/catalogue';
 import { cameOnline, selectOnline } from '../slices/connection';
 import { selectQueue, selectRefusal } from '../slices/editQueue';
 import { selectStore } from '../slices/session';
@@ -76,11 +76,11 @@ function tellOutcomes(listen: Listen): void {
 }
 
 export const catalogueArea: Area = {
-  kept: [keptQueue, keptCache],
+  kept: [{ owner: 'seller', restore: restoreCatalogue }],
   listen(listen) {
     keepInSync(listen);
     tellOutcomes(listen);
-    refetchOn(listen, [cacheReplaced], ['Home', 'Alerts', 'Shop']);
+    refetchOn(listen, [itemsChanged], ['Home', 'Alerts', 'Shop']);
   },
   beforeSignOut: (dispatch, getState) =>
     dispatch(discardPhotos(photosIn(selectQueue(getState())))),

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Queue, Uploads } from '../../catalogue/queue';
+import { EMPTY_QUEUE, type Queue, type Uploads } from '../../catalogue/queue';
 
 interface EditQueueState {
   /** Always what the phone's storage holds. */
@@ -9,7 +9,7 @@ interface EditQueueState {
 }
 
 const initialState: EditQueueState = {
-  queue: { edits: [], refusals: [], answers: [] },
+  queue: EMPTY_QUEUE,
   uploads: {},
 };
 

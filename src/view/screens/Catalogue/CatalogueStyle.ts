@@ -1,3 +1,44 @@
+import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({});
+export const styles = StyleSheet.create({
+  chipScroller: { marginHorizontal: -space.lg, marginBottom: -space.xs },
+  chips: { paddingHorizontal: space.lg },
+
+  grown: { flexGrow: 1 },
+
+  card: { padding: 0, gap: 0 },
+  top: { flexDirection: 'row' },
+  summary: { flex: 1, padding: space.md },
+  words: { flex: 1, gap: space.xs, alignItems: 'flex-start' },
+  stub: {
+    width: 64,
+    gap: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: space.md,
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+  },
+  stubDisc: {
+    padding: 7,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tint,
+  },
+  foot: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    rowGap: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  retry: { justifyContent: 'center', marginVertical: -space.sm },
+  wide: { width: '100%' },
+
+  previewRow: {
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  prices: { alignItems: 'flex-end' },
+});

@@ -1,6 +1,41 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../elements';
+import { useState, type ReactElement } from 'react';
+import type { ScreenProps } from '../../../constants/routes';
+import { selectItem, useItems } from '../../../shared/catalogue';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectCache } from '../../../shared/redux/slices/catalogue';
+import { selectRefusal } from '../../../shared/redux/slices/editQueue';
+import { EmptyState, Pending, Screen } from '../../elements';
+import { Editor, type Standing } from './Editor';
 
-export function ItemEditScreen(): ReactElement {
-  return <Screen title="Item" />;
+function MissingItem(): ReactElement {
+  const query = useItems();
+  const allKnown = useAppSelector(state => Boolean(selectCache(state)?.mark));
+  return (
+    <Screen title="Edit item">
+      {allKnown ? (
+        <EmptyState
+          icon="tag"
+          title="This item is gone"
+          detail="It is no longer in your catalogue."
+        />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Screen>
+  );
+}
+
+export function ItemEditScreen({
+  route,
+}: ScreenProps<'ItemEdit'>): ReactElement {
+  const itemId = route.params?.itemId;
+  const now: Standing = {
+    item: useAppSelector(state => selectItem(state, itemId)),
+    refusal: useAppSelector(state => selectRefusal(state, itemId)),
+  };
+  const [opened, setOpened] = useState<Standing>();
+  if (!opened && (!itemId || now.item || now.refusal)) {
+    setOpened(now);
+  }
+  return opened ? <Editor opened={opened} now={now} /> : <MissingItem />;
 }

@@ -1,3 +1,14 @@
+import { space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({});
+export const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  price: { flex: 3 },
+  stock: { flex: 2 },
+  besideField: { marginTop: space.xxl },
+  extras: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+  },
+});

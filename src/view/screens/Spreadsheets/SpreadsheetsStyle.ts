@@ -1,3 +1,33 @@
+import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({});
+export const styles = StyleSheet.create({
+  example: {
+    overflow: 'hidden',
+    borderRadius: radii.tag,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  exampleRow: { paddingHorizontal: space.md, paddingVertical: 6 },
+  exampleHead: { backgroundColor: colors.wash },
+  firstCell: { flex: 2 },
+
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.tint,
+  },
+  bar: { height: 8, backgroundColor: colors.pink },
+
+  tally: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.inset,
+  },
+  problem: { alignItems: 'flex-start' },
+  rowNumber: { minWidth: 56 },
+});

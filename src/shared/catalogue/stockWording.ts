@@ -1,7 +1,0 @@
-/** A service has no count. */
-export function stockInWords(stock: number | null): string {
-  if (stock === null) {
-    return 'Service';
-  }
-  return stock === 0 ? 'Sold out' : `${stock.toLocaleString('en-US')} in stock`;
-}

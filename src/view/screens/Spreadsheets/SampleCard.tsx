@@ -1,0 +1,48 @@
+import { formatNaira, type ImportedItem, type Tone } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { stockInWords } from '../../../shared/catalogue';
+import { Pill, SectionCard, Text, layout } from '../../elements';
+import type { Report } from './useImport';
+
+const outcomes: Record<ImportedItem['outcome'], { label: string; tone: Tone }> =
+  {
+    created: { label: 'New', tone: 'good' },
+    updated: { label: 'Update', tone: 'info' },
+    unchanged: { label: 'Same', tone: 'neutral' },
+  };
+
+export function SampleCard({
+  report: { sample, created, updated, unchanged },
+}: {
+  report: Report;
+}): ReactElement {
+  const isWhole = sample.length === created + updated + unchanged;
+  return (
+    <SectionCard
+      title={isWhole ? 'Preview' : `Preview of the first ${sample.length}`}
+    >
+      {sample.map(({ row, name, priceKobo, stock, optionNames, outcome }) => (
+        <View key={row} accessible style={layout.row}>
+          <View style={layout.fill}>
+            <Text typed weight="Medium">
+              {name}
+            </Text>
+            <Text typed variant="caption">
+              {[
+                formatNaira(priceKobo),
+                stockInWords(stock),
+                optionNames.join(', '),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </View>
+          <View>
+            <Pill {...outcomes[outcome]} />
+          </View>
+        </View>
+      ))}
+    </SectionCard>
+  );
+}
