@@ -17,6 +17,7 @@ export * from './items';
 export * from './lagosTime';
 export * from './money';
 export * from './naira';
+export * from './namedList';
 export * from './openingHours';
 export * from './orderWording';
 export * from './orders';

@@ -1,9 +1,10 @@
-import { formatPhone } from '@rumfa/contract';
+import { lagosDay } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppSelector, useMyStore } from '../shared/redux/hooks';
-import { selectSeller } from '../shared/redux/slices/session';
+import { useMyStore } from '../shared/redux/hooks';
 import { useHome } from '../shared/services/homeService';
+import { useClock } from '../shared/utils/useClock';
+import { useSellerContact } from '../shared/utils/useSellerContact';
 import { Avatar, Text, layout } from '../view/elements';
 import { styles } from './DrawerMenuStyle';
 
@@ -34,8 +35,10 @@ function Tile({
 
 export function DrawerHead(): ReactElement {
   const store = useMyStore();
-  const seller = useAppSelector(selectSeller);
+  const contact = useSellerContact();
   const { data: home } = useHome();
+  const today = useClock(lagosDay);
+  const paidToday = home && home.date >= today ? home.ordersToday : undefined;
   return (
     <View style={styles.head}>
       <View style={layout.row}>
@@ -45,12 +48,12 @@ export function DrawerHead(): ReactElement {
             {store.name}
           </Text>
           <Text variant="support" color="white" typed numberOfLines={1}>
-            {seller?.phone ? formatPhone(seller.phone) : seller?.email}
+            {contact}
           </Text>
         </View>
       </View>
       <View style={styles.tiles}>
-        <Tile label="Paid today" count={home?.ordersToday} />
+        <Tile label="Paid today" count={paidToday} />
         <Tile label="To handle" count={home?.needsActionCount} />
         <Tile label="Completed" count={store.completedOrders} />
       </View>

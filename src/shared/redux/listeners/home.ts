@@ -1,4 +1,5 @@
 import { orderUpdated, socketConnected, unreadChanged } from '../events';
+import { selectStore, sessionEnded } from '../slices/session';
 import type { Area } from '../types';
 import { refetchOn } from './refetchOn';
 
@@ -9,5 +10,17 @@ export const homeArea: Area = {
       [orderUpdated, unreadChanged, socketConnected],
       ['Home', 'Alerts'],
     );
+    refetchOn(listen, [orderUpdated], ['Account', 'Deletion', 'Insights']);
+
+    // An erased account looks like an expired sign-in, whose records would stay.
+    listen({
+      actionCreator: sessionEnded,
+      async effect(_action, { extra, getOriginalState }) {
+        const store = selectStore(getOriginalState());
+        if (store?.deletionRequestedAt) {
+          await extra.records.clear(store.sellerId);
+        }
+      },
+    });
   },
 };

@@ -1,6 +1,12 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../elements';
+import { useState, type ReactElement } from 'react';
+import { ChangeAccount } from './ChangeAccount';
+import { CurrentAccount } from './CurrentAccount';
 
 export function PayoutAccountScreen(): ReactElement {
-  return <Screen title="Payout account" />;
+  const [changing, setChanging] = useState(false);
+  return changing ? (
+    <ChangeAccount onDone={() => setChanging(false)} />
+  ) : (
+    <CurrentAccount onChange={() => setChanging(true)} />
+  );
 }

@@ -1,0 +1,5 @@
+export { NotificationsNotice } from './NotificationsNotice';
+export { OnlineSubmit } from './OnlineSubmit';
+export { SalesChange } from './SalesChange';
+export { StandingNotice } from './StandingNotice';
+export { StockLeft } from './StockLeft';

@@ -1,0 +1,24 @@
+import type { Deletion } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { MenuGroup, MenuRow } from '../../elements';
+
+export function WaitingFor({
+  requestedAt,
+  waitingFor,
+}: Deletion): ReactElement {
+  return (
+    <MenuGroup label={requestedAt ? 'Waiting for' : 'It would wait for'}>
+      {waitingFor.map(words => (
+        <MenuRow key={words} icon="clock" tone="waiting" typed title={words} />
+      ))}
+      {waitingFor.length === 0 && (
+        <MenuRow
+          icon="check"
+          tone="good"
+          title="Nothing"
+          detail="No order is open and no money is held, so erasing takes only a minute or two."
+        />
+      )}
+    </MenuGroup>
+  );
+}
