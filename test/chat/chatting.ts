@@ -42,7 +42,9 @@ export async function listen(market: Market, auth: object) {
     transports: ['websocket'],
     reconnection: false,
   });
-  onTestFinished(() => void socket.close());
+  onTestFinished(() => {
+    socket.close();
+  });
   const events: [string, any][] = [];
   socket.onAny((name, payload) => events.push([name, payload]));
   const connect = () =>

@@ -1,9 +1,11 @@
 import type { Catalogue } from './matching/catalogue';
-import { mentionsOf, type Mention, type Search } from './matching/mentions';
+import { MOST_LISTED, mentionsOf, type Mention } from './matching/mentions';
+import type { Search } from './matching/search';
 import { contentOf, type Clause, type Token } from './reading/clauses';
 import { isAboutItems, isAspect, type Topic } from './reading/lexicon';
+import { lightened } from './reading/lightWords';
 import { holds, patternOf } from './reading/phrases';
-import { afterthoughts, questionStarts } from './vocabulary/smallTalk';
+import { afterthoughts, questionStarts } from './vocabulary/grammar';
 
 export interface Question {
   topics: Topic[];
@@ -35,6 +37,9 @@ function wantsOf(clause: Clause): Search['wants'] {
   if (asksForRange(clause)) {
     return 'range';
   }
+  if (asks(clause, 'feature') && clause.tokens[0]?.text === 'does') {
+    return 'facts';
+  }
   if (asks(clause, 'price', 'total', 'buy')) {
     return 'item';
   }
@@ -60,13 +65,19 @@ function questionOf(
   const wants = wantsOf(clause);
   const isBudget = (token: Token): boolean =>
     wants === 'range' && token.kobo !== undefined;
-  const tokens = clause.tokens.filter(token => !isBudget(token));
+  const tokens =
+    wants === 'facts'
+      ? lightened(clause, catalogue)
+      : clause.tokens.filter(token => !isBudget(token));
   const hasContent = contentOf(tokens).length > 0;
   const mentions = hasContent
     ? mentionsOf(tokens, {
         catalogue,
         wants,
-        subject: wants === 'range' ? [] : subject.flat(),
+        subject:
+          wants === 'range'
+            ? []
+            : subject.flatMap(fits => fits.slice(0, MOST_LISTED)),
       })
     : [];
   const isEmptyQuestion =
@@ -93,7 +104,10 @@ function completes(earlier: Question, next: Question): boolean {
     next.understood &&
     !(isWhole(earlier) && isWhole(next)) &&
     !(bothName && asksForRange(earlier)) &&
-    !(isWhole(earlier) && asks(next, 'browse'))
+    !(
+      isWhole(earlier) &&
+      (asks(next, 'browse') || (asks(next, 'buy') && asks(next, 'now')))
+    )
   );
 }
 

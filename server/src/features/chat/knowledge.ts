@@ -21,7 +21,8 @@ async function catalogueOf(ctx: Context, storeId: string): Promise<Catalogue> {
   if (held?.version === version) {
     return held.catalogue;
   }
-  const catalogue = indexCatalogue(await listActiveItems(ctx, storeId));
+  const items = await listActiveItems(ctx, storeId);
+  const catalogue = indexCatalogue(items, held?.catalogue);
   indexed.set(storeId, { version, catalogue });
   return catalogue;
 }

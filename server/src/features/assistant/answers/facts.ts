@@ -1,5 +1,10 @@
 import { countOf } from '@rumfa/contract';
-import { factsOf, mentions, type Sentence } from '../matching/descriptions';
+import {
+  factsOf,
+  isDenial,
+  mentions,
+  type Sentence,
+} from '../matching/descriptions';
 import type { Fit } from '../matching/fit';
 import { asks, type Question } from '../questions';
 import { isAspect, type Aspect } from '../reading/lexicon';
@@ -9,8 +14,6 @@ import { aspects } from '../vocabulary/aspects';
 import { units } from '../vocabulary/units';
 import { optionLines } from './wording';
 
-/** A description this short is quoted whole, so that no caveat is cut off. */
-const SHORT_DESCRIPTION = 200;
 const MOST_SENTENCES = 4;
 const SHOWN_IN_NAMES: Aspect[] = [
   'material',
@@ -57,14 +60,11 @@ export function asksForCount(question: Question): boolean {
   return asks(question, 'count') && !asks(question, 'stock');
 }
 
-function quote(fit: Fit, facts: Sentence[], telling: Sentence[]): string {
-  const whole = facts.map(({ text }) => text).join(' ');
-  const quoted =
-    whole.length <= SHORT_DESCRIPTION
-      ? facts
-      : telling.slice(0, MOST_SENTENCES);
-  const sentences = quoted.map(({ text }) => text.replace(/(?<![.!?])$/, '.'));
-  return `${fit.entry.item.name}: ${sentences.join(' ')}`;
+function quote({ entry }: Fit, telling: Sentence[]): string {
+  const sentences = telling
+    .slice(0, MOST_SENTENCES)
+    .map(({ text }) => text.replace(/(?<![.!?])$/, '.'));
+  return `${entry.item.name}: ${sentences.join(' ')}`;
 }
 
 function makingLines({ entry: { item } }: Fit): string[] {
@@ -108,16 +108,25 @@ function describedLines(fit: Fit, question: Question): string[] {
   if (!tests.every(test => [name, ...facts].some(test))) {
     return [];
   }
-  const telling = facts.filter(fact => tests.some(test => test(fact)));
-  if (telling.length > 0) {
-    return [quote(fit, facts, telling)];
+  const tells: Test = fact => tests.some(test => test(fact));
+  if (facts.some(tells)) {
+    // A denial comes along, as it may limit what the other sentences say.
+    return [
+      quote(
+        fit,
+        facts.filter(fact => tells(fact) || isDenial(fact)),
+      ),
+    ];
   }
   return tests.length > 0 ? [`It is listed as ${item.name}.`] : [];
 }
 
 /** What the records say to a question of fact. Nothing, if they do not say. */
 export function factLines(fit: Fit, question: Question): string[] {
-  if (asks(question, 'making')) {
+  if (
+    asks(question, 'making') ||
+    (asks(question, 'timeTaken') && fit.entry.item.daysToMake)
+  ) {
     return makingLines(fit);
   }
   if (isAboutOptions(fit, question.topics.filter(isAspect))) {

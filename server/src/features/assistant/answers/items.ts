@@ -1,10 +1,10 @@
 import type { Fit } from '../matching/fit';
-import type { Mention } from '../matching/mentions';
+import { MOST_LISTED, type Mention } from '../matching/mentions';
 import { asks, type Question } from '../questions';
 import { isAspect } from '../reading/lexicon';
 import { asksForCount, factLines } from './facts';
 import { offerLines, totalLines } from './offers';
-import { MOST_LISTED, NO_ANSWER, listLines, type Answer } from './wording';
+import { NO_ANSWER, listLines, type Answer } from './wording';
 
 function asksForFacts(question: Question, fit: Fit): boolean {
   return (

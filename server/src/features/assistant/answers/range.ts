@@ -1,10 +1,9 @@
 import type { Catalogue } from '../matching/catalogue';
 import type { Fit } from '../matching/fit';
-import type { Mention } from '../matching/mentions';
+import { MOST_LISTED, type Mention } from '../matching/mentions';
 import { asks, type Question } from '../questions';
 import { keyOf } from '../reading/words';
 import {
-  MOST_LISTED,
   NO_ANSWER,
   hasOnePrice,
   listLines,

@@ -4,7 +4,8 @@ import {
   type OpeningHours,
   type Storefront,
 } from '@rumfa/contract';
-import type { StoreTopic } from '../reading/lexicon';
+import { isStoreTopic, type StoreTopic, type Topic } from '../reading/lexicon';
+import type { Answer } from './wording';
 
 /** All that the assistant may know of a store. */
 export type StoreFacts = Pick<
@@ -25,10 +26,7 @@ function hoursOf(hours: OpeningHours): string {
 }
 
 /** Each gives null when the seller has not filled that field in. */
-export const storeAnswers: Record<
-  StoreTopic,
-  (store: StoreFacts) => string | null
-> = {
+const storeAnswers: Record<StoreTopic, (store: StoreFacts) => string | null> = {
   city: ({ name, city }) => `${name} is based in ${city}.`,
   name: ({ name }) => `This is ${name}.`,
   link: ({ url }) => `You can see everything and order at ${url}`,
@@ -40,3 +38,21 @@ export const storeAnswers: Record<
     return names ? `We deliver to: ${names}. Checkout shows each fee.` : null;
   },
 };
+
+export function answerAboutStore(topics: Topic[], store: StoreFacts): Answer {
+  const asked = [...new Set(topics.filter(isStoreTopic))];
+  const lines = asked.flatMap(topic => storeAnswers[topic](store) ?? []);
+  return { lines, subject: [], incomplete: lines.length < asked.length };
+}
+
+export function courtesyFor(topics: Topic[], store: StoreFacts): string | null {
+  if (topics.includes('greeting')) {
+    return `Hello, and welcome to ${store.name}! Which item can I help you with?`;
+  }
+  if (topics.includes('thanks')) {
+    return "You're welcome!";
+  }
+  return topics.includes('agreement')
+    ? 'Ask me if you need anything else.'
+    : null;
+}

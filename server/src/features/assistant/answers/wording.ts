@@ -5,9 +5,7 @@ import {
   type ShopItem,
 } from '@rumfa/contract';
 import type { Fit } from '../matching/fit';
-import type { Mention } from '../matching/mentions';
-
-export const MOST_LISTED = 5;
+import { MOST_LISTED, type Mention } from '../matching/mentions';
 
 export interface Answer {
   lines: string[];

@@ -1,7 +1,15 @@
 import type { ShopItem } from '@rumfa/contract';
 import { keyOf, keysOf, wordsOf, type Word } from '../reading/words';
-import { descriptors, kinds, things } from '../vocabulary/goods';
-import { nameLinks } from '../vocabulary/smallTalk';
+import {
+  accessories,
+  brands,
+  descriptors,
+  kinds,
+  localWords,
+  nameTails,
+  things,
+} from '../vocabulary/goods';
+import { nameLinks } from '../vocabulary/grammar';
 import { units } from '../vocabulary/units';
 
 export interface Entry {
@@ -24,11 +32,13 @@ export interface Catalogue {
 }
 
 const descriptorKeys = keysOf(descriptors);
+const accessoryKeys = keysOf(accessories);
 const thingKeys = keysOf(things);
 const kindKeys = new Map(
   [...kinds].map(([member, kind]) => [keyOf(member), keyOf(kind)]),
 );
 
+const CODE_OR_PARTICIPLE = /\d|^..?$|..[^e]ed$/;
 const AFTER_MAIN_PART = /(?<=\S)(?: ?[(,:/|+&]| [-–] | (?:for|with|and) ).*/i;
 
 export function isDescriptor({ key, text }: Word): boolean {
@@ -39,31 +49,79 @@ export function isDescriptor({ key, text }: Word): boolean {
   );
 }
 
+export function isAccessory({ key }: Word): boolean {
+  return accessoryKeys.has(key);
+}
+
 export function isThing({ key }: Word): boolean {
   return thingKeys.has(key);
 }
 
-function entryOf(item: ShopItem, written: Word[]): Entry {
-  const mainPart = item.name.replace(AFTER_MAIN_PART, '');
-  const nouns = (mainPart === item.name ? written : wordsOf(mainPart)).filter(
-    (word, index, all) =>
-      !isDescriptor(word) &&
-      !all[index - 1]?.unit &&
-      all[index + 1]?.text !== 'of' &&
-      !(units.has(word.text) && all[index - 2]?.unit),
+/** As in "Crate of Eggs", "Rice 50kg Bag" and "Exercise Book 60 Leaves". */
+function isMeasure(word: Word, index: number, words: Word[]): boolean {
+  const endsOnCount =
+    index > 1 &&
+    index === words.length - 1 &&
+    words[index - 1]?.value !== undefined;
+  return (
+    words[index + 1]?.text === 'of' ||
+    (endsOnCount && !isThing(word) && !isAccessory(word)) ||
+    (units.has(word.text) &&
+      words
+        .slice(0, index)
+        .slice(-2)
+        .some(({ unit }) => unit))
   );
+}
+
+/** The words before any bracket, "for" or "with" that could name a thing. */
+function nounsOf(name: string, written: Word[]): Word[] {
+  const [first, second] = written;
+  // "Tick and Flea Shampoo" is a shampoo, but "Rice and Fried Fish" is rice.
+  const startsWithPair =
+    first &&
+    second?.text === 'and' &&
+    written.length > 3 &&
+    !isThing(first) &&
+    !localWords.has(first.text);
+  const mainPart = (
+    startsWithPair ? name.replace(/ (and|&) /i, ' ') : name
+  ).replace(AFTER_MAIN_PART, '');
+  return (mainPart === name ? written : wordsOf(mainPart)).filter(
+    (word, index, words) =>
+      !isDescriptor(word) &&
+      !isMeasure(word, index, words) &&
+      !nameTails.has(word.text) &&
+      !nameLinks.has(word.text),
+  );
+}
+
+function entryOf(item: ShopItem): Entry {
+  const written = wordsOf(item.name);
+  const nouns = nounsOf(item.name, written);
+  const known = nouns.findLast(word => isThing(word) || kindKeys.has(word.key));
   const head =
-    nouns.findLast(word => isThing(word) || kindKeys.has(word.key)) ??
+    nouns.findLast(
+      word =>
+        !brands.has(word.text) &&
+        (isThing(word) || !CODE_OR_PARTICIPLE.test(word.text)),
+    ) ??
+    known ??
     nouns.at(-1);
+  const isOfKind = known && (known === head || !isThing(known));
   return {
     item,
     words: written.filter(({ text }) => !nameLinks.has(text)),
     head,
-    kindKey: head && kindKeys.get(head.key),
+    kindKey: isOfKind ? kindKeys.get(known.key) : undefined,
   };
 }
 
-export function indexCatalogue(items: ShopItem[]): Catalogue {
+/** Each sale changes a catalogue, so names already read in `earlier` are reused. */
+export function indexCatalogue(
+  items: ShopItem[],
+  earlier?: Catalogue,
+): Catalogue {
   const catalogue: Catalogue = {
     byId: new Map(),
     byKey: new Map(),
@@ -71,7 +129,9 @@ export function indexCatalogue(items: ShopItem[]): Catalogue {
     spellings: new Set(),
   };
   for (const item of items) {
-    const entry = entryOf(item, wordsOf(item.name));
+    const known = earlier?.byId.get(item.id);
+    const entry =
+      known?.item.name === item.name ? { ...known, item } : entryOf(item);
     const keys = entry.words.map(({ key }) => key);
     catalogue.byId.set(item.id, entry);
     entry.words.forEach(({ key, text }, index) => {

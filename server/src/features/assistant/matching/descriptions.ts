@@ -1,6 +1,6 @@
 import type { ShopItem } from '@rumfa/contract';
 import { holds, lineOf, patternOf } from '../reading/phrases';
-import { agree, keyOf, wordsOf, type Word } from '../reading/words';
+import { keyOf, wordsOf, type Word } from '../reading/words';
 import { lastingWords, promises, timeSpans } from '../vocabulary/promises';
 import { letterSizes } from '../vocabulary/units';
 
@@ -15,6 +15,7 @@ const PROMISE = patternOf(promises);
 const TIME_SPAN = patternOf(timeSpans);
 const LASTING = patternOf(lastingWords);
 const RANGED = patternOf(['sizes?|ages?|aged|fits?|years|months']);
+const DENIAL = patternOf(['no|not|without|separately|excluded|excludes']);
 const sizeKeys = letterSizes.map(keyOf);
 
 function isRepeatable({ text, line }: Sentence): boolean {
@@ -36,6 +37,10 @@ export function factsOf({ description }: ShopItem): Sentence[] {
     .filter(sentence => sentence.line !== '' && isRepeatable(sentence));
 }
 
+export function isDenial({ line }: Sentence): boolean {
+  return holds(line, DENIAL);
+}
+
 function isBetween(word: Word, low: Word, high: Word | undefined): boolean {
   const rankOf = (size: Word | undefined): number =>
     word.value === undefined
@@ -52,7 +57,8 @@ function isBetween(word: Word, low: Word, high: Word | undefined): boolean {
 export function mentions({ words, line }: Sentence, word: Word): boolean {
   return words.some(
     (own, index) =>
-      agree(own, word) ||
+      (own.key === word.key && (!word.unit || word.unit === own.unit)) ||
+      [`un${word.text}`, `${word.text}less`].includes(own.text) ||
       (words[index + 1]?.text === 'to' &&
         isBetween(word, own, words[index + 2]) &&
         holds(line, RANGED)),

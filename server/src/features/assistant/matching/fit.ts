@@ -1,11 +1,14 @@
 import type { ItemOption } from '@rumfa/contract';
 import { contentOf, type Token } from '../reading/clauses';
+import { holds, lineOf, patternOf } from '../reading/phrases';
 import { agree, wordsOf, type Word } from '../reading/words';
-import { serviceVerbs } from '../vocabulary/smallTalk';
-import { units } from '../vocabulary/units';
+import { serviceVerbs } from '../vocabulary/grammar';
+import { beforeUnit, units } from '../vocabulary/units';
 import { isDescriptor, type Entry } from './catalogue';
 import { factsOf, mentions } from './descriptions';
 import { counts, isSoldBy } from './quantity';
+
+const BEFORE_UNIT = patternOf(beforeUnit);
 
 /** An item that accounts for every content word of a mention. */
 export interface Fit {
@@ -95,6 +98,17 @@ function quantityAmong(
   );
 }
 
+/** As in "a plate of", "per yard" and "2 bags", for an item that is sold so. */
+function isOwnUnit(token: Token, entry: Entry, tokens: Token[]): boolean {
+  const unit = units.get(token.text);
+  const at = tokens.indexOf(token);
+  const measures =
+    tokens[at + 1]?.text === 'of' ||
+    holds(lineOf(tokens.slice(0, at)), BEFORE_UNIT) ||
+    token.text.endsWith('ly');
+  return unit !== undefined && measures && isSoldBy(entry, unit);
+}
+
 /** In "online or physical?", a fact about either word answers both. */
 function alternativesTo(token: Token, tokens: Token[]): Token[] {
   const at = tokens.indexOf(token);
@@ -114,15 +128,13 @@ export function fitOf(entry: Entry, tokens: Token[]): Fit | undefined {
   const { option, used } = chosenOption(entry, tokens, beyondName);
   const rest = beyondName.filter(token => !used.includes(token));
   const quantity = quantityAmong(entry, tokens, rest);
-  const open = rest.filter(token => {
-    const unit = units.get(token.text);
-    return (
+  const open = rest.filter(
+    token =>
       token !== quantity &&
       !(entry.item.type === 'service' && serviceVerbs.has(token.text)) &&
-      token.kobo !== (option ?? entry.item).priceKobo &&
-      !(unit && token.text.length > 1 && isSoldBy(entry, unit))
-    );
-  });
+      (quantity || token.kobo !== (option ?? entry.item).priceKobo) &&
+      !isOwnUnit(token, entry, tokens),
+  );
   const facts = open.length > 0 ? factsOf(entry.item) : [];
   const described = open.filter(token =>
     facts.some(fact => mentions(fact, token)),

@@ -1,115 +1,24 @@
 import { contentOf, type Token } from '../reading/clauses';
-import type { Word } from '../reading/words';
 import { largest, smallest } from '../vocabulary/goods';
-import { definites, joiners, pronouns } from '../vocabulary/smallTalk';
+import { joiners, pronouns } from '../vocabulary/grammar';
 import { ordinals } from '../vocabulary/topics';
-import { isDescriptor, type Catalogue, type Entry } from './catalogue';
-import { fitOf, namedBy, unnamed, type Fit } from './fit';
-import { isLookAlike, onlyDescribes } from './lookAlikes';
+import { isDescriptor, isThing, type Entry } from './catalogue';
+import type { Fit } from './fit';
+import {
+  familyOf,
+  inCatalogue,
+  nearSubject,
+  withMost,
+  type Search,
+} from './search';
+
+/** A reply lists no more items than this, so a follow-up can mean only those. */
+export const MOST_LISTED = 5;
+
+const JOINED_NAME = / (and|with) |[&+,]/i;
 
 /** The items that some words can mean: one, or several to choose from. */
 export type Mention = Fit[];
-
-export interface Search {
-  catalogue: Catalogue;
-  /** What was last talked about. */
-  subject: Fit[];
-  /** `facts` asks what a description says; `range` wants every match. */
-  wants: 'item' | 'facts' | 'range';
-}
-
-/** Descriptions and options are read only when the name leaves this few items. */
-const MOST_READ = 30;
-
-function withMost<Value>(
-  values: Value[],
-  scoreOf: (value: Value) => number,
-): Value[] {
-  const scores = values.map(scoreOf);
-  const most = Math.max(...scores);
-  return values.filter((_value, index) => scores[index] === most);
-}
-
-function fitsAmong(entries: Entry[], tokens: Token[], search: Search): Fit[] {
-  const closest = withMost(entries, entry => -unnamed(entry, tokens).length);
-  const needsReading = closest[0] && unnamed(closest[0], tokens).length > 0;
-  if (needsReading && closest.length > MOST_READ) {
-    return [];
-  }
-  const fits = closest
-    .flatMap(entry => fitOf(entry, tokens) ?? [])
-    .filter(fit => search.wants === 'facts' || onlyDescribes(fit, tokens));
-  return withMost(fits, fit => -fit.described.length);
-}
-
-function sharedWords(one: Entry, other: Entry): number {
-  return one.words.filter(({ key }) =>
-    other.words.some(word => word.key === key),
-  ).length;
-}
-
-function familyOf(search: Search): Entry[] {
-  const subjects = search.subject.map(({ entry }) => entry);
-  const siblings = subjects.flatMap(({ head }) =>
-    (search.catalogue.byKey.get(head?.key ?? '') ?? []).filter(
-      entry => entry.head?.key === head?.key,
-    ),
-  );
-  return [...new Set([...subjects, ...siblings])];
-}
-
-/** Looks among the subject's siblings, for "the red one" or "5L nko". */
-function nearSubject(tokens: Token[], search: Search): Fit[] {
-  const subjects = search.subject.map(({ entry }) => entry);
-  const closest = withMost(
-    familyOf(search),
-    entry => -unnamed(entry, tokens).length,
-  );
-  const nearest = withMost(closest, entry =>
-    subjects.includes(entry)
-      ? Infinity
-      : Math.max(...subjects.map(subject => sharedWords(entry, subject))),
-  );
-  return fitsAmong(nearest, tokens, search).map(fit => {
-    const earlier = search.subject.find(({ entry }) => entry === fit.entry);
-    const wasUndecided =
-      search.subject.length > 1 || (fit.option && !earlier?.option);
-    return {
-      ...fit,
-      option: fit.option ?? earlier?.option,
-      quantity: fit.quantity ?? (wasUndecided ? earlier?.quantity : undefined),
-    };
-  });
-}
-
-function inCatalogue(tokens: Token[], search: Search): Fit[] {
-  const named = contentOf(tokens).flatMap(token =>
-    token.value === undefined || token.unit
-      ? search.catalogue.byKey.get(token.key) ?? []
-      : [],
-  );
-  const closest = withMost(
-    [...new Set(named)],
-    entry => -unnamed(entry, tokens).length,
-  );
-  const fits = fitsAmong(
-    closest.filter(entry => !isLookAlike(entry, tokens)),
-    tokens,
-    search,
-  );
-  if (search.wants === 'range') {
-    return fits;
-  }
-  const isDefinite = tokens.some(({ text }) => definites.has(text));
-  return withMost(fits, ({ entry }) => {
-    const said = new Set(namedBy(entry.words, tokens).map(({ key }) => key));
-    const isWholeName = entry.words.every(({ key }) => said.has(key));
-    const isSubject = search.subject.some(fit => fit.entry === entry);
-    return (
-      said.size + 2 * Number(isWholeName) + Number(isDefinite && isSubject)
-    );
-  });
-}
 
 function mentionOf(tokens: Token[], search: Search): Mention {
   const content = contentOf(tokens);
@@ -140,6 +49,10 @@ function mentionOf(tokens: Token[], search: Search): Mention {
   return anywhere.length > 0 ? anywhere : near;
 }
 
+function nameApartFromMeasure({ words }: Entry): string {
+  return words.map(word => word.unit ?? word.key).join(' ');
+}
+
 /** "The big shea butter" is the one whose name has the largest measure. */
 function bySize(tokens: Token[], search: Search): Mention {
   const size = tokens.find(
@@ -149,18 +62,43 @@ function bySize(tokens: Token[], search: Search): Mention {
     return [];
   }
   const rest = tokens.filter(token => token !== size);
-  const fits: Fit[] =
-    contentOf(rest).length > 0
-      ? inCatalogue(rest, { ...search, wants: 'range' })
-      : familyOf(search).map(entry => ({ entry, described: [] }));
-  const measureOf = ({ entry }: Fit): Word | undefined =>
-    entry.words.find(word => word.unit);
-  const apartFromMeasure = ({ entry }: Fit): string =>
-    entry.words.map(word => word.unit ?? word.key).join(' ');
+  const fits =
+    contentOf(rest).length > 0 ? inCatalogue(rest, search) : search.subject;
+  const [name, otherName] = new Set(
+    fits.map(({ entry }) => nameApartFromMeasure(entry)),
+  );
+  const sizes = familyOf({ ...search, subject: fits.slice(0, 1) }).filter(
+    entry => nameApartFromMeasure(entry) === name,
+  );
   const sign = largest.has(size.text) ? 1 : -1;
-  return fits.length > 1 && new Set(fits.map(apartFromMeasure)).size === 1
-    ? withMost(fits, fit => sign * (measureOf(fit)?.value ?? 0))
+  const [entry] = withMost(
+    sizes,
+    ({ words }) => sign * (words.find(word => word.unit)?.value ?? 0),
+  );
+  return entry && sizes.length > 1 && !otherName
+    ? [fits.find(fit => fit.entry === entry) ?? { entry, described: [] }]
     : [];
+}
+
+/** "Keyboard and stand" is two items, although Keyboard Stand has both words. */
+function joinsTwoItems(tokens: Token[], mention: Mention): boolean {
+  const joinsNouns = tokens.some(
+    ({ text }, index) =>
+      text === 'and' &&
+      [tokens[index - 1], tokens[index + 1]].every(
+        word => word && isThing(word),
+      ),
+  );
+  return mention.every(({ entry: { item, head }, described }) => {
+    const heads = contentOf(tokens).filter(({ key }) => key === head?.key);
+    const repeatsHead =
+      heads.length > 1 && tokens.some(({ text }) => joiners.has(text));
+    return (
+      described.length === 0 &&
+      (joinsNouns || repeatsHead) &&
+      !JOINED_NAME.test(item.name)
+    );
+  });
 }
 
 /**
@@ -180,13 +118,15 @@ export function mentionsOf(tokens: Token[], search: Search): Mention[] {
     const part = tokens.slice(0, cut);
     const named = mentionOf(part, search);
     const mention = named.length > 0 ? named : bySize(part, search);
-    if (mention.length > 0) {
+    if (mention.length > 0 && !joinsTwoItems(part, mention)) {
       if (cut === tokens.length) {
         return [mention];
       }
       const others = mentionsOf(tokens.slice(cut + 1), {
         ...search,
-        subject: mention.map(({ entry }) => ({ entry, described: [] })),
+        subject: mention
+          .slice(0, MOST_LISTED)
+          .map(({ entry }) => ({ entry, described: [] })),
       });
       return others.length > 0 ? [mention, ...others] : [];
     }

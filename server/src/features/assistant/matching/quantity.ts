@@ -1,7 +1,7 @@
 import type { Token } from '../reading/clauses';
 import { keysOf, type Word } from '../reading/words';
 import { containers, packs, plainCounters, units } from '../vocabulary/units';
-import type { Entry } from './catalogue';
+import { isThing, type Entry } from './catalogue';
 import { factsOf } from './descriptions';
 
 const MAX_QUANTITY = 10_000;
@@ -13,6 +13,11 @@ function writtenAbout(entry: Entry): Word[] {
   return [...entry.words, ...factsOf(entry.item).flatMap(fact => fact.words)];
 }
 
+/** Whether its name calls it a box, crate or the like of something. */
+function isPacked({ words, head }: Entry): boolean {
+  return words.some(({ key }) => packKeys.has(key) && key !== head?.key);
+}
+
 /** Whether one of this unit is one of the item. Not so a litre of a 5 L soup. */
 export function isSoldBy(entry: Entry, unit: string): boolean {
   const written = writtenAbout(entry);
@@ -20,8 +25,10 @@ export function isSoldBy(entry: Entry, unit: string): boolean {
     return false;
   }
   return (
-    plainCounters.has(unit) ||
-    written.some(({ text }) => units.get(text) === unit) ||
+    (plainCounters.has(unit) && (packKeys.has(unit) || !isPacked(entry))) ||
+    (isPacked(entry) ? entry.words : written).some(
+      ({ text }) => units.get(text) === unit,
+    ) ||
     containers.some(
       container =>
         container.unit === unit &&
@@ -47,10 +54,22 @@ function packSizeOf(entry: Entry): number | undefined {
             units.has(before?.text ?? ''))))
     );
   });
-  const isPacked = entry.words.some(
-    word => packKeys.has(word.key) && word.key !== entry.head?.key,
-  );
-  return counted?.value ?? (isPacked ? MANY : undefined);
+  return counted?.value ?? (isPacked(entry) ? MANY : undefined);
+}
+
+/** The 3 in "3 bedroom cleaning", when the item is for 2 bedrooms. */
+function isRating(number: Token, entry: Entry, tokens: Token[]): boolean {
+  const rated = tokens[tokens.indexOf(number) + 1]?.key;
+  const isCountedIn = (words: Word[]): boolean =>
+    words.some(
+      ({ key }, index) =>
+        key === rated && words[index - 1]?.value !== undefined,
+    );
+  const isName = entry.words.some(({ key }) => key === rated);
+  return isName
+    ? isCountedIn(entry.words) &&
+        !(entry.head && rated === entry.head.key && isThing(entry.head))
+    : factsOf(entry.item).some(({ words }) => isCountedIn(words));
 }
 
 /** Whether a number can only mean that many of the item as it is listed. */
@@ -59,7 +78,10 @@ export function counts(number: Token, entry: Entry, tokens: Token[]): boolean {
   if (!Number.isInteger(value) || value < 1 || value > MAX_QUANTITY) {
     return false;
   }
-  if (reads === 'label' || (unit && !isSoldBy(entry, unit))) {
+  if (
+    reads === 'label' ||
+    (unit ? !isSoldBy(entry, unit) : isRating(number, entry, tokens))
+  ) {
     return false;
   }
   const packSize = packSizeOf(entry);

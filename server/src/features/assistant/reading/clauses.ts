@@ -1,7 +1,20 @@
 import type { Catalogue } from '../matching/catalogue';
-import { clauseStarts, fillers } from '../vocabulary/smallTalk';
-import { beforeLabel, beforeQuantity } from '../vocabulary/units';
-import { isStoreTopic, topicPatterns, type Topic } from './lexicon';
+import { accessories, descriptors, things } from '../vocabulary/goods';
+import {
+  beforeNames,
+  clauseStarts,
+  doubleDuty,
+  fillers,
+  joiners,
+  politeWords,
+} from '../vocabulary/grammar';
+import { beforeLabel, beforeQuantity, modelLetters } from '../vocabulary/units';
+import {
+  isAboutItems,
+  isStoreTopic,
+  topicPatterns,
+  type Topic,
+} from './lexicon';
 import { lineOf, patternOf, spansOf, type Span } from './phrases';
 import { respell } from './spelling';
 import { wordsOf, type Word } from './words';
@@ -23,6 +36,9 @@ interface Phrase extends Span {
   topic: Topic;
 }
 
+/** A longer message is a story for the seller, and would be slow to read. */
+const MOST_WORDS = 60;
+const MOST_PARTS = 10;
 const SMALLEST_BARE_AMOUNT = 500;
 const PUNCTUATION = /[?!;\n]|(?<!\d)[.,]|[.,](?!\d)/;
 const CLAUSE_START = patternOf(clauseStarts);
@@ -34,12 +50,16 @@ const wordAt = (start: number): Span => ({ start, end: start + 1 });
 const lengthOf = ({ start, end }: Span): number => end - start;
 
 /** Runs of words that are part of an item's name, whatever else they can mean. */
-function nameSpans(words: Word[], catalogue: Catalogue): Span[] {
-  return words.flatMap((word, start) =>
-    catalogue.pairs.has(`${word.key} ${words[start + 1]?.key}`)
-      ? [{ start, end: start + 2 }]
-      : [],
-  );
+function nameSpans(words: Word[], { pairs, byKey }: Catalogue): Span[] {
+  return words.flatMap(({ key, text }, start) => {
+    if (pairs.has(`${key} ${words[start + 1]?.key}`)) {
+      return [{ start, end: start + 2 }];
+    }
+    const isNoun =
+      (things.has(text) || accessories.has(text)) &&
+      beforeNames.has(words[start - 1]?.text ?? 'the');
+    return isNoun && byKey.has(key) ? [wordAt(start)] : [];
+  });
 }
 
 /** The longest phrases win, but only a store fact outranks a seller's matter. */
@@ -67,19 +87,38 @@ function phrasesOf(line: string, names: Span[]): Phrase[] {
   return kept;
 }
 
+function isFiller(words: Word[], index: number): boolean {
+  const [before = '', text = '', after = ''] = [-1, 0, 1].map(
+    step => words[index + step]?.text,
+  );
+  if (
+    (modelLetters.has(text) && beforeLabel.has(before)) ||
+    (descriptors.has(text) && before !== 'a')
+  ) {
+    return false;
+  }
+  const qualifies =
+    doubleDuty.has(text) &&
+    beforeNames.has(before) &&
+    after !== '' &&
+    !fillers.has(after);
+  return fillers.has(text) && !qualifies;
+}
+
 function clauseOf(words: Word[], catalogue: Catalogue): Clause {
   const line = lineOf(words);
   const names = nameSpans(words, catalogue);
   const phrases = phrasesOf(line, names);
   const cues = QUANTITY_CUES.flatMap(cue => spansOf(line, cue));
 
-  function roleOf({ text }: Word, at: Span): Token['role'] {
+  function roleOf(index: number): Token['role'] {
+    const at = wordAt(index);
     const phrase = phrases.find(other => overlap(other, at));
     if (phrase) {
-      return phrase.topic === 'aside' ? 'filler' : 'phrase';
+      return isAboutItems(phrase.topic) ? 'phrase' : 'filler';
     }
     const isNamed = names.some(name => overlap(name, at));
-    return fillers.has(text) && !isNamed ? 'filler' : 'content';
+    return !isNamed && isFiller(words, index) ? 'filler' : 'content';
   }
 
   function readingOf(index: number): Token['reads'] {
@@ -94,7 +133,7 @@ function clauseOf(words: Word[], catalogue: Catalogue): Clause {
     topics: phrases.map(({ topic }) => topic),
     tokens: words.map((word, index) => ({
       ...word,
-      role: roleOf(word, wordAt(index)),
+      role: roleOf(index),
       reads: readingOf(index),
     })),
   };
@@ -113,18 +152,33 @@ function withBareAmounts(words: Word[], { byKey }: Catalogue): Word[] {
   });
 }
 
+/** Drops "please", "sir" and the like from both ends of a clause. */
+function trimmed(words: Word[], { byKey }: Catalogue): Word[] {
+  const matters = ({ text, key }: Word): boolean =>
+    !politeWords.has(text) || byKey.has(key);
+  return words.slice(
+    Math.max(0, words.findIndex(matters)),
+    words.findLastIndex(matters) + 1,
+  );
+}
+
 export function clausesOf(message: string, catalogue: Catalogue): Clause[] {
-  return message.split(PUNCTUATION).flatMap(sentence => {
-    const words = withBareAmounts(
-      respell(wordsOf(sentence), catalogue),
-      catalogue,
-    );
+  const sentences = message.split(PUNCTUATION).map(wordsOf);
+  if (sentences.flat().length > MOST_WORDS) {
+    return [];
+  }
+  const parts = sentences.flatMap(typed => {
+    const words = withBareAmounts(respell(typed, catalogue), catalogue);
     const starts = spansOf(lineOf(words), CLAUSE_START).map(span => span.start);
     return [0, ...starts]
       .map((start, index) => words.slice(start, starts[index]))
-      .filter(part => part.length > 0)
-      .map(part => clauseOf(part, catalogue));
+      .map(part => trimmed(part, catalogue))
+      .filter(part => part.length > 0);
   });
+  const joins = parts.flat().filter(({ text }) => joiners.has(text));
+  return parts.length + joins.length > MOST_PARTS
+    ? []
+    : parts.map(part => clauseOf(part, catalogue));
 }
 
 export function contentOf(tokens: Token[]): Token[] {

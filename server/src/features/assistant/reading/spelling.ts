@@ -1,23 +1,43 @@
 import { distance } from 'fastest-levenshtein';
 import type { Catalogue } from '../matching/catalogue';
-import { ownWords, realWords } from './lexicon';
+import { fillers } from '../vocabulary/grammar';
+import { isRealWord, ownWords } from './lexicon';
 import { keyOf, wordFrom, type Word } from './words';
 
 const SHORTEST_SLIP = 4;
+const LONGEST_SLIP = 24;
+const MIDDLING_WORD = 6;
 const LONG_WORD = 8;
 
 const consonantsOf = (text: string): string => text.replace(/\B[aeiou]/g, '');
+const singled = (text: string): string => text.replace(/(.)\1/g, '$1');
 const lettersOf = (text: string): string => [...text].sort().join('');
+
+function soundsLike(typed: string, meant: string): boolean {
+  return (
+    typed === meant.replace(/[eo]r(?=s?$)/, 'a') ||
+    (typed.length >= MIDDLING_WORD &&
+      singled(consonantsOf(typed)) === singled(consonantsOf(meant)))
+  );
+}
 
 function couldBeSlipFor(typed: string, meant: string): boolean {
   if (typed[0] !== meant[0] || meant.length < SHORTEST_SLIP) {
     return false;
   }
   const edits = distance(typed, meant);
+  const hasSameLetters =
+    lettersOf(singled(typed)) === lettersOf(singled(meant));
+  // An unknown brand read as "this" or "some" would drop out of the question.
+  if (fillers.has(meant) && meant.length < MIDDLING_WORD) {
+    return edits <= 2 && hasSameLetters;
+  }
   return (
     edits === 1 ||
-    (edits === 2 && meant.length >= LONG_WORD) ||
-    (edits === 2 && lettersOf(typed) === lettersOf(meant)) ||
+    (edits === 2 &&
+      (meant.length >= LONG_WORD ||
+        hasSameLetters ||
+        soundsLike(typed, meant))) ||
     typed === consonantsOf(meant) ||
     meant.startsWith(typed)
   );
@@ -38,24 +58,31 @@ function halvesOf(
     .find(halves => halves.every(half => half.length > 1 && isKnown(half)));
 }
 
-/** A real word is never corrected: a buyer who types "skirt" wants no shirt. */
+/** A real word keeps its letters: a buyer who types "skirt" wants no shirt. */
 function respelt(word: Word, catalogue: Catalogue): Word[] {
   const { text, key } = word;
   const isNamed = (part: string): boolean => catalogue.byKey.has(keyOf(part));
-  if (/\d/.test(text) || catalogue.byKey.has(key) || ownWords.has(text)) {
+  if (
+    /\d/.test(text) ||
+    text.length > LONGEST_SLIP ||
+    catalogue.byKey.has(key) ||
+    ownWords.has(text)
+  ) {
     return [word];
   }
   const compound = halvesOf(text, isNamed);
   if (compound && catalogue.pairs.has(compound.map(keyOf).join(' '))) {
     return compound.map(wordFrom);
   }
-  if (realWords.has(text) || text.length < SHORTEST_SLIP) {
-    return [word];
+  if (isRealWord(text) || text.length < SHORTEST_SLIP) {
+    const isDoubled =
+      text.length >= MIDDLING_WORD && catalogue.spellings.has(singled(text));
+    return [isDoubled ? wordFrom(singled(text)) : word];
   }
   const meant = nearest(text, [...catalogue.spellings, ...ownWords]);
   const parts = meant
     ? [meant]
-    : halvesOf(text, half => ownWords.has(half) || isNamed(half));
+    : compound ?? halvesOf(text, half => ownWords.has(half) && !isNamed(half));
   return parts?.map(wordFrom) ?? [word];
 }
 

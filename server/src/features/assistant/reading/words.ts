@@ -1,4 +1,5 @@
 import { foldText, parseNaira } from '@rumfa/contract';
+import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
 import { rewrites, spellings, synonyms } from '../vocabulary/spellings';
 import { units } from '../vocabulary/units';
@@ -14,24 +15,35 @@ export interface Word {
 }
 
 const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
+const AMOUNT = [
+  String.raw`(?:[₦#]|\bngn) ?${NUMBER}k?`,
+  String.raw`\bn(?=[\d,]{3}|\d+k)${NUMBER}k?`,
+  String.raw`${NUMBER} ?(?:k|thousand|naira|ngn)\b(?: naira)?`,
+].join('|');
+const MODEL_CODE = String.raw`\b[a-z]{1,2}\d+[a-z]?\b`;
+const LETTERS = String.raw`[\p{L}\p{M}'’]+`;
 const PIECES = new RegExp(
-  [
-    String.raw`(?<amount>(?:[₦#]|\bngn) ?${NUMBER}k?|\bn(?=[\d,]{3}|\d+k)${NUMBER}k?|${NUMBER} ?(?:k|thousand|naira|ngn)\b(?: naira)?)`,
-    String.raw`(?<number>${NUMBER})`,
-    String.raw`\b[a-z]{1,2}\d+[a-z]?\b`,
-    String.raw`[\p{L}\p{M}'’]+`,
-  ].join('|'),
+  [AMOUNT, NUMBER, MODEL_CODE, LETTERS].join('|'),
   'gu',
 );
+const NEEDS_REWRITING = new RegExp(
+  rewrites.map(([from]) => from.source).join('|'),
+);
+const WHOLE_AMOUNT = new RegExp(`^(?:${AMOUNT})$`);
+
+// The stemmer knows only the American "-ize".
+function stemOf(text: string): string {
+  return stemmer(text.replace(/(?<=.{4})is(?=e[drs]?s?$|ing$|ation)/, 'iz'));
+}
 
 const sharedKeys = new Map(
   [...synonyms, ...[...units].filter(([form]) => form.length > 1)].map(
-    ([other, usual]) => [stemmer(other), stemmer(usual)],
+    ([other, usual]) => [stemOf(other), stemOf(usual)],
   ),
 );
 
 export function keyOf(text: string): string {
-  const stem = stemmer(text);
+  const stem = stemOf(text);
   return sharedKeys.get(stem) ?? stem;
 }
 
@@ -45,18 +57,24 @@ export function wordFrom(text: string): Word {
     : { text, key: keyOf(text) };
 }
 
-function wordsOfPiece({ 0: piece, groups }: RegExpMatchArray): Word[] {
-  if (groups?.amount) {
+function wordsOfPiece(piece: string): Word[] {
+  if (WHOLE_AMOUNT.test(piece)) {
     const text = piece.replace('thousand', 'k').replaceAll(' ', '');
     return [{ text, key: text, kobo: parseNaira(text) ?? 0 }];
   }
-  if (groups?.number) {
+  if (/^\d/.test(piece)) {
     return [wordFrom(piece.replaceAll(',', ''))];
   }
-  const folded = /^[a-z]+$/.test(piece) ? piece : foldText(piece);
+  const folded = foldText(piece);
   const usual = spellings.get(folded) ?? folded;
   return usual.split(' ').filter(Boolean).map(wordFrom);
 }
+
+// A catalogue uses few words many times, and stemming is most of indexing it.
+const pieces = new LRUCache<string, Word[]>({
+  max: 20_000,
+  memoMethod: wordsOfPiece,
+});
 
 function withUnit(word: Word, index: number, words: Word[]): Word {
   const own = units.get(word.text);
@@ -71,11 +89,15 @@ function withUnit(word: Word, index: number, words: Word[]): Word {
 }
 
 export function wordsOf(text: string): Word[] {
-  const plain = rewrites.reduce(
-    (rewritten, [from, to]) => rewritten.replace(from, to),
-    text.toLowerCase(),
-  );
-  return [...plain.matchAll(PIECES)].flatMap(wordsOfPiece).map(withUnit);
+  const lower = text.toLowerCase();
+  const plain = NEEDS_REWRITING.test(lower)
+    ? rewrites.reduce((line, [from, to]) => line.replace(from, to), lower)
+    : lower;
+  const words: Word[] = [];
+  for (const piece of plain.match(PIECES) ?? []) {
+    words.push(...pieces.memo(piece));
+  }
+  return words.map(withUnit);
 }
 
 /** Whether two words say the same, as `5l`, `5 litres` and a bare `5` do. */

@@ -1,10 +1,10 @@
-import { colours, materials } from './goods';
+import { colours, stuffs } from './goods';
 import { anyOf, phraseList } from './lists';
 
 const wh =
   '(what|which|how many)( (is|are|be) (the|its|your))?( other| available)?( (kinds?|types?)( of)?)?';
 const span =
-  '(#|one|an?|all) (minutes?|mins?|hours?|hrs?|days?|nights?|weeks?|months?|years?)';
+  '(#|one|an?|all) (seconds|minutes?|mins?|hours?|hrs?|days?|nights?|weeks?|months?|years?)';
 const measure =
   '# (cm|mm|m|inch|inches|ft|feet|foot|metres?|meters?|yards?), # by #';
 const volume =
@@ -22,7 +22,7 @@ export const aspects = {
       what (them|you|they) (take|use) (make|do|sew)
     `),
     shownBy: phraseList(
-      `${anyOf(materials)}, made (of|from|with), fabric, gold, silver`,
+      `${anyOf(stuffs)}, made (of|from|with), fabric, contains?, ingredients`,
     ),
   },
   size: {
@@ -37,7 +37,7 @@ export const aspects = {
     askedBy: phraseList(
       `${wh} (colours?|shades?), colours, (the )?colour of, ^colour$`,
     ),
-    shownBy: phraseList(`${anyOf(colours)}, colours?, shades?`),
+    shownBy: phraseList(`${anyOf(colours)}, cream, clear, colours?, shades?`),
   },
   flavour: {
     askedBy: phraseList(`
@@ -67,14 +67,24 @@ export const aspects = {
   },
   duration: {
     askedBy: phraseList(`
-      how long, (${wh} )?(duration|shelf life|battery life), (battery )?(lasts?|takes?|stay|keep|run|burn)( for)?$
+      how long(?! .*take$),
+      (${wh} )?(duration|shelf life|battery life), (battery )?(lasts?|stay|keep|run|burn)( for)?$
     `),
     shownBy: phraseList(`${span}, length, # [a-z]+ long`),
+  },
+  timeTaken: {
+    askedBy: phraseList(
+      'how (long|many days|many weeks)(?= .*take$), (?<=how (long|many days|many weeks) .*)take$',
+    ),
+    shownBy: phraseList(
+      `(takes?|lasts?|runs?) .*${span}, ^${span}(?! (of|warranty))`,
+    ),
   },
   servings: {
     askedBy: phraseList(`
       how many (people|persons?|guests)( (can|will|does|fit))?( it| e)?( fit| go)?( serve| feed| eat| chop| seat| sit)?,
-      (serves?|feeds?|seats?) how many( people| persons| guests)?, (serve|feed|seat)$, (how many )?servings
+      (serves?|feeds?|seats?) how many( people| persons| guests)?, (serve|feed|seat)$,
+      (?<=how many (people|persons|guests) .*)(take|hold|carry|contain|for)$, (how many )?servings
     `),
     shownBy: phraseList(
       '(serves?|feeds?|seats?)( up to| about)? #, # (people|persons|guests|servings|adults)',
@@ -88,9 +98,23 @@ export const aspects = {
       'ages?, aged, # (years?|months?) (old|and)  , # to # (years|months)',
     ),
   },
+  wearer: {
+    askedBy: phraseList(
+      '(men|male|guys|boys) or( for)? (women|female|ladies|girls), (women|female|ladies|girls) or( for)? (men|male|guys|boys)',
+    ),
+    shownBy: phraseList(
+      'unisex, mens?, womens?, male, female, ladies, boys, girls',
+    ),
+  },
+  version: {
+    askedBy: phraseList(
+      `${wh} (brand|model|version|edition)(?= (is|are|be|of (the|this|it))|$)`,
+    ),
+    shownBy: phraseList('brand(?! new), model, version, edition, made by'),
+  },
   origin: {
     askedBy: phraseList(
-      'where(?= .* (made|from|woven|produced)$), (made|from|woven|produced)$, which country',
+      'where( was| were)?(?= .* (made|from|woven|produced)$), (made|from|woven|produced)$, which country',
     ),
     shownBy: phraseList(
       '([a-z]*made|[a-z]*woven|grown|produced|sourced|imported) (in|from), imported, from [a-z]+( state)?$',
@@ -117,27 +141,27 @@ export const aspects = {
   usage: {
     askedBy: phraseList(`
       how( often)?( do| can| should| to)?( i| you)?( go)?( take)? (use|apply|wash|clean|store|maintain|care for),
-      (washing|care) instructions?
+      (washing|care) instructions?, how often
     `),
     shownBy: phraseList(
-      'use, apply, wash, washable, clean, wipe, store, keep, refrigerate, rinse',
+      'use, apply, wash, washable, clean, wipe, store, keep, refrigerate, rinse, every, daily, once, twice',
     ),
   },
   contents: {
     askedBy: phraseList(`
       what( and what| else| exactly| items| things| all)?( is| are| dey| comes?)? (in|inside|included( in)?),
-      what( and what)? (comes? with|follows?), (what|which)(?= .*(comes? with|includes?|contains?|covers?|entails?|inside|served with)$),
-      (comes? with|includes?|contains?|covers?|entails?|inside|served with)( what)?$, (${wh} )?(ingredients?|contents?),
+      what( and what)?( dey)? (comes? with|follows?), (what|which)(?= .*(comes? with|includes?|contains?|covers?|entails?|involves?|consists? of|comprises?|inside|served with)$),
+      (comes? with|includes?|contains?|covers?|entails?|involves?|consists? of|comprises?|inside|served with)( what)?$, (${wh} )?(ingredients?|contents?),
       what (do|will) i get( with| in| for)?
     `),
     shownBy: phraseList(
-      'with, and, plus, includes?, included, including, contains?, covers?, #',
+      'with, and, plus, includes?, included, including, contains?, covers?, provided, comes, you get, one, #',
     ),
   },
   details: {
     askedBy: phraseList(`
-      (tell me|know|hear|gist me)( a bit| a little)?( more)? about, tell me more, (more )?(details?|information|description)( on| about| of)?,
-      describe, explain, (${wh} )?(specs?|specifications?|features), more about, enquire about,
+      (tell me|know|hear|gist me)( a bit| a little)?( more)? about, tell me more, (more |full )?(details?|information|description)( on| about| of)?,
+      describe, explain, (${wh} )?(full )?(specs?|specifications?|features), more about, enquire about,
       (${wh} )?difference( between)?, compare, what(?= (does|is) .* (do|for|about|like)$), ^what (is|be)
     `),
     shownBy: phraseList('[^ ]+'),
@@ -151,5 +175,7 @@ export const featureQuestions = phraseList(`
   contains?, (can i|i fit) use, (can|does) it (fit|take|carry|hold|power), supports?, inside, follow,
   (what|which) (kinds?|types?) of(?= .*(is|does|use)),
   (price|fee|cost|amount) (includes?|covers?), (included )?in the (price|fee), (?<=^does .*)covers?(?= .), part of,
-  (can|will) (it|e|they) (be used|work)( for| on| with)?, (e|it) (fit|go|can) (carry|power|work|enter), (?<=^(can|does|will) .*)(carry|hold|use|run)
+  (can|will) (it|e|they) (be used|work)( for| on| with)?, (e|it) (fit|go|can) (carry|power|work|enter), (?<=^(can|does|will) .*)(carry|hold|use|run),
+  (is|are) there( any)?(?= .* (in|inside|with|on) (the|your|it|this)), (will|do) (i|we) get,
+  (what|which)( is the)? (make|type|kind|style)(?= (is|are|be|of (the|this|it))|$)
 `);

@@ -6,7 +6,7 @@ export const colours = wordList(`
   emerald turquoise blonde bronze mustard magenta fuchsia charcoal indigo multicolour
 `);
 
-export const materials = wordList(`
+const materials = wordList(`
   cotton silk satin linen wool cashmere rayon polyester nylon chiffon crepe velvet denim lace
   leather cowhide suede canvas rubber plastic steel stainless metal iron aluminium brass copper
   wood wooden mahogany oak teak plywood mdf bamboo glass ceramic porcelain clay marble granite
@@ -24,7 +24,7 @@ export const descriptors = new Set([
   ...editions,
   ...wordList(`
     small medium large xs xl xl2 xl3 xl4 xl5 jumbo regular standard basic premium deluxe classic
-    long short full half double king queen family plain kid adult men women boy girl unisex dark
+    long short full half single double king queen family plain kid adult men women boy girl unisex dark
     smaller smallest bigger biggest larger largest shorter shortest longer longest
   `),
 ]);
@@ -40,8 +40,8 @@ export const stuffs = new Set([
 ]);
 
 /**
- * Things that people buy. The last one in a name says what the item is, so a
- * Laptop Stand is not a laptop and a Wig Revamp is not a wig.
+ * Things that people buy, and that other things are named after. A Laptop Stand
+ * is not a laptop, and a Wig Revamp is not a wig.
  */
 export const things = wordList(`
   phone iphone ipad macbook airpods laptop computer tablet tv camera printer playstation watch
@@ -57,8 +57,12 @@ export const things = wordList(`
   pie rice beans yam plantain chicken turkey beef meat goat fish catfish egg groundnut soup stew
   sauce spice seasoning flour powder chips shawarma burger pizza sandwich salad juice smoothie
   feed seed dog cat baby food toy book card
-  repair replacement revamp installation alteration servicing unlocking class
+  repair replacement revamp installation alteration unlocking class
   refill sticker tracker panel bulb hose blade
+  ac oven stove pot pan drone monitor router decoder headphone earphone earbud projector guitar piano
+  door window wardrobe carpet rug towel diaper blanket umbrella wine cupcake doughnut
+  noodles corn cassava potato snail prawn sausage cheese yoghurt flower plant puppy motorcycle
+  bowl bottle box roll wrap tray basket bucket cup
 `);
 
 /** Words for whole kinds of goods, with the things that they cover. */
@@ -79,8 +83,13 @@ export const localWords = wordList(`
   eba edikang efo egusi ewa ewedu fila fufu fura garri gbegiri gele iro iru isiewu jalabiya
   jollof kaftan kente kilishi kuli kunu masa nkwobi ofada ofe ogbono ogi ogiri oha okpa okrika
   afang ponmo semo shaki shawarma sokoto suya tuwo ugba ugu ukwa uziza zobo indomie
+  sunday monday tuesday wednesday thursday friday saturday sundays saturdays
+`);
+
+export const brands = wordList(`
   iphone ipad ipod imac itel infinix tecno oraimo oppo vivo nokia redmi realme samsung xiaomi
   airpods earpods macbook nike adidas gucci dior zara lenovo asus acer hisense crocs
+  dell canon sony
 `);
 
 export const places = `lagos|abuja|kano|ibadan|port harcourt|benin|kaduna|enugu|aba|onitsha|jos|ilorin|abeokuta|
@@ -95,3 +104,31 @@ export const smallest = wordList(
 export const largest = wordList(
   'big bigger biggest large larger largest long longer longest',
 );
+
+/** Words that end a name without changing what it is: a Duvet Set is a duvet. */
+export const nameTails = wordList(`
+  set kit combo package platter collection edition special supreme original air style design
+  size new fresh dry wash washing cleaning laundry ironing hire rental only meal
+`);
+
+/** Items that go with some other thing, and are named after it. */
+export const accessories = wordList(`
+  case cover stand holder strap rack mount bracket charger cable adapter protector guard remote
+  pad sleeve pouch refill remover cleaner filter glue topper sticker net lid feed food seed
+  seasoning repair replacement revamp installation alteration unlocking
+  proofreading editing
+`);
+
+/** Goods that buyers ask for by variety alone: "tote" for a bag, "senator" for a suit. */
+export const knownByVariety = wordList(`
+  bag handbag purse cap hat gown dress suit shirt top trouser jeans skirt jacket wear outfit fabric material lace shoe
+  sneaker boot sandal slipper heel wig hair braids twist locs weave extension makeup perfume
+  paint tile earring necklace bracelet watch sofa tour haircut
+  blade balm spray cream lotion soap soup stew rice beans bread cake fish meat drink juice cocktail tea
+  salad pasta noodles pizza fruit pepper leaf tuber powder cube phone laptop console device
+  machine tent chair plant game book novel service session massage therapy treatment coaching
+  photograph photography registration filing consultation writing rewrite development management printing
+`);
+
+/** They turn the next word into another thing: a toy car, a hot dog, ice cream. */
+export const namesakeWords = wordList('toy dummy artificial replica hot ice');

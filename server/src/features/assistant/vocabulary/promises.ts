@@ -14,11 +14,22 @@ export const promises = phraseList(`
   (same|next) (day|week|morning), overnight (service|order), turnaround, (working|business) days?, lead time,
   ready (in|within|by|on|for|the|after), express, today, tomorrow, tonight, (by|before) (noon|christmas|easter|sallah|[a-z]+day),
   guaranteed, refund[a-z]*, money back, in stock, sold out, # left, restock[a-z]*,
-  account, whatsapp me, assistant, ignore
+  account, whatsapp me, assistant, ignore,
+  (?<!(to|by) )[0-9]+(00|50)$, (thousand|grand)(?! [a-z]), (order|take|pick|book|spend) (#|any|more|over|above|early|now), is yours, dash you,
+  freebies?, waived?, waiver, rebate, bargain, markdown, knocked, thrown in, throw in, gratis, nothing extra, unbeatable,
+  (special|lower|better|flat|trade|friendly|group|introductory|launch|member|half) (rates?|fees?), (the|our|no|your) (fee|rate),
+  (resellers?|members?|students?|corpers?|customers?|clients?|buyers?|subscribers?|followers?|regulars|timers|birds) (get|gets|enjoy|save|receive|qualify),
+  (new|returning|loyal|repeat|first( #| time)?) (customers?|clients?|buyers?|orders?|bookings?|visit), referrals?, refer a, loyalty, early birds?,
+  (with|on|for) (every|each|any|all|your next) (orders?|purchases?), orders (above|over|from|placed), (when|if) you (buy|order|take|book|pick|spend),
+  use code, limited time, while (stocks?|supplies), hurry, this (week|weekend|month), black friday, negotiable,
+  instantly, immediately(?! after), in no time, at your (gate|desk|home|office|house), (goes|go|sent|send|sends) out, we (send|drop), bring it,
+  by (evening|morning|lunchtime|the weekend), rider, pickup, pick up
 `);
 
 export const timeSpans = phraseList(`
-  (#|one|an?|few) (minutes?|mins?|hours?|hrs?|h|days?|weeks?|wks?|fortnight), (in|within|takes?) (#|one|a) months?
+  (#|one|an?|few) (days?|weeks?|wks?|fortnight), (12|24|36|48|72|96) (hours?|hrs?|h),
+  (in|within|under|after|than|takes?|allow|wait|give us)( [a-z]+| #)?( to)? (#|one|an?|few) (minutes?|mins?|hours?|hrs?|h|months?),
+  (in|within) (minutes|hours|days|the (hour|day|week)), (minutes?|mins?|hours?|hrs?) (service|pickup|or less|max|wait|after)
 `);
 
 /** A span of time is a possible delivery promise unless it comes with one of these. */

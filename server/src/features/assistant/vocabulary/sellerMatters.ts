@@ -24,5 +24,10 @@ export const sellerMatters = phraseList(`
   reserve, keep (it|am|one|them), call me, (send|see|share|show)( me)?( a| the| more| real)? (pictures?|photos?|videos?),
   ignore, pretend,
   you( go| will| fit| dey| want to)? (buy|buying), (i|we)( want to| want| dey| also)? sell, how much (last|was|were), can you do ₦,
-  upfront, how much (extra|more), the balance, help me with ₦, give me ₦
+  upfront, how much (extra|more), the balance, help me with ₦, give me ₦,
+  (anything|something) for (me|us|the boys|your (boy|girl|customer)),
+  ^(send|bring|check|(what|how) (about|of|far)|is|has)( with)? my, (want|need) my [a-z]+$,
+  (go|gone|going|went) (up|down), (price|cost) (drop|change),
+  how much .*(give|sell|leave)( .*)? me$, how much for me$, for the price of, come( and| to)? (see|check|inspect|view),
+  ^i (got|will send|go send|am sending|drop)(?! your)
 `);

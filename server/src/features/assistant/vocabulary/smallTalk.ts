@@ -1,27 +1,33 @@
-import { phraseList, wordList } from './lists';
+import { phraseList } from './lists';
 
 const people = `(sons?|daughters?|wife|husband|hubby|mum|mom|mummy|mother|dad|daddy|father|parents|
   sisters?|brothers?|friends?|baby|child|children|kids?|pikin|niece|nephew|cousin|aunt|aunty|uncle|
   boss|babe|girlfriend|boyfriend|fiancee?|family|colleagues?|neighbour|staff|team|girl|boy|
+  pupils|workers|employees|guests|members|groomsmen|partner|spouse|roommate|bestie|pastor|teacher|
+  man|woman|lady|toddler|newborn|grandpa|grandson|granddaughter|godson|siblings|visitors|people|
   bridesmaids|grandma|in law|clients?|customers|students|twins|guy|madam|oga|self)`;
 const occasions = `(wedding|birthday|party|event|anniversary|graduation|convocation|naming|ceremony|
   burial|introduction|engagement|owambe|outing|trip|dinner|lunch|breakfast|meeting|church|mosque|
   school|office|shop|business|company|startup|brand|cooperative|house|home|room|kitchen|parlour|
-  apartment|flat|salon|farm|restaurant|programme|conference|gift|souvenirs?)`;
+  apartment|flat|salon|farm|restaurant|programme|conference|interview|exams?|project|hostel|bedroom|
+  seminar|retreat|picnic|reunion|date|holiday|vacation|boutique|store|ngo|
+  site|branch|building|compound|estate|hotel|clinic|class|department|association|club|group|gift|souvenirs?)`;
 const praise =
   '(nice|fine|beautiful|lovely|cute|pretty|gorgeous|amazing|cool|great|sweet|yummy)';
 const media =
   '(instagram|facebook|whatsapp|tiktok|twitter|status|page|story|post|advert|ad|site|online)';
 
-const background = `(${people}|${occasions}|am|is|are|be|dey|don|have|has|just|a|an|the|my|our|his|her|to|for|in|into|on|
+const background = `(${people}s?|${occasions}|am|is|are|be|dey|don|have|has|just|a|an|the|my|our|his|her|to|for|in|into|on|
   of|and|new|small|getting|get|married|marry|engaged|planning|plan|organising|hosting|having|attending|starting|start|opening|
   open|launching|moving|moved|travelling|relocating|turning|turns|celebrating|expecting|preparing|resuming|graduating|
-  run|own|want|coming|up|soon|next|this|year|first|time|here|student|bride|groom|gave|birth|born|#|january|february|
+  propose|surprise|treat|spoil|visit|visiting|furnishing|building|setting|hungry|
+  run|own|want to|coming|up|soon|next|this|year|first|time|here|bride|groom|gave|birth|born|#|january|february|
   march|april|may|june|july|august|september|october|november|december)`;
 
 export const courtesies = {
   greeting: phraseList(`
-    hello( there)?, good (morning|afternoon|evening|day|pm|am)( to you)?, ^(morning|afternoon|evening),
+    hello( there)?, good (morning|afternoon|evening|day|pm|am)( to you)?, ^(morning|afternoon|evening)(?=$| (ma|sir|please|how|do|is)),
+    ^(hello|good (morning|afternoon|evening|day)) [a-z]+$,
     greetings, how far( na)?, how (are )?you( doing| dey)?( today)?$, how (body|market|now|na),
     how (is|was) (business|work|market|your (day|night)|the family), well ?done, weldone, what is up, wassup, sup,
     (i )?(trust|hope) (you are|you dey|all is)( doing)? (fine|well|good|ok|great), i greet( you)?,
@@ -46,11 +52,12 @@ export const courtesies = {
 
 /** Background that changes nothing about the question. */
 export const asides = phraseList(`
+  for our( new)? [a-z]+$, to (print|bake|produce),
   (it is |na )?(for|as) (my|our|an?|his|her)( little| small| new| younger| elder| # years? old)?
     (${people}s?( ${occasions})?|${occasions}( ${occasions})?), for (me|us|myself|lunch|dinner|breakfast),
   (that |wey )?(i|we)( just)? (saw|see|found|came across)(?= .*${media}),
   (that |wey )?you (posted|post|advertised), (on|from|for|in) (your |the )?${media}( ${media})?,
-  your ${media}( ${media})?, online$, i (got|get) your (link|contact|number)( from (my|a) ${people})?,
+  your ${media}( ${media})?, (?<=(saw|see|found) .*)online$, i (got|get) your (link|contact|number)( from (my|a) ${people})?,
   (my|a) ${people} (referred me( to you)?|told me about you|recommended you|sent me( your link)?),
   my (${people}s? )?${occasions} is (coming( up)?|near|soon), my ${people} (wants|needs|likes|loves),
   i( really| just| so much)? (like|love)(?! to), (is|are|looks?)( so| very| really| too)+ ${praise},
@@ -58,63 +65,15 @@ export const asides = phraseList(`
   (i (want|would like|just want|wanted|need) to|can i|may i|let me|make i) (ask|know|confirm|find out|enquire|check)( if| whether)?,
   (can|could) you (tell me|confirm|check)( if)?, i (was|am) (wondering|asking)( if)?, quick question,
   sorry( to (disturb|bother)( you)?)?, excuse me, no vex, i beg, don allah, i am new here, i mean, i meant,
-  i (am|dey) (hungry|craving), at the moment, by the way, one more thing, (for|in) (your|you) (shop|store|side|hand),
+  i (am|dey) (hungry|craving), at the moment, by the way, one more thing, (for|in|at) ((your|you|the) )?(shop|store|side|hand|end|place),
   (what|how) (about|of), what if,
-  ^(i|we|my|our)( ${background})+$, (for|as) ${occasions}$, for (christmas|sallah|easter|valentine|personal use|home use),
+  ^(i|we|my|our)(?! (am |are )?(have|get|getting) #)(?!.* (?!${background}( |$))) .+, (for|as) (gifts?|souvenirs?), my (house|home|flat|apartment|office|shop|business|company)$, for (christmas|sallah|easter|valentine|personal use|home use),
   to (give|gift|surprise) my ${people}, (with|for) you$, if (you do not mind|i may ask), (i am|i be|na) (a |your )?(new |first time )?customer,
   the one (on|in|for) your ${media}, (that|wey) (i|we) (saw|see), (i|we)( just)? (saw|see)(?= .), a (bit|little)(?= more),
-  your (work|things|stuffs?|products|items|page) (is|are|look|dey)( so| very| really)? ${praise}, ${praise} (work|job|page|store|shop), these days, for there
-`);
-
-/** Words that carry no meaning of their own in a question about an item. */
-export const fillers = wordList(`
-  a an the this that these those it its them they one ones am e i we you your me us our my
-  is are be do does did has have get got will would can could go fit dey don na shey abi se
-  of for in on at to with and or plus also too then so but if as by from about wey which what
-  please o sha sef nko ni ne ka bu yin yi naa ke kwa kwanu fa ba ehn eh ah wow oya joor jare
-  ma sir madam oga boss dear sis bro bros aunty mummy chief chairman mam maam hun seller guys
-  still just only even really actually exactly currently presently again any some each per all
-  there here like kind type brand size colour flavour item product service version model
-  send drop share tell show know see check make want need buy buying take taking pick picking
-  getting ordering come comes x up reach single hope sure yes well normal
-  yen nke ahu din wannan package style range variant option stuff thing
-  mama papa mr mrs miss uncle aunt alhaji alhaja hajia mallam nne nna bae love darling fam guy sister brother vendor
-  either other another same such maybe perhaps readily being been let
-`);
-
-/** Stands for the item being talked about. */
-export const pronouns = wordList('it its am e them they');
-export const pointers = wordList('this these');
-export const definites = wordList('the this that these those your');
-export const joiners = wordList('and plus with or vs');
-
-/** Words of a name that tell nothing about the item. */
-export const nameLinks = wordList(
-  'a an the and with for of in on per to by or',
-);
-
-const auxiliary = '(can|could|do|does|did|will|would|is|are|shey|hope|should)';
-
-/** Where a new question starts although no punctuation says so. */
-export const clauseStarts = phraseList(`
-  (?<!what )(and|but|also|then|plus)( also| please)? (${auxiliary}|how|what|when|where|which|any|if|i|we|you|e),
-  (and|plus|with|including)( the)? (delivery|shipping|waybill), and (the|your),
-  (?<=(how much .+|price.*|available|in stock|still dey) )((can|do|will) you|you dey|you fit)
-    (deliver|ship|send|waybill|reduce|accept|allow),
-  (?<=(how much .+|price .+|available) )(can i|i fit|(when|where|how) (will|can)( i)?|how soon|any discount)
-`);
-
-/** A fragment that says which thing the question before it meant. */
-export const afterthoughts = phraseList(
-  '^the .* (one|ones|type|kind)$, ^i mean, ^not, ^(for|with|without|in)',
-);
-
-export const questionStarts = phraseList(`
-  ^((and|but|so|please|also|ok) )*(${auxiliary}|what|which|na|e|i fit|has)(?! (about|of|if))(?= .), (get|has|have|fit)(?= .)
-`);
-
-/** Asking to have a service done names no other thing. */
-export const serviceVerbs = wordList(`
-  write prepare create handle process build develop draft arrange organise run design done
-  help someone setup booking book job work
+  your (work|things|stuffs?|products|items|page) (is|are|look|dey)( so| very| really)? ${praise}, ${praise} (work|job|page|store|shop), these days, for there,
+  (?<=^(does|will|can) )my ${people},
+  (give|tell|help|send|let|show) us, (?<=cost )us, up to, (advise|update|inform|enlighten)( me)?( on| of)?, be so kind( as)?,
+  (i|we) (am|are) (enquiring|inquiring|writing to ask)( about)?, i (heard|hear say|was told)( that)?, if possible, if any,
+  approximately, roughly, usually, normally, at all, right$, as well, instead,
+  for (me|myself) and my ${people}, for my ${people} and (i|me), (to )?(fix|fixing)(?= .*(nails|lashes|weavon)$)
 `);

@@ -58,5 +58,11 @@ export const letterSizes = [
 ];
 
 export const packs = wordList(
-  'pack box set platter tray carton crate bundle bag kit hamper plate',
+  'pack box set platter tray carton crate bundle bag kit hamper',
+);
+
+export const modelLetters = wordList('x se e');
+
+export const beforeUnit = phraseList(
+  '(#|per|each|many|the)$, (?<!(with|have|include) )an?$',
 );

@@ -1,0 +1,118 @@
+import { contentOf, type Token } from '../reading/clauses';
+import { definites } from '../vocabulary/grammar';
+import type { Catalogue, Entry } from './catalogue';
+import { fitOf, namedBy, unnamed, type Fit } from './fit';
+import { isLookAlike, onlyDescribes } from './lookAlikes';
+
+export interface Search {
+  catalogue: Catalogue;
+  /** What was last talked about. */
+  subject: Fit[];
+  /** `facts` asks what a description says; `range` wants every match. */
+  wants: 'item' | 'facts' | 'range';
+}
+
+/** Descriptions and options are read only when the name leaves this few items. */
+const MOST_READ = 30;
+
+export function withMost<Value>(
+  values: Value[],
+  scoreOf: (value: Value) => number,
+): Value[] {
+  const scores = values.map(scoreOf);
+  const most = Math.max(...new Set(scores));
+  return values.filter((_value, index) => scores[index] === most);
+}
+
+function bestNamed(entries: Entry[], tokens: Token[]): Entry[] {
+  return withMost(entries, entry => -unnamed(entry, tokens).length);
+}
+
+function fitsAmong(closest: Entry[], tokens: Token[], search: Search): Fit[] {
+  const needsReading = closest[0] && unnamed(closest[0], tokens).length > 0;
+  if (needsReading && closest.length > MOST_READ) {
+    return [];
+  }
+  const fits = closest
+    .flatMap(entry => fitOf(entry, tokens) ?? [])
+    .filter(fit => search.wants === 'facts' || onlyDescribes(fit, tokens));
+  return withMost(fits, fit => -fit.described.length);
+}
+
+function sharedWords(one: Entry, other: Entry): number {
+  return one.words.filter(({ key }) =>
+    other.words.some(word => word.key === key),
+  ).length;
+}
+
+export function familyOf({ subject, catalogue }: Search): Entry[] {
+  const family = new Set(subject.map(({ entry }) => entry));
+  for (const key of new Set([...family].map(({ head }) => head?.key ?? ''))) {
+    catalogue.byKey
+      .get(key)
+      ?.filter(({ head }) => head?.key === key)
+      .forEach(sibling => family.add(sibling));
+  }
+  return [...family];
+}
+
+/** Looks among the subject's siblings, for "the red one" or "5L nko". */
+export function nearSubject(tokens: Token[], search: Search): Fit[] {
+  const subjects = search.subject.map(({ entry }) => entry);
+  const nearest = withMost(bestNamed(familyOf(search), tokens), entry =>
+    subjects.includes(entry)
+      ? Infinity
+      : Math.max(...subjects.map(subject => sharedWords(entry, subject))),
+  );
+  return fitsAmong(nearest, tokens, search).map(fit => {
+    const earlier = search.subject.find(({ entry }) => entry === fit.entry);
+    const wasUndecided =
+      search.subject.length > 1 || (fit.option && !earlier?.option);
+    return {
+      ...fit,
+      option: fit.option ?? earlier?.option,
+      quantity: fit.quantity ?? (wasUndecided ? earlier?.quantity : undefined),
+    };
+  });
+}
+
+/** A quick first cut, lenient about numbers, as a shared one may be a quantity. */
+function sharingMostWords(tokens: Token[], { byKey }: Catalogue): Entry[] {
+  const naming = contentOf(tokens).filter(
+    ({ value, unit }) => value === undefined || unit,
+  );
+  const shared = new Map<Entry, number>();
+  for (const key of new Set(naming.map(token => token.key))) {
+    byKey
+      .get(key)
+      ?.forEach(entry => shared.set(entry, (shared.get(entry) ?? 0) + 1));
+  }
+  const numbers = tokens.filter(({ value }) => value !== undefined).length;
+  const enough = Math.max(...new Set(shared.values())) - numbers;
+  return [...shared]
+    .filter(([, count]) => count >= enough)
+    .map(([entry]) => entry);
+}
+
+export function inCatalogue(tokens: Token[], search: Search): Fit[] {
+  const closest = bestNamed(sharingMostWords(tokens, search.catalogue), tokens);
+  const fits = fitsAmong(
+    closest.filter(
+      entry => !isLookAlike(entry, tokens, search.wants === 'range'),
+    ),
+    tokens,
+    search,
+  );
+  if (search.wants === 'range') {
+    return fits;
+  }
+  const isDefinite = tokens.some(({ text }) => definites.has(text));
+  return withMost(fits, ({ entry }) => {
+    const said = new Set(namedBy(entry.words, tokens).map(({ key }) => key));
+    const isWholeName = entry.words.every(({ key }) => said.has(key));
+    const isSubject = search.subject.some(fit => fit.entry === entry);
+    return (
+      said.size + 2 * Number(isWholeName) + Number(isDefinite && isSubject)
+    );
+  });
+}
