@@ -4,6 +4,7 @@ import type {
   PaymentMethod,
   SharedOrder,
 } from './orders';
+import type { Payout } from './payouts';
 import type { Tone } from './tokens';
 
 export const statusLooks: Record<OrderStatus, { label: string; tone: Tone }> = {
@@ -15,6 +16,15 @@ export const statusLooks: Record<OrderStatus, { label: string; tone: Tone }> = {
   refunded: { label: 'Refunded', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
   expired: { label: 'Expired', tone: 'neutral' },
+};
+
+export const payoutLooks: Record<
+  Payout['status'],
+  { label: string; tone: Tone }
+> = {
+  queued: { label: 'Queued', tone: 'waiting' },
+  sent: { label: 'Sent', tone: 'good' },
+  failed: { label: 'Failed', tone: 'bad' },
 };
 
 export const fulfilmentWords: Record<

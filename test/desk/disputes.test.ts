@@ -127,7 +127,10 @@ test.each([
       turns.map(who => (who === winner ? 200 : 409)),
     );
     const { text } = replies.find(({ status }) => status === 409)!;
-    expect(text).toContain(`${reviewer} already decided this`);
+    const outcome = ['Ordered a refund', 'Released to the seller'][winner];
+    expect(text).toMatch(
+      new RegExp(`already been decided.*${outcome}.*${reviewer}`),
+    );
     expect(text).toContain(`Reason ${1 - winner}`);
   },
 );

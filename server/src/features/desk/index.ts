@@ -9,7 +9,7 @@ export {
   listDecisions,
   type Decision,
 } from './log';
-export { getMatter, type Matter } from './matters';
+export { AlreadySettled, getMatter, type Matter } from './matters';
 export { getOrderFile, type OrderFile } from './orderFile';
 export { searchOrders, type FoundOrder, type FoundOrders } from './orderSearch';
 export {

@@ -1,11 +1,11 @@
-import { formatDateTime, type Order } from '@rumfa/contract';
+import type { Order } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { conflict, type Refusal } from '../../http/refusal';
+import { Refusal } from '../../http/refusal';
 import { keyedHash } from '../../secrets';
 import { listStaffTasks } from '../casework';
 import { getOrder } from '../orders';
 import type { DeskAction } from './actions';
-import { findDecision } from './log';
+import { findDecision, type Decision } from './log';
 import { rulingsOn } from './orderFile';
 import { getStoreCard, type StoreCard } from './storeSearch';
 
@@ -81,12 +81,17 @@ const finders: Partial<Record<DeskAction, typeof ofTask>> = {
   reinstateStore: ofStore,
 };
 
-async function alreadySettled(ctx: Context, id: string): Promise<Refusal> {
-  const last = await findDecision(ctx, { subjectId: id });
-  const message = last
-    ? `${last.reviewer} already decided this, on ${formatDateTime(last.at)}`
-    : 'This no longer needs a decision';
-  return conflict('moved_on', message);
+export class AlreadySettled extends Refusal {
+  /** There is no decision when a buyer, a seller or the processor settled it. */
+  constructor(readonly decision?: Decision) {
+    super(
+      409,
+      'moved_on',
+      decision
+        ? 'This has already been decided'
+        : 'This no longer needs a decision',
+    );
+  }
 }
 
 export async function getMatter(
@@ -96,7 +101,7 @@ export async function getMatter(
 ): Promise<Matter> {
   const found = await (finders[action] ?? ofTask)(ctx, action, id);
   if (!found) {
-    throw await alreadySettled(ctx, id);
+    throw new AlreadySettled(await findDecision(ctx, { subjectId: id }));
   }
   const { order, store, amountKobo } = found;
   const weighed = JSON.stringify([

@@ -1,7 +1,9 @@
 import type { IconName } from '@rumfa/contract';
 import type { VNode } from 'preact';
+import { AlreadySettled } from '../../features/desk';
 import type { Refusal } from '../../http/refusal';
 import { Headline } from '../parts/Headline';
+import { DecisionList } from './parts/DecisionList';
 import { Frame } from './parts/Frame';
 import { paths } from './paths';
 
@@ -28,6 +30,11 @@ export function RefusedPage({ refusal, url, reason }: RefusedPageProps): VNode {
     <Frame title={message} narrow>
       <div class="card stack">
         <Headline icon={icon} tone="waiting" title={message} detail={detail} />
+        {refusal instanceof AlreadySettled && refusal.decision && (
+          <div class="side">
+            <DecisionList decisions={[refusal.decision]} />
+          </div>
+        )}
         {reason && (
           <div class="side">
             <h2 class="label">What you wrote, which was not saved</h2>
@@ -41,11 +48,6 @@ export function RefusedPage({ refusal, url, reason }: RefusedPageProps): VNode {
         ) : (
           <a class="button" href={paths.queue()}>
             Back to the queue
-          </a>
-        )}
-        {status === 409 && (
-          <a class="button plain" href={paths.log()}>
-            See the latest decisions
           </a>
         )}
       </div>

@@ -98,7 +98,7 @@ export function AuditPage(props: AuditPageProps): VNode {
     <div>
       <h1>Audit</h1>
       <p class="quiet">
-        The books are checked every day
+        Runs daily
         {audit && `, last on ${stampOf(audit.finishedAt)}`}.
       </p>
     </div>

@@ -18,8 +18,7 @@ export function LogPage({ log, store, cursor }: LogPageProps): VNode {
     <div>
       <h1>Decisions</h1>
       <p class="quiet">
-        Who did what{store && ' about one store'}, when and why. Times are Lagos
-        time.
+        Who did what{store && ' about one store'}, when and why, in Lagos time.
       </p>
     </div>
   );

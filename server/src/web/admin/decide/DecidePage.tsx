@@ -80,6 +80,19 @@ function Background({ action, order, store }: Matter): VNode | null {
   );
 }
 
+function reasonWords({ action }: Matter): { label: string; hint: string } {
+  if (action === 'releaseOrder' || action === 'refundOrder') {
+    return {
+      label: 'Reason, which both sides read',
+      hint: 'They do not see your name.',
+    };
+  }
+  return {
+    label: isPaidByHand(action) ? 'Reason and bank reference' : 'Reason',
+    hint: 'Only reviewers read this.',
+  };
+}
+
 function wayBack({ order, store }: Matter): string {
   if (order) {
     return paths.order(order.ref);
@@ -96,7 +109,6 @@ export function DecidePage({
 }): VNode {
   const { action, id, problem, version } = matter;
   const { confirm, ...question } = questionOf(matter);
-  const isShared = action === 'releaseOrder' || action === 'refundOrder';
   return (
     <Frame title={question.title} narrow>
       <PostForm class="card stack" action={paths.decide(action, id)}>
@@ -114,16 +126,7 @@ export function DecidePage({
             input={{ inputMode: 'decimal', autocomplete: 'off' }}
           />
         )}
-        <TextArea
-          form={form}
-          name="reason"
-          label={isPaidByHand(action) ? 'Reason and bank reference' : 'Reason'}
-          hint={
-            isShared
-              ? 'The buyer and the seller both read this. They do not see your name.'
-              : 'Only reviewers read this.'
-          }
-        />
+        <TextArea form={form} name="reason" {...reasonWords(matter)} />
         <button class="button confirm">{confirm}</button>
         <a class="button plain" href={wayBack(matter)}>
           Cancel

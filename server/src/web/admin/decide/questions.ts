@@ -50,7 +50,7 @@ export function questionOf(matter: Matter): Question {
     recordRefundByHand: {
       title: `Have you paid ${amount} to ${buyer}?`,
       detail:
-        'Pay from Rumfa’s own bank account first. This sends no money: it tells the buyer they are refunded.',
+        'Check at the processor that they have had nothing back, then pay from Rumfa’s own bank account. This only records it.',
       confirm: 'Record as paid',
     },
     retryPayout: {

@@ -24,6 +24,9 @@ const escrowLabels: Record<Escrow, string> = {
 };
 
 function Summary({ order }: OrderFile): VNode {
+  const fellThrough = ['refunded', 'cancelled', 'expired'].includes(
+    order.status,
+  );
   return (
     <>
       <div>
@@ -40,8 +43,10 @@ function Summary({ order }: OrderFile): VNode {
         figures={{
           Total: formatNaira(order.totalKobo),
           Escrow: escrowLabels[order.escrow],
-          'Seller’s share': formatNaira(order.sellerShareKobo),
-          'Our fee': formatNaira(order.feeKobo),
+          'Seller’s share': formatNaira(
+            fellThrough ? 0 : order.sellerShareKobo,
+          ),
+          'Our fee': formatNaira(fellThrough ? 0 : order.feeKobo),
         }}
       />
     </>
@@ -69,16 +74,16 @@ export function OrderFilePage({
           <Section title="Timeline">
             <Timeline order={order} />
           </Section>
-          <Payments {...file} />
-          <Postings {...file} />
-        </div>
-        <div class="stack">
-          <Parties {...file} />
           {decisions.length > 0 && (
             <Section title="Decisions">
               <DecisionList decisions={decisions} />
             </Section>
           )}
+        </div>
+        <div class="stack">
+          <Parties {...file} />
+          <Payments {...file} />
+          <Postings {...file} />
           {!order.dispute && actions.length > 0 && (
             <Section title="Step in">
               <p class="quiet">

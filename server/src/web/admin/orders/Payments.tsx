@@ -51,7 +51,7 @@ function Payment({ payment }: { payment: PaymentRecord }): VNode {
       </p>
       {refund && (
         <Notice icon="refund" {...refundLooks[refund.stage]}>
-          <p>The buyer reads: {refund.reason}</p>
+          <p>Why it goes back: {refund.reason}</p>
           {refund.problem && (
             <p>
               Try {refund.attempt}: {refund.problem}

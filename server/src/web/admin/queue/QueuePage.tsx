@@ -43,7 +43,7 @@ function Overview({ counts, kind, now }: QueuePageProps): VNode {
               )}, most urgent first. The oldest has waited ${inLagos(
                 oldest,
               ).from(now, true)}.`
-            : 'Everything that needs a person, most urgent first.'}
+            : 'What needs a person, most urgent first.'}
         </p>
       </div>
       {counts.length > 1 && (

@@ -54,7 +54,7 @@ export function CodePage({ form }: { form: Form }): VNode {
       <Headline
         icon="mail"
         title="Check your e-mail"
-        detail={`If ${email.trim()} is a reviewer’s address, a 6-digit code is on its way.`}
+        detail={`If ${email.trim()} is a reviewer’s address, a code is on its way.`}
       />
       <FormErrors form={form} beside={['code']} />
       <input type="hidden" name="email" value={email} />

@@ -1,14 +1,13 @@
-import { countOf, formatNaira, type Payout, type Tone } from '@rumfa/contract';
+import {
+  countOf,
+  formatNaira,
+  payoutLooks,
+  type Payout,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Pill } from '../../parts/Pill';
 import { Section } from '../../parts/Section';
 import { stampOf } from '../wording';
-
-const payoutLooks: Record<Payout['status'], { label: string; tone: Tone }> = {
-  queued: { label: 'Queued', tone: 'waiting' },
-  sent: { label: 'Sent', tone: 'good' },
-  failed: { label: 'Failed', tone: 'bad' },
-};
 
 export function LatestPayouts({ payouts }: { payouts: Payout[] }): VNode {
   return (

@@ -128,8 +128,6 @@ main > .wrap {
 }
 
 .filters a[aria-current] {
-  position: sticky;
-  right: 0;
   background: var(--deep-pink);
 }
 
@@ -180,6 +178,13 @@ main > .wrap {
   max-width: 420px;
   border: 0;
   border-radius: var(--radius-sheet);
+}
+
+/* The row scrolls on a phone, so the chosen filter moves into view. */
+@media (max-width: 599px) {
+  .filters a:is(:first-child, [aria-current]) {
+    order: -1;
+  }
 }
 
 @media (min-width: 600px) {

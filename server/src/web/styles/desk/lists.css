@@ -22,6 +22,12 @@
   gap: 0 var(--space-lg);
   font-size: var(--text-support);
   line-height: 24px;
+  isolation: isolate;
+}
+
+/* Where links wrap, one's spare room must not cover the other's words. */
+.subjects .jump::after {
+  z-index: -1;
 }
 
 .buttons > * {
