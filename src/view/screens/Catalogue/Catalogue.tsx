@@ -3,6 +3,7 @@ import { countOf } from '@rumfa/contract';
 import {
   useCallback,
   useDeferredValue,
+  useEffect,
   useMemo,
   useState,
   type ReactElement,
@@ -49,6 +50,7 @@ function useFreshWhileShown({ data, refetch }: QueryView<SellerItem[]>): void {
 
 export function CatalogueScreen({
   navigation,
+  route,
 }: TabProps<'Catalogue'>): ReactElement {
   const query = useItems();
   useFreshWhileShown(query);
@@ -57,6 +59,13 @@ export function CatalogueScreen({
   const sale = useStallSale();
 
   const [filter, setFilter] = useState(NO_FILTER);
+  const askedShelf = route.params?.shelf;
+  useEffect(() => {
+    if (askedShelf) {
+      setFilter({ typed: '', shelf: askedShelf });
+      navigation.setParams({ shelf: undefined });
+    }
+  }, [askedShelf, navigation]);
   const applied = useDeferredValue(filter);
   const rows = useMemo(
     () => query.data && filterItems(query.data, applied),

@@ -11,6 +11,13 @@ export const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   summary: { flex: 1, padding: space.md },
   words: { flex: 1, gap: space.xs, alignItems: 'flex-start' },
+  price: {
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+    backgroundColor: colors.tint,
+  },
   stub: {
     width: 64,
     gap: space.xs,

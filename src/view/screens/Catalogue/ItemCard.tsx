@@ -75,7 +75,7 @@ export const ItemCard = memo(function ItemCard({
             <Text typed weight="Medium" numberOfLines={2} style={styles.wide}>
               {item.name}
             </Text>
-            <Text typed weight="Bold" color="deepPink">
+            <Text typed weight="Bold" color="deepPink" style={styles.price}>
               {priceInWords(item)}
             </Text>
             <Stock item={item} />

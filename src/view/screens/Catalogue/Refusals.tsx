@@ -21,6 +21,7 @@ export function Refusals({ refusals }: { refusals: Refusal[] }): ReactElement {
         >
           <Button
             size="small"
+            icon="edit"
             label="Fix it"
             spokenLabel={`Fix it: ${itemName}`}
             onPress={() => navigation.navigate('ItemEdit', { itemId })}

@@ -8,7 +8,6 @@ import {
   Button,
   Card,
   Divider,
-  FieldFrame,
   IconButton,
   NumberField,
   TextField,
@@ -59,7 +58,7 @@ function OptionFields({
 
 /** Options and days to make, each a small button until it is wanted. */
 export function ProductExtras({ form, item }: ExtrasProps): ReactElement {
-  const { control, getValues, formState } = form;
+  const { control, getValues } = form;
   const { fields, append, remove } = useFieldArray({
     control,
     name: 'options',
@@ -68,7 +67,6 @@ export function ProductExtras({ form, item }: ExtrasProps): ReactElement {
   const [madeToOrder, setMadeToOrder] = useState(
     getValues('daysToMake') !== null,
   );
-  const listProblem = formState.errors.options;
 
   function addOption(): void {
     const { options, priceKobo } = getValues();
@@ -100,16 +98,15 @@ export function ProductExtras({ form, item }: ExtrasProps): ReactElement {
               onRemove={() => remove(index)}
             />
           ))}
-          <FieldFrame problem={(listProblem?.root ?? listProblem)?.message}>
-            <Button
-              kind="outline"
-              size="small"
-              icon="plus"
-              label="Add another option"
-              disabled={fields.length >= MAX_ITEM_OPTIONS}
-              onPress={addOption}
-            />
-          </FieldFrame>
+
+          <Button
+            kind="outline"
+            size="small"
+            icon="plus"
+            label="Add another option"
+            disabled={fields.length >= MAX_ITEM_OPTIONS}
+            onPress={addOption}
+          />
         </Card>
       )}
       {madeToOrder && (

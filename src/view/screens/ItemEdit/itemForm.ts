@@ -1,4 +1,9 @@
-import { newItemSchema, settleItem } from '@rumfa/contract';
+import {
+  areDistinct,
+  itemOptionSchema,
+  newItemSchema,
+  settleItem,
+} from '@rumfa/contract';
 import { z } from 'zod';
 import type { ItemFields } from '../../../shared/catalogue';
 import type { SchemaForm } from '../../elements';
@@ -26,9 +31,26 @@ function onlyWhatShows(values: ItemValues): unknown {
     : { ...values, optionLabel: null, stock: values.stock ?? Number.NaN };
 }
 
-// Photos are still on the phone when they are checked here.
+const optionsSchema = z.array(itemOptionSchema).superRefine((options, ctx) => {
+  const repeat = options.findIndex(
+    (_, at) => !areDistinct(options.slice(0, at + 1)),
+  );
+  if (repeat >= 0) {
+    ctx.addIssue({
+      code: 'custom',
+      path: [repeat, 'name'],
+      message: 'Another option has this name',
+    });
+  }
+});
+
 const fieldsSchema: z.ZodType<ItemFields> = z
-  .object({ ...newItemSchema.shape, photos: z.array(z.string()) })
+  .object({
+    ...newItemSchema.shape,
+    // Photos may still be on the phone when they are checked here.
+    photos: z.array(z.string()),
+    options: optionsSchema,
+  })
   .omit({ id: true });
 
 export const itemFormSchema = z

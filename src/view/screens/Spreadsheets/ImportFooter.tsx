@@ -63,13 +63,13 @@ function NextStep({
 }
 
 export function ImportFooter(importing: Required<Import>): ReactElement {
-  const { sent, problem } = importing.attempt;
+  const { sent, problem, report } = importing.attempt;
   if (sent !== undefined) {
     return <Progress sent={sent} />;
   }
   return (
     <>
-      {problem && <Notice tone="bad" detail={problem.message} />}
+      {problem && report && <Notice tone="bad" detail={problem.message} />}
       <NextStep {...importing} />
     </>
   );

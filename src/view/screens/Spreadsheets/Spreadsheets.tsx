@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../elements';
+import { Notice, Screen } from '../../elements';
 import { ExportCard } from './ExportCard';
 import { FileCard } from './FileCard';
 import { ImportFooter } from './ImportFooter';
@@ -27,6 +27,9 @@ export function SpreadsheetsScreen(): ReactElement {
       footer={<ImportFooter {...importing} attempt={attempt} />}
     >
       <FileCard {...importing} attempt={attempt} />
+      {attempt.problem && !report && (
+        <Notice tone="bad" detail={attempt.problem.message} />
+      )}
       {report && report.problems.length > 0 && (
         <ProblemsCard problems={report.problems} />
       )}
