@@ -10,7 +10,7 @@ import {
   things,
 } from '../vocabulary/goods';
 import { nameLinks } from '../vocabulary/grammar';
-import { units } from '../vocabulary/units';
+import { beforeLabel, units } from '../vocabulary/units';
 
 export interface Entry {
   item: ShopItem;
@@ -57,7 +57,7 @@ export function isThing({ key }: Word): boolean {
   return thingKeys.has(key);
 }
 
-/** As in "Crate of Eggs", "Rice 50kg Bag" and "Exercise Book 60 Leaves". */
+/** As in "Crate of Eggs", "Sunscreen SPF 50" and "Exercise Book 60 Leaves". */
 function isMeasure(word: Word, index: number, words: Word[]): boolean {
   const endsOnCount =
     index > 1 &&
@@ -65,6 +65,7 @@ function isMeasure(word: Word, index: number, words: Word[]): boolean {
     words[index - 1]?.value !== undefined;
   return (
     words[index + 1]?.text === 'of' ||
+    (beforeLabel.has(word.text) && !isThing(word)) ||
     (endsOnCount && !isThing(word) && !isAccessory(word)) ||
     (units.has(word.text) &&
       words

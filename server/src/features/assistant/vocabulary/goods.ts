@@ -59,7 +59,7 @@ export const things = wordList(`
   feed seed dog cat baby food toy book card
   repair replacement revamp installation alteration unlocking class
   refill sticker tracker panel bulb hose blade
-  ac oven stove pot pan drone monitor router decoder headphone earphone earbud projector guitar piano
+  suya asun akara kilishi ac oven stove pot pan drone monitor router decoder headphone earphone earbud projector guitar piano
   door window wardrobe carpet rug towel diaper blanket umbrella wine cupcake doughnut
   noodles corn cassava potato snail prawn sausage cheese yoghurt flower plant puppy motorcycle
   bowl bottle box roll wrap tray basket bucket cup

@@ -67,7 +67,7 @@ export const asides = phraseList(`
   sorry( to (disturb|bother)( you)?)?, excuse me, no vex, i beg, don allah, i am new here, i mean, i meant,
   i (am|dey) (hungry|craving), at the moment, by the way, one more thing, (for|in|at) ((your|you|the) )?(shop|store|side|hand|end|place),
   (what|how) (about|of), what if,
-  ^(i|we|my|our)(?! (am |are )?(have|get|getting) #)(?!.* (?!${background}( |$))) .+, (for|as) (gifts?|souvenirs?), my (house|home|flat|apartment|office|shop|business|company)$, for (christmas|sallah|easter|valentine|personal use|home use),
+  ^(i|we|my|our)(?! (am |are )?(have|get|getting) #)(?!.* (?!${background}( |$))) .+, (for|as) (gifts?|souvenirs?), (?<!(at|to|in|from|near) )my (house|home|flat|apartment|office|shop|business|company)$, for (christmas|sallah|easter|valentine|personal use|home use),
   to (give|gift|surprise) my ${people}, (with|for) you$, if (you do not mind|i may ask), (i am|i be|na) (a |your )?(new |first time )?customer,
   the one (on|in|for) your ${media}, (that|wey) (i|we) (saw|see), (i|we)( just)? (saw|see)(?= .), a (bit|little)(?= more),
   your (work|things|stuffs?|products|items|page) (is|are|look|dey)( so| very| really)? ${praise}, ${praise} (work|job|page|store|shop), these days, for there,

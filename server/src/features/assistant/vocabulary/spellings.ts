@@ -79,7 +79,7 @@ export const synonyms = formList(`
   women: woman female lady womens, large: big l, small: s, medium: m,
   gown: dress, trouser: pants, sneaker: trainers kicks, slipper: slides pams, tshirt: tee,
   cap: hat, bag: handbag, watch: wristwatch, sunglasses: shades, scarf: scarves,
-  pie: pies, tie: ties, knife: knives, loaf: loaves, shelf: shelves, leaf: leaves, lash: eyelash, brow: eyebrow,
+  pie: pies, lens: lenses, tie: ties, knife: knives, loaf: loaves, shelf: shelves, leaf: leaves, lash: eyelash, brow: eyebrow,
   perfume: perf parfum cologne, pedicure: pedi, manicure: mani, locs: dreadlocks dreads,
   tv: television, fridge: refrigerator, generator: gen,
   earphone: earpiece, earbud: buds, cv: resume, website: site, flyer: flier,

@@ -42,7 +42,7 @@ export const beforeQuantity = phraseList(`
 
 /** Words just before a number that make it anything but a quantity. */
 export const beforeLabel = wordList(
-  'size sizes uk eu age aged ages number shade model iphone series',
+  'size sizes uk eu age aged ages number shade model iphone series spf volume',
 );
 
 export const letterSizes = [
