@@ -9,6 +9,7 @@ export async function bundleAssets(): Promise<Assets> {
     absWorkingDir: join(import.meta.dirname, '../src/web'),
     entryPoints: ['browser/*.ts', 'styles/*.css'],
     outdir: 'assets',
+    publicPath: '/assets',
     entryNames: '[name]-[hash]',
     loader: { '.woff2': 'file' },
     banner: { css: tokenStyles() },

@@ -67,19 +67,18 @@ test('a full store page weighs under 16 kB as sent, and all fonts under 45 kB', 
     ),
   );
   const { dom, url } = await open(seller.store.url);
-  const style = dom.querySelector('[rel=stylesheet]')!.attributes.href!;
   const script = dom.querySelector('script')!.attributes.src!;
   const namedIn = async (path: string, pattern: RegExp) =>
     [...(await open(path)).html.matchAll(pattern)].map(
-      ([, name]) => `/assets/${name}`,
+      ([, address]) => address!,
     );
 
-  const imports = await namedIn(script, /from"\.\/(.+?)"/g);
+  const imports = await namedIn(script, /from"(.+?)"/g);
+  expect(await totalSent([url.pathname, script, ...imports])).toBeLessThan(
+    16_000,
+  );
   expect(
-    await totalSent([url.pathname, style, script, ...imports]),
-  ).toBeLessThan(16_000);
-  expect(
-    await totalSent(await namedIn(style, /([\w-]+\.woff2)/g)),
+    await totalSent(await namedIn(url.href, /url\("(.+?)"\)/g)),
   ).toBeLessThan(45_000);
 });
 
@@ -129,6 +128,9 @@ test('typed text stays text on every page, under a strict policy', async () => {
     expect(page.html).not.toContain('<i id=typed');
     expect(policy).toContain("default-src 'none'");
     expect(policy).not.toContain('unsafe');
+    expect(policy).toContain(
+      `form-action 'self' ${server.ctx.gateways.processor.checkoutOrigins[0]}`,
+    );
     expect(page.headers.get('referrer-policy')).toBe('no-referrer');
     expect(page.html.includes('content="noindex"')).toBe(
       unlisted.includes(page),

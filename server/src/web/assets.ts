@@ -21,13 +21,19 @@ export async function loadAssets(): Promise<Assets> {
   return assets;
 }
 
+function plainName(name: string): string {
+  return name.replace(/-\w+(?=\.\w+$)/, '');
+}
+
+export function assetText(assets: Assets, plain: string): string {
+  const [, bytes] = [...assets].find(([name]) => plainName(name) === plain)!;
+  return bytes.toString();
+}
+
 /** Each asset's address by its plain name, such as `store.css`. */
 export function assetUrlsOf(assets: Assets): Record<string, string> {
   return Object.fromEntries(
-    [...assets.keys()].map(name => [
-      name.replace(/-\w+(?=\.\w+$)/, ''),
-      `/assets/${name}`,
-    ]),
+    [...assets.keys()].map(name => [plainName(name), `/assets/${name}`]),
   );
 }
 

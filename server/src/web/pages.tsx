@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import formbody from '@fastify/formbody';
 import type { FastifyError, FastifyReply } from 'fastify';
 import type { VNode } from 'preact';
@@ -5,8 +6,8 @@ import { render } from 'preact-render-to-string';
 import type { Context } from '../context';
 import type { Routes } from '../http/app';
 import { refusalFor } from '../http/errors';
-import { assetUrlsOf, type Assets } from './assets';
-import { AssetUrls } from './parts/Document';
+import { assetText, assetUrlsOf, type Assets } from './assets';
+import { PageAssets } from './parts/Document';
 import { ErrorPage } from './parts/ErrorPage';
 
 declare module 'fastify' {
@@ -18,14 +19,18 @@ declare module 'fastify' {
 
 const MAX_FORM_BYTES = 64 * 1024;
 
-function contentPolicy({ settings, gateways }: Context): string {
+function contentPolicy(
+  { settings, gateways }: Context,
+  inlineStyle: string,
+): string {
+  const styleHash = createHash('sha256').update(inlineStyle).digest('base64');
   const checkouts = [gateways.processor, gateways.crypto].flatMap(
     gateway => gateway?.checkoutOrigins ?? [],
   );
   return [
     "default-src 'none'",
     "script-src 'self'",
-    "style-src 'self'",
+    `style-src 'self' 'sha256-${styleHash}'`,
     "font-src 'self'",
     `img-src 'self' ${settings.publicUrl}`,
     // Older Safari does not count a socket to the same host as 'self'.
@@ -43,15 +48,18 @@ export async function servePages(
   ctx: Context,
   assets: Assets,
 ): Promise<void> {
-  const policy = contentPolicy(ctx);
   const urls = assetUrlsOf(assets);
+  const storeStyle = assetText(assets, 'store.css');
+  const policy = contentPolicy(ctx, storeStyle);
 
   await app.register(formbody, { bodyLimit: MAX_FORM_BYTES });
   app.addHook('onRoute', route => {
     route.schema = { ...route.schema, hide: true };
   });
   app.decorateReply('page', function (this: FastifyReply, page: VNode) {
-    const html = render(<AssetUrls value={urls}>{page}</AssetUrls>);
+    const html = render(
+      <PageAssets value={{ urls, storeStyle }}>{page}</PageAssets>,
+    );
     return this.type('text/html; charset=utf-8')
       .header('content-security-policy', policy)
       .send(`<!doctype html>${html}`);

@@ -2,14 +2,20 @@ import { colors } from '@rumfa/contract';
 import { createContext, type ComponentChildren, type VNode } from 'preact';
 import { useContext } from 'preact/hooks';
 
-export const AssetUrls = createContext<Record<string, string>>({});
+export const PageAssets = createContext({
+  urls: {} as Record<string, string>,
+  storeStyle: '',
+});
 
 interface DocumentProps {
   title: string;
   width?: 'narrow' | 'medium';
   /** Names a file in `styles` and, if there is one, in `browser`. */
   bundle?: string;
-  /** Lets search engines list it. Never for a page that a token opens. */
+  /**
+   * For the store's public pages, never one that a token opens. Search engines
+   * may list it, and it carries its style, which saves a newcomer a round trip.
+   */
   listed?: boolean;
   head?: ComponentChildren;
   children: ComponentChildren;
@@ -23,7 +29,7 @@ export function Document({
   head,
   children,
 }: DocumentProps): VNode {
-  const urls = useContext(AssetUrls);
+  const { urls, storeStyle } = useContext(PageAssets);
   const script = urls[`${bundle}.js`];
   return (
     <html lang="en-NG">
@@ -34,7 +40,11 @@ export function Document({
           content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
         />
         <title>{title}</title>
-        <link rel="stylesheet" href={urls[`${bundle}.css`]} />
+        {listed ? (
+          <style dangerouslySetInnerHTML={{ __html: storeStyle }} />
+        ) : (
+          <link rel="stylesheet" href={urls[`${bundle}.css`]} />
+        )}
         <noscript>
           <link rel="stylesheet" href={urls['noscript.css']} />
         </noscript>

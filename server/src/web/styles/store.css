@@ -1,6 +1,7 @@
 @import './shared/index.css';
 @import './store/head.css';
 @import './store/products.css';
+@import './store/dock.css';
 @import './store/item.css';
 @import './store/cart.css';
 @import './store/order.css';

@@ -31,7 +31,6 @@ export class ThreadLink {
   private state = unopenedThread;
   private readonly path: string;
   private readonly socket: Socket<ServerEvents>;
-  private loaded = false;
   private retries = 0;
   private retryTimer?: number;
 
@@ -99,9 +98,8 @@ export class ThreadLink {
   }
 
   private async loadMissed(): Promise<void> {
-    if (!this.loaded) {
+    if (this.state.messages.length === 0) {
       await this.load('direction=back');
-      this.loaded = this.state.messages.length > 0;
       return;
     }
     let cursor: string | null = String(caughtUpTo(this.state.messages));

@@ -4,10 +4,14 @@ import { fetchInTime } from './fetchInTime';
 export async function fetchPage(
   url: string,
   request?: RequestInit,
-): Promise<Document | null> {
+): Promise<{ url: string; page: Document } | null> {
   try {
     const response = await fetchInTime(url, request);
-    return new DOMParser().parseFromString(await response.text(), 'text/html');
+    const html = await response.text();
+    return {
+      url: response.url,
+      page: new DOMParser().parseFromString(html, 'text/html'),
+    };
   } catch {
     return null;
   }

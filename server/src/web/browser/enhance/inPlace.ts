@@ -33,11 +33,14 @@ export function submitInPlace(
   );
   lastChange = lastChange.then(async () => {
     const fresh = await fetchPage(form.action, { method: 'POST', body });
-    if (fresh?.querySelector('[data-live]')) {
-      redraw(fresh, button);
+    if (fresh && fresh.url !== form.action) {
+      // With cookies off the cart is in the address, so every link has changed.
+      location.replace(fresh.url);
+    } else if (fresh?.page.querySelector('[data-live]')) {
+      redraw(fresh.page, button);
     } else {
       showToast(
-        fresh?.querySelector('h1')?.textContent ??
+        fresh?.page.querySelector('h1')?.textContent ??
           'Your cart did not change. Check your connection and try again.',
       );
     }

@@ -4,7 +4,7 @@ const SHORTEST_WAIT_MS = 1500;
 const LONGEST_WAIT_MS = 60_000;
 const LONGEST_UNPAID_WAIT_MS = 10_000;
 
-function orderIn(page: Document | null): HTMLElement | null | undefined {
+function orderIn(page?: Document): HTMLElement | null | undefined {
   return page?.querySelector<HTMLElement>('[data-order]');
 }
 
@@ -20,7 +20,7 @@ export function watchOrder(): void {
     if (document.hidden) {
       return;
     }
-    const fresh = orderIn(await fetchPage(path));
+    const fresh = orderIn((await fetchPage(path))?.page);
     const shown = orderIn(document)!;
     if (fresh && fresh.dataset.version !== shown.dataset.version) {
       shown.replaceWith(fresh);

@@ -1,7 +1,6 @@
 import { formatNaira, totalOf, type Quote } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
-import { Headline } from '../../parts/Headline';
 import { Icon } from '../../parts/Icon';
 import { lineIcons } from '../../parts/OrderLines';
 import { Thumb } from '../../parts/Thumb';
@@ -9,6 +8,7 @@ import { TopBar } from '../../parts/TopBar';
 import { ChangesNotice, ProtectionNotice, ShopNotices } from '../Notices';
 import { shopPath, type Visit } from '../visit';
 import { cartFrom } from './cartLines';
+import { EmptyCart } from './EmptyCart';
 import { LineForm, Stepper } from './LineForm';
 
 function CartRow({
@@ -114,16 +114,7 @@ export function CartPage({
         {quote?.lines.length ? (
           <FilledCart visit={visit} quote={quote} />
         ) : (
-          <Headline
-            level="h2"
-            icon="cart"
-            title="Your cart is empty"
-            detail="What you add from this store waits here."
-          >
-            <a class="button" href={shopPath(visit)}>
-              Browse the store
-            </a>
-          </Headline>
+          <EmptyCart visit={visit} />
         )}
       </main>
     </Document>

@@ -2,9 +2,9 @@ import type { Quote } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Document } from '../../parts/Document';
-import { Headline } from '../../parts/Headline';
 import { TopBar } from '../../parts/TopBar';
 import { cartFrom, packLines } from '../cart/cartLines';
+import { EmptyCart } from '../cart/EmptyCart';
 import { ChangesNotice, ShopNotices } from '../Notices';
 import { shopPath, type Visit } from '../visit';
 import { CheckoutForm } from './CheckoutForm';
@@ -55,16 +55,7 @@ export function CheckoutPage({
           <>
             <ShopNotices {...visit} here={here} />
             {quote && <ChangesNotice {...quote} />}
-            <Headline
-              level="h2"
-              icon="cart"
-              title="Nothing to check out"
-              detail="Choose something from the store first."
-            >
-              <a class="button" href={shopPath(visit)}>
-                Browse the store
-              </a>
-            </Headline>
+            <EmptyCart visit={visit} />
           </>
         )}
       </main>

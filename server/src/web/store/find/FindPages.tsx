@@ -28,7 +28,7 @@ export function ContactPage({
   canText,
 }: ContactPageProps): VNode {
   const [name, other] = byEmail ? ['email', 'phone'] : ['phone', 'email'];
-  const kind = byEmail ? 'email' : 'tel';
+
   return (
     <Frame>
       <form
@@ -49,7 +49,11 @@ export function ContactPage({
           form={form}
           name={name}
           label={byEmail ? 'E-mail' : 'Phone number'}
-          input={{ type: kind, autocomplete: kind }}
+          input={
+            byEmail
+              ? { type: 'email', autocomplete: 'email' }
+              : { type: 'tel', autocomplete: 'tel' }
+          }
         />
         <button class="button">Send code</button>
         {canText && (

@@ -63,6 +63,10 @@
   color: var(--grey);
 }
 
+.chips label {
+  flex: auto;
+}
+
 .chips :enabled + .choice small {
   color: var(--amber);
 }
