@@ -13,9 +13,9 @@ export function useNotifications(): {
 
   useFocusEffect(
     useCallback(() => {
-      const check = (): void => void push.permission().then(setPermission);
+      const check = (): Promise<void> => push.permission().then(setPermission);
       const returning = AppState.addEventListener('change', check);
-      check();
+      void check();
       return () => returning.remove();
     }, [push]),
   );

@@ -2,4 +2,4 @@ export { NotificationsNotice } from './NotificationsNotice';
 export { OnlineSubmit } from './OnlineSubmit';
 export { SalesChange } from './SalesChange';
 export { StandingNotice } from './StandingNotice';
-export { StockLeft } from './StockLeft';
+export { StockRow } from './StockRow';

@@ -11,7 +11,8 @@ const PICKUP = 'pickup';
 export function DeliveryScreen(): ReactElement {
   const { deliveryAreas, pickupAddress } = useMyStore();
   const [editing, setEditing] = useState<string | null>(null);
-  const busy = editing !== null;
+  const rowIds = [NEW_AREA, PICKUP, ...deliveryAreas.map(area => area.id)];
+  const busy = rowIds.some(id => id === editing);
   const full = deliveryAreas.length >= MAX_DELIVERY_AREAS;
   const close = (): void => setEditing(null);
 

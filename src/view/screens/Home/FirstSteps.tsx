@@ -3,7 +3,7 @@ import type { Home, IconName, Store } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { MenuGroup, MenuRow, Text, layout } from '../../elements';
+import { Card, MenuRow, Text, layout } from '../../elements';
 import { styles } from './HomeStyle';
 
 interface Step {
@@ -52,7 +52,7 @@ export function FirstSteps({ home }: { home: Home }): ReactElement {
   const steps = stepsOf(home, useMyStore());
   const taken = steps.filter(step => step.done).length;
   return (
-    <MenuGroup>
+    <Card style={styles.steps}>
       <View accessible style={styles.progress}>
         <View style={layout.row}>
           <Text variant="cardTitle" role="heading" style={layout.fill}>
@@ -86,6 +86,6 @@ export function FirstSteps({ home }: { home: Home }): ReactElement {
           />
         ),
       )}
-    </MenuGroup>
+    </Card>
   );
 }

@@ -2,7 +2,19 @@ import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  sales: { alignSelf: 'stretch', gap: 2, paddingBottom: space.xs },
+  sales: {
+    alignSelf: 'stretch',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.lg,
+    borderRadius: radii.section,
+    overflow: 'hidden',
+    backgroundColor: colors.faintGlass,
+  },
+  disc: {
+    position: 'absolute',
+    borderRadius: radii.pill,
+    backgroundColor: colors.faintGlass,
+  },
   largeFigure: { fontSize: 38, lineHeight: 48, letterSpacing: -1 },
   balances: { alignSelf: 'stretch' },
 
@@ -22,7 +34,8 @@ export const styles = StyleSheet.create({
   order: { paddingHorizontal: space.lg, paddingVertical: 14, gap: 14 },
   orderLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
 
-  progress: { gap: space.sm, padding: space.lg },
+  steps: { padding: 0, gap: 0 },
+  progress: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },
   track: { flexDirection: 'row', gap: space.xs },
   step: {
     flex: 1,

@@ -2,23 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { Home } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import type { TabProps } from '../../../constants/routes';
-import { Button, MenuGroup, MenuRow } from '../../elements';
-import { StockLeft } from '../../elements/store';
+import { selectItems } from '../../../shared/catalogue';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { Button, MenuGroup } from '../../elements';
+import { StockRow } from '../../elements/store';
 
 export function LowStock({ home }: { home: Home }): ReactElement {
   const navigation = useNavigation<TabProps<'Home'>['navigation']>();
+  const items = useAppSelector(selectItems);
   const unlisted = home.lowStockCount - home.lowStock.length;
   return (
     <MenuGroup label="Low stock">
-      {home.lowStock.map(({ itemId, name, stock }) => (
-        <MenuRow
-          key={itemId + name}
-          icon="box"
-          tone="waiting"
-          typed
-          title={name}
-          right={<StockLeft stock={stock} />}
-          onPress={() => navigation.navigate('ItemEdit', { itemId })}
+      {home.lowStock.map(line => (
+        <StockRow
+          key={line.itemId + line.name}
+          {...line}
+          item={items?.find(({ id }) => id === line.itemId)}
         />
       ))}
       {unlisted > 0 && (

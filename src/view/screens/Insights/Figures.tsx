@@ -62,7 +62,9 @@ export function Figures({
         </View>
         <RevenueChart key={days.length} days={days} />
         <Text variant="caption" centered>
-          Before fees. Refunded orders do not count.
+          {revenueKobo > 0
+            ? 'Before fees. Refunded orders do not count.'
+            : 'Orders show here on the day they are paid.'}
         </Text>
       </Card>
       <View style={styles.pair}>

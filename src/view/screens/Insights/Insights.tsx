@@ -4,6 +4,7 @@ import { View, type ListRenderItem } from 'react-native';
 import { useItems } from '../../../shared/catalogue';
 import { usePeriod } from '../../../shared/utils/usePeriod';
 import {
+  Card,
   ChipBand,
   MenuGroup,
   MenuRow,
@@ -13,10 +14,10 @@ import {
   Text,
   layout,
 } from '../../elements';
+import { StockRow } from '../../elements/store';
 import { FigureBones, Figures } from './Figures';
 import { styles } from './InsightsStyle';
 import { stockList, type StockLine } from './stockList';
-import { StockRow } from './StockRow';
 import { TopProducts } from './TopProducts';
 
 const periods = insightWindows.map(value => ({
@@ -24,8 +25,12 @@ const periods = insightWindows.map(value => ({
   label: `${value} days`,
 }));
 
-const renderLine: ListRenderItem<StockLine> = ({ item }) => (
-  <StockRow line={item} />
+const renderLine: ListRenderItem<StockLine> = ({
+  item: { item, name, stock },
+}) => (
+  <Card style={styles.stockCard}>
+    <StockRow itemId={item.id} item={item} name={name} stock={stock} />
+  </Card>
 );
 
 export function InsightsScreen(): ReactElement {

@@ -35,5 +35,5 @@ export const styles = StyleSheet.create({
   firstRank: { backgroundColor: colors.deepPink },
   note: { marginHorizontal: space.xs },
   stockLabel: { marginTop: space.sm, marginLeft: space.xs },
-  stockRow: { paddingVertical: 10 },
+  stockCard: { padding: 0 },
 });

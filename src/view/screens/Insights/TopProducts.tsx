@@ -29,7 +29,7 @@ export function TopProducts({
         {topProducts.length === 0 && (
           <MenuRow
             icon="refresh"
-            title="No repeat buyers in these days"
+            title="No repeat buyers yet"
             detail="Share your store to bring people back"
           />
         )}

@@ -1,11 +1,11 @@
-const ROUND_TOPS = [1, 2, 3, 4, 5, 6, 8];
+const ROUND_TOPS = [10, 12, 16, 20, 24, 30, 40, 50, 60, 80];
 const LOWEST_TOP_KOBO = 1000_00;
 
 /** The least round amount that holds every value, and has a round half. */
 export function topOfScale(kobos: number[]): number {
   const most = Math.max(LOWEST_TOP_KOBO, ...kobos);
-  const magnitude = 10 ** (String(most).length - 1);
-  return magnitude * (ROUND_TOPS.find(top => top * magnitude >= most) ?? 10);
+  const magnitude = 10 ** (String(most).length - 2);
+  return magnitude * (ROUND_TOPS.find(top => top * magnitude >= most) ?? 100);
 }
 
 const UNITS = ['', 'k', 'm', 'bn', 'tn'];

@@ -2,41 +2,35 @@ import { nameWithOption, type Item } from '@rumfa/contract';
 
 export interface StockLine {
   key: string;
-  itemId: string;
+  item: Counted;
   name: string;
-  photo?: string;
   stock: number;
-  hidden: boolean;
 }
 
 type Counted = Pick<
   Item,
-  'id' | 'name' | 'photos' | 'stock' | 'options' | 'active'
+  'id' | 'name' | 'stock' | 'options' | 'active' | 'photos'
 >;
 
-function linesOf({
-  id,
-  name,
-  photos,
-  stock,
-  options,
-  active,
-}: Counted): StockLine[] {
-  const common = { itemId: id, photo: photos[0], hidden: !active };
+function linesOf(item: Counted): StockLine[] {
+  const { id, name, stock, options } = item;
   if (options.length > 0) {
     return options.map(option => ({
-      ...common,
       key: id + option.id,
+      item,
       name: nameWithOption(name, option.name),
       stock: option.stock,
     }));
   }
-  return stock === null ? [] : [{ ...common, key: id, name, stock }];
+  return stock === null ? [] : [{ key: id, item, name, stock }];
 }
 
 /** A line for each product or option, the scarcest first and hidden items last. */
 export function stockList(items: readonly Counted[]): StockLine[] {
-  return items
-    .flatMap(linesOf)
-    .sort((a, b) => Number(a.hidden) - Number(b.hidden) || a.stock - b.stock);
+  return [true, false].flatMap(onSale =>
+    items
+      .filter(item => item.active === onSale)
+      .flatMap(linesOf)
+      .sort((a, b) => a.stock - b.stock),
+  );
 }

@@ -61,7 +61,7 @@ export function CurrentAccount({
           icon="lock"
           tone="info"
           title="We check that it is you"
-          detail={`A fresh code goes to ${contact}.`}
+          detail={`${contact} gets a fresh code.`}
         />
         <MenuRow
           icon="clock"

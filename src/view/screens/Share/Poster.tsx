@@ -10,7 +10,7 @@ export const PAPER_RATIO = Math.SQRT2;
 
 const SHORT_NAME = 18;
 const MIDDLING_NAME = 36;
-const SHORT_LINK = 36;
+const ONE_LINE_LINK = 34;
 
 function nameSize({ length }: string): number {
   if (length <= SHORT_NAME) {
@@ -19,11 +19,16 @@ function nameSize({ length }: string): number {
   return length <= MIDDLING_NAME ? 6 : 4.6;
 }
 
+/** A long link breaks before its handle, never inside it. */
+function printedLink(url: string): string {
+  const link = url.replace(/^https?:\/\//, '');
+  return link.length <= ONE_LINE_LINK ? link : link.replace(/[^/]+$/, '\n$&');
+}
+
 /** The stall poster, the same at any width: its sizes are hundredths of that. */
 export const Poster = memo(
   ({ store, width }: { store: Store; width: number }): ReactElement => {
     const unit = width / 100;
-    const link = store.url.replace(/^https?:\/\//, '');
     const sized = (size: number): TextStyle => ({
       fontSize: size * unit,
       lineHeight: size * unit * 1.3,
@@ -31,7 +36,12 @@ export const Poster = memo(
     const fixed = { centered: true, allowFontScaling: false };
     return (
       <View style={[styles.poster, { width, height: width * PAPER_RATIO }]}>
-        <View style={[styles.posterHead, { padding: 5 * unit, gap: 4 * unit }]}>
+        <View
+          style={[
+            styles.posterHead,
+            { paddingHorizontal: 5 * unit, gap: 4 * unit },
+          ]}
+        >
           <Avatar name={store.name} uri={store.logoUrl} size={18 * unit} />
           <Text
             allowFontScaling={false}
@@ -47,19 +57,14 @@ export const Poster = memo(
           <View style={styles.posterCode}>
             <QRCode
               value={store.url}
-              size={80 * unit}
+              size={77 * unit}
               quietZone={9 * unit}
               color={colors.ink}
               ecl="Q"
             />
           </View>
-          <Text
-            {...fixed}
-            typed
-            weight="Medium"
-            style={sized(link.length <= SHORT_LINK ? 4.6 : 3.8)}
-          >
-            {link}
+          <Text {...fixed} typed weight="Medium" style={sized(4.6)}>
+            {printedLink(store.url)}
           </Text>
         </View>
         <View style={[styles.posterFoot, { padding: 3 * unit }]}>

@@ -36,7 +36,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.wash,
   },
   posterName: { flexShrink: 1 },
-  posterBody: { flex: 1 },
+  posterBody: { flex: 1, justifyContent: 'center', paddingBottom: '3%' },
   posterCode: { alignSelf: 'center' },
   posterFoot: { backgroundColor: colors.deepPink },
 });
