@@ -98,7 +98,9 @@ test('without their gateways, crypto is not offered and an e-mail address is req
   const stall = await server.stall();
   const configured = { ...server.ctx.gateways };
   Object.assign(server.ctx.gateways, { crypto: null, sms: null });
-  onTestFinished(() => void Object.assign(server.ctx.gateways, configured));
+  onTestFinished(() => {
+    Object.assign(server.ctx.gateways, configured);
+  });
   const lines = [{ itemId: stall.item.id, qty: 1 }];
 
   expect(

@@ -17,7 +17,9 @@ async function listen(auth: object) {
     transports: ['websocket'],
     forceNew: true,
   });
-  onTestFinished(() => void socket.close());
+  onTestFinished(() => {
+    socket.close();
+  });
   const updates: any[] = [];
   socket.on('order:update', update => updates.push(update));
   await once(socket as any, 'connect');

@@ -11,6 +11,13 @@ const SEQUENCES = Number(process.env.MONEY_SEQUENCES ?? 20);
 // A new database for each batch keeps a long run from slowing down.
 const PER_BATCH = 100;
 
+// A run in which no money took these has shown nothing.
+const MAIN_PATHS = [
+  'processor > held',
+  'paying_out > processor',
+  'buyers > processor',
+];
+
 const batches = Array.from(
   { length: Math.ceil(SEQUENCES / PER_BATCH) },
   (_, at) => ({
@@ -33,8 +40,8 @@ test.each(batches)(
         );
         for (const round of rounds) {
           await playRound(server, trades, round);
+          await Promise.all(trades.map(expectSoundBooks));
         }
-        await Promise.all(trades.map(expectSoundBooks));
         await windDown(server, trades);
         await Promise.all(trades.map(expectSoundBooks));
         await Promise.all(trades.map(expectEveryKoboPlaced));
@@ -42,6 +49,14 @@ test.each(batches)(
       { seed, numRuns: Math.ceil(count / STORES_AT_ONCE), endOnFailure: true },
     );
 
+    const postings = await server.ctx.db
+      .selectFrom('postings')
+      .select(['fromAccount', 'toAccount'])
+      .distinct()
+      .execute();
+    expect(
+      postings.map(one => `${one.fromAccount} > ${one.toAccount}`),
+    ).toEqual(expect.arrayContaining(MAIN_PATHS));
     // Sweeps try again after any error, which would hide a deadlock.
     const errors = warnings.mock.calls.map(([logged]: any[]) => logged.err);
     expect(errors.filter(err => err && !(err instanceof GatewayError))).toEqual(

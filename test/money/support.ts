@@ -61,6 +61,10 @@ export async function openStall(
 
 export type Stall = Awaited<ReturnType<typeof openStall>>;
 
+/** A checkout of the stall's item, whatever the reply. */
+export const buy = (stall: Stall, line = {}, fields = {}) =>
+  stall.tryOrder([{ itemId: stall.item.id, qty: 1, ...line }], fields);
+
 /** What the ledger says that a provider holds for us. */
 export async function ledgerHolds({ ctx }: TestServer, account: string) {
   const { rows } = await sql<{ kobo: number }>`

@@ -80,7 +80,8 @@ export async function windDown(server: TestServer, trades: Trade[]) {
     ({ event, reference }) =>
       references.has(reference) && /dispute|reversed/.test(event),
   );
-  for (const days of [8, 4, 1, 1]) {
+  // The first wait outlasts the gap between checks on the oldest checkout page.
+  for (const days of [90, 4, 1, 1]) {
     await Promise.all(trades.map(unblock));
     await server.drain();
     await server.advance(days * DAYS);

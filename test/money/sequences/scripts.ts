@@ -22,7 +22,7 @@ const step = fc.record({
     pay: 4,
     ship: 7,
     confirm: 4,
-    dispute: 3,
+    dispute: 5,
     protect: 2,
     refund: 3,
     decide: 2,
@@ -51,7 +51,7 @@ const step = fc.record({
 
 const round = fc.record({
   /** What each store does. All steps of a round start together. */
-  steps: fc.array(fc.array(step, { minLength: 1, maxLength: 3 }), {
+  steps: fc.array(fc.array(step, { minLength: 2, maxLength: 4 }), {
     minLength: STORES_AT_ONCE,
     maxLength: STORES_AT_ONCE,
   }),
@@ -106,9 +106,20 @@ const round = fc.record({
   ),
 });
 
-export const script = fc.noBias(
-  fc.array(round, { minLength: ROUNDS, maxLength: ROUNDS }),
-);
+// Every sequence opens with sales, so that later steps have money to fight over.
+const OPENING = ['buy', 'buy', 'ship'] as const;
+
+export const script = fc
+  .noBias(fc.array(round, { minLength: ROUNDS, maxLength: ROUNDS }))
+  .map(rounds =>
+    rounds.map((one, at) => ({
+      ...one,
+      steps: one.steps.map(([first, ...rest]) => [
+        { ...first, kind: OPENING[at] ?? first.kind },
+        ...rest,
+      ]),
+    })),
+  );
 
 type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 export type Step = ValueOf<typeof step>;

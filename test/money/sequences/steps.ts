@@ -50,13 +50,9 @@ function onOrder(
 const bySeller = (statuses: string[], action: string) =>
   onOrder(statuses, ({ stall }, order) => answered(stall.act(order, action)));
 
-const byBuyer = (
-  statuses: string[],
-  action: string,
-  body = (_step: Step) => ({}),
-) =>
-  onOrder(statuses, ({ stall }, order, step) =>
-    answered(stall.buyerAct(order, action, body(step))),
+const byBuyer = (statuses: string[], action: string, body?: object) =>
+  onOrder(statuses, ({ stall }, order) =>
+    answered(stall.buyerAct(order, action, body)),
   );
 
 async function sendMoney(trade: Trade, step: Step, ref = '') {
@@ -64,15 +60,15 @@ async function sendMoney(trade: Trade, step: Step, ref = '') {
   const { rows } = await sql<{ reference: string; amountKobo: number }>`
     select provider_ref as reference, amount_kobo
     from payments join orders on orders.id = order_id
-    where store_id = ${trade.stall.storeId} and checkout_url is not null
-      and starts_with(ref, ${ref}) order by payments.seq`.execute(
-    trade.server.ctx.db,
-  );
-  const unpaid = rows.filter(
-    ({ reference }) =>
-      !paystack.findCharge(reference)?.paidAt &&
-      !crypto.findInvoice(reference)?.outcome,
-  );
+    where store_id = ${trade.stall.storeId} and starts_with(ref, ${ref})
+    order by payments.seq`.execute(trade.server.ctx.db);
+  const isOpen = (id: string) => trade.pages.some(page => page?.endsWith(id));
+  const unpaid = rows.filter(({ reference }) => {
+    const invoice = crypto.findInvoice(reference);
+    return invoice
+      ? isOpen(invoice.id) && !invoice.outcome
+      : isOpen(reference) && !paystack.findCharge(reference)?.paidAt;
+  });
   if (unpaid.length === 0 || step.payment === 'none') {
     return;
   }
@@ -98,6 +94,7 @@ async function checkOut(trade: Trade, step: Step, request: Promise<Reply>) {
   const { status, body } = await answered(request);
   if (status === 201) {
     trade.orders.push(body);
+    trade.pages.push(body.checkoutUrl);
     await sendMoney(trade, step, body.ref);
   }
 }
@@ -148,9 +145,14 @@ export const plays: Record<Step['kind'], Play> = {
     return Promise.all([buy(), step.doubleTap && buy()]);
   },
   pay: (trade, step) => sendMoney(trade, step),
-  payAgain: byBuyer(['awaiting_payment'], 'pay', ({ method }) => ({ method })),
+  payAgain: onOrder(['awaiting_payment'], async (trade, order, { method }) => {
+    const { body } = await answered(
+      trade.stall.buyerAct(order, 'pay', { method }),
+    );
+    trade.pages.push(body.checkoutUrl);
+  }),
   confirm: byBuyer(['shipped', 'disputed'], 'confirm'),
-  dispute: byBuyer(['shipped'], 'dispute', () => ({ reason: 'Torn' })),
+  dispute: byBuyer(['shipped'], 'dispute', { reason: 'Torn' }),
   ship: bySeller(['paid'], 'ship'),
   protect: bySeller(['awaiting_payment', 'paid', 'shipped'], 'protect'),
   refund: bySeller(UNDER_WAY, 'refund'),

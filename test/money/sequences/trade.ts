@@ -62,7 +62,8 @@ export async function openTrade(server: TestServer) {
     area,
     link,
     orders,
-    owns,
+    /** Each checkout page that a buyer has been sent to. */
+    pages: [] as (string | null)[],
     goods: [
       { itemId: stall.item.id, optionId: null },
       ...options.map(({ id }) => ({ itemId: sized.id, optionId: id })),

@@ -1,11 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DAY_MS, later, shareOf, type BuyerDetails } from '@rumfa/contract';
+import {
+  DAY_MS,
+  later,
+  orderSearchText,
+  shareOf,
+  type BuyerDetails,
+} from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { LineSnapshot } from '../../db/tables/orders';
 import type { Tx } from '../../db/transaction';
 import type { Write } from '../../db/writes';
 import { newToken } from '../../secrets';
-import { searchTextOf } from '../orders';
 import type { OrderRow } from '../timeline';
 import type { Basket, PricedBasket } from './pricing';
 import type { Fingerprint } from './repeats';
@@ -53,7 +58,7 @@ export function newOrder(
     buyerName: request.buyerName,
     buyerPhone: request.buyerPhone,
     buyerEmail: request.buyerEmail ?? null,
-    searchText: searchTextOf(ref, request.buyerName, request.buyerPhone),
+    searchText: orderSearchText({ ...request, ref }),
     viewerKey: request.viewerKey ?? null,
     address: request.address || null,
     totalKobo: priced.totalKobo,

@@ -1,7 +1,7 @@
 import type { BuyerDetails, Checkout, PlacedOrder } from '@rumfa/contract';
 import type { Context } from '../../context';
 import { violates } from '../../db/connection';
-import { inTransaction, type Tx } from '../../db/transaction';
+import { inTransaction } from '../../db/transaction';
 import { write } from '../../db/writes';
 import { countUse } from '../../http/rateLimits';
 import { lockItems } from '../catalogue';

@@ -17,7 +17,6 @@ export {
 } from './buying';
 export { hearOfChargeback } from './chargebacks';
 export { moveOrder } from './moveOrder';
-export { searchTextOf } from './reading';
 export { closePayLink, receivePayment } from './receiving';
 export { saveOrder } from './saving';
 export { orderRoute, ownOrder } from './sellerRoutes';

@@ -1,6 +1,5 @@
 import {
-  foldText,
-  parsePhone,
+  orderSearchWords,
   type Dispute,
   type Order,
   type OrderQuery,
@@ -132,11 +131,6 @@ export async function readOrder(
   return order;
 }
 
-/** What an order can be found by: its ref, the buyer's name and their number. */
-export function searchTextOf(ref: string, name: string, phone: string): string {
-  return foldText(`${ref} ${name} ${phone} ${phone.replace('+234', '0')}`);
-}
-
 /** A page of a store's orders, and one more. They are picked from an index alone. */
 export function readOrders(
   ctx: Context,
@@ -144,8 +138,7 @@ export function readOrders(
   query: OrderQuery,
 ): Promise<FullOrder[]> {
   const { status, q, limit } = query;
-  const words = q ? foldText(parsePhone(q) ?? q).split(' ') : [];
-  const patterns = words.map(word => `%${word}%`);
+  const patterns = orderSearchWords(q ?? '').map(word => `%${word}%`);
   return readFull(
     ctx,
     sql`orders.store_id = ${storeId} and orders.seq = any(array(

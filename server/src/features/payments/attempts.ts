@@ -19,7 +19,7 @@ import { cryptoGatewayOf } from './receipts';
 import type { PaymentRow } from './records';
 
 const FIRST_CHECK_MS = 5 * MINUTE_MS;
-const WATCHED_FOR_MS = 7 * DAY_MS;
+const WATCHED_FOR_MS = 365 * DAY_MS;
 const INVOICE_MINUTES = 30;
 
 interface Attempt extends Pick<PaymentRow, 'id' | 'providerRef' | 'method'> {
