@@ -50,5 +50,5 @@ export async function startServerProcess() {
     }
     await pause(100);
   }
-  return { url, close };
+  return { url, databaseUrl, close };
 }

@@ -34,7 +34,7 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
             <Text typed variant="support">
               {line.qty} × {formatNaira(line.unitKobo)}
             </Text>
-            <Amount kobo={line.qty * line.unitKobo} />
+            <Amount kobo={line.qty * line.unitKobo} style={styles.sum} />
           </View>
         </View>
       </View>
@@ -88,6 +88,7 @@ export function OrderBill({ order, children }: OrderBillProps): ReactElement {
 
 const styles = StyleSheet.create({
   line: { gap: space.sm },
+  sum: { marginLeft: 'auto' },
   note: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -19,7 +19,7 @@ function stepsOf({ timeline, stepsAhead }: Progress): Step[] {
       const moved = entry.status !== timeline[index - 1]?.status;
       return {
         ...entry,
-        mark: (moved && turningPoints[entry.status]) || 'done',
+        mark: moved ? turningPoints[entry.status] ?? 'done' : 'noted',
       };
     }),
     ...stepsAhead.map(

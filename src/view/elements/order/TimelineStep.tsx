@@ -21,6 +21,7 @@ import { Text } from '../Text';
 
 const discs = {
   done: { icon: 'check', color: colors.pink },
+  noted: { icon: 'info', color: colors.indigo },
   trouble: { icon: 'alert', color: colors.red },
   returned: { icon: 'refund', color: colors.grey },
   stopped: { icon: 'close', color: colors.grey },
@@ -96,7 +97,6 @@ export function TimelineStep({
   position,
 }: TimelineStepProps): ReactElement {
   const current = mark === 'current';
-  const untimed = current ? 'Next' : 'Later';
   return (
     <View role="listitem" style={styles.step}>
       <View style={styles.track}>
@@ -113,14 +113,10 @@ export function TimelineStep({
         )}
       </View>
       <View style={[styles.words, next && styles.spaced]}>
-        <Text
-          typed
-          weight={mark === 'ahead' ? 'Medium' : 'Bold'}
-          color={mark === 'ahead' ? 'grey' : 'ink'}
-        >
+        <Text typed weight={at ? 'Bold' : 'Medium'} color={at ? 'ink' : 'grey'}>
           {title}
         </Text>
-        <Text variant="caption">{at ? formatDateTime(at) : untimed}</Text>
+        <Text variant="caption">{at ? formatDateTime(at) : 'Not yet'}</Text>
         {note ? (
           <Text
             typed

@@ -2,6 +2,7 @@ import type { PayLink } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
 import { useMyStore } from '../../../shared/redux/hooks';
+import { useSendPayLinkInChatMutation } from '../../../shared/services/payLinkService';
 import {
   MenuGroup,
   Screen,
@@ -10,6 +11,7 @@ import {
   UnsavedGuard,
   useSchemaForm,
 } from '../../elements';
+import { payLinkMessage } from '../PayLinks/useLinkSharing';
 import { draftSchema } from './draft';
 import { DraftFooter } from './DraftFooter';
 import { Lines } from './Lines';
@@ -23,13 +25,24 @@ export function NewPayLinkScreen({
   const conversationId = route.params?.conversationId;
   const store = useMyStore();
   const makeLink = useMakeLink();
+  const [sendInChat] = useSendPayLinkInChatMutation();
   const [made, setMade] = useState<PayLink>();
   const form = useSchemaForm(
     draftSchema,
     { lines: [], protected: true },
     async draft => {
       const link = await makeLink(draft);
-      setMade(link);
+      if (conversationId) {
+        // With the link's id, a second try cannot send it twice.
+        await sendInChat({
+          conversationId,
+          id: link.id,
+          body: payLinkMessage(link, store.name),
+        }).unwrap();
+        navigation.goBack();
+      } else {
+        setMade(link);
+      }
     },
   );
 

@@ -14,7 +14,10 @@ export function SellerBill({ order }: { order: Order }): ReactElement {
       <ValueRow label="Total" value={formatNaira(order.totalKobo)} />
       <ValueRow label="Rumfa fee" value={`−${formatNaira(order.feeKobo)}`} />
       <Divider />
-      <TotalRow label="Your share" kobo={order.sellerShareKobo} />
+      <TotalRow
+        label={order.paidAt ? 'Your share' : 'Your share, once paid'}
+        kobo={order.sellerShareKobo}
+      />
     </OrderBill>
   );
 }

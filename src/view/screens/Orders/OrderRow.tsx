@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Order } from '@rumfa/contract';
+import { lagosDay, type Order } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
+import { useClock } from '../../../shared/utils/useClock';
 import { OrderCard } from '../../elements/order';
 import { orderHint } from './orderHint';
 
 export const OrderRow = memo(({ order }: { order: Order }): ReactElement => {
   const navigation = useNavigation();
+  const today = useClock(lagosDay);
   return (
     <OrderCard
       order={order}
       name={order.buyerName}
-      hint={orderHint(order, Date.now())}
+      hint={orderHint(order, today)}
       onPress={() => navigation.navigate('OrderDetail', { ref: order.ref })}
     />
   );

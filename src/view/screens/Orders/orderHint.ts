@@ -9,19 +9,19 @@ import type { OrderHint } from '../../elements/order';
 
 function dueHint(
   { bookedFor, clashes, fulfilment, shipBy }: Order,
-  now: number,
+  today: string,
 ): OrderHint | undefined {
   if (!shipBy) {
     return undefined;
   }
-  if (Date.parse(shipBy) < now) {
+  if (lagosDay(shipBy) < today) {
     return {
       icon: 'alert',
       tone: 'bad',
       label: `Late: was due ${formatDate(shipBy)}`,
     };
   }
-  const tone = lagosDay(shipBy) === lagosDay(now) ? 'waiting' : undefined;
+  const tone = lagosDay(shipBy) === today ? 'waiting' : undefined;
   if (!bookedFor) {
     const day = tone ? 'today' : formatDate(shipBy);
     return {
@@ -44,7 +44,7 @@ function dueHint(
 }
 
 /** What an open order waits for. A finished one has no hint. */
-export function orderHint(order: Order, now: number): OrderHint | undefined {
+export function orderHint(order: Order, today: string): OrderHint | undefined {
   switch (order.status) {
     case 'awaiting_payment':
       return order.flagged
@@ -54,7 +54,7 @@ export function orderHint(order: Order, now: number): OrderHint | undefined {
             label: `Expires ${formatDateTime(order.expiresAt)}`,
           };
     case 'paid':
-      return dueHint(order, now);
+      return dueHint(order, today);
     case 'shipped':
       return order.autoReleaseAt
         ? {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDateTime, type Payout, type Tone } from '@rumfa/contract';
+import { formatDateTime, payoutLooks, type Payout } from '@rumfa/contract';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -12,12 +12,6 @@ import {
   Touchable,
 } from '../../elements';
 import { styles } from './PayoutsStyle';
-
-const looks: Record<Payout['status'], { label: string; tone: Tone }> = {
-  queued: { label: 'Queued', tone: 'waiting' },
-  sent: { label: 'Sent', tone: 'good' },
-  failed: { label: 'Failed', tone: 'bad' },
-};
 
 const FIRST_ORDERS = 3;
 const MORE_ORDERS = 30;
@@ -55,7 +49,7 @@ export const PayoutCard = memo(
       <View>
         <View style={layout.facing}>
           <Amount kobo={payout.amountKobo} variant="header" />
-          <Pill dot {...looks[payout.status]} />
+          <Pill dot {...payoutLooks[payout.status]} />
         </View>
         <Text variant="caption">
           {formatDateTime(payout.sentAt ?? payout.createdAt)}
