@@ -51,7 +51,13 @@ function enqueue(edit: Edit, fixed?: Refusal): AppThunk<Promise<void>> {
 }
 
 export function discardRefusal(refusal?: Refusal): AppThunk<Promise<void>> {
-  return changeQueue(queue => withoutRefusal(queue, refusal));
+  return async dispatch => {
+    if (refusal) {
+      await dispatch(
+        changeQueue(queue => withoutRefusal(queue, refusal)),
+      ).catch(() => Promise.reject(NOT_STORED));
+    }
+  };
 }
 
 export function addItem(

@@ -7,10 +7,11 @@ import {
   selectCache,
   type Cache,
 } from '../redux/slices/catalogue';
-import { selectAnswers } from '../redux/slices/editQueue';
+import { selectAnswers, selectQueue } from '../redux/slices/editQueue';
 import type { AppDispatch, RootState } from '../redux/types';
 import { problemOf } from '../services/apiError';
 import { fetchChanges } from '../services/itemService';
+import type { Queue } from './queue';
 import { changeQueue, writeCache } from './storage';
 
 export const itemsChanged = createAction('catalogue/itemsChanged');
@@ -48,6 +49,25 @@ async function fetchInto(
     : { items: merged(cache?.mark ? cache.items : [], pages), mark };
 }
 
+/**
+ * An unanswered stall sale may already be in the server's count. Its item is
+ * held as it was, so that the sale does not show twice.
+ */
+function heldBack(state: RootState): Queue['answers'] {
+  const {
+    edits: [next],
+    answers,
+  } = selectQueue(state);
+  if (next?.changes.stockDelta === undefined) {
+    return [];
+  }
+  const { itemId } = next;
+  const item =
+    answers.filter(answer => answer.itemId === itemId).at(-1)?.item ??
+    selectCache(state)?.items.find(({ id }) => id === itemId);
+  return item ? [{ itemId, item }] : [];
+}
+
 /** Must not overlap a send: it takes the cache to be newer than every answer. */
 export async function catchUp(
   dispatch: AppDispatch,
@@ -59,10 +79,20 @@ export async function catchUp(
     dispatch(fetchFailed(problemOf(error)));
     throw error;
   });
-  if (cache !== before || selectAnswers(state).length > 0) {
-    dispatch(cacheReplaced(cache));
-    dispatch(itemsChanged());
-    await dispatch(writeCache(cache));
-    await dispatch(changeQueue(queue => ({ ...queue, answers: [] })));
+  const held = heldBack(state);
+  if (cache === before && selectAnswers(state).length <= held.length) {
+    return;
   }
+  if (held.length > 0) {
+    await dispatch(
+      changeQueue(queue => ({
+        ...queue,
+        answers: [...queue.answers, ...held],
+      })),
+    );
+  }
+  dispatch(cacheReplaced(cache));
+  dispatch(itemsChanged());
+  await dispatch(writeCache(cache));
+  await dispatch(changeQueue(queue => ({ ...queue, answers: held })));
 }

@@ -1,3 +1,4 @@
+import type { Store } from '@reduxjs/toolkit';
 import { createRuntime } from '../../../src/shared/redux/store';
 import type { RootState } from '../../../src/shared/redux/types';
 import { memoryDevice } from './memoryDevice';
@@ -5,6 +6,17 @@ import { memoryDevice } from './memoryDevice';
 const stops: (() => void)[] = [];
 
 afterEach(() => stops.splice(0).forEach(stop => stop()));
+
+export function untilState(
+  store: Store<RootState>,
+  holds: (state: RootState) => unknown,
+) {
+  return new Promise<void>(resolve => {
+    const check = () => holds(store.getState()) && resolve();
+    store.subscribe(check);
+    check();
+  });
+}
 
 /** The app's state and background work with no screens. `stop` plays a kill. */
 export async function startRuntime(
@@ -15,13 +27,8 @@ export async function startRuntime(
   const stop = start();
   stops.push(stop);
 
-  function until(holds: (state: RootState) => boolean) {
-    return new Promise<void>(resolve => {
-      const check = () => holds(store.getState()) && resolve();
-      store.subscribe(check);
-      check();
-    });
-  }
+  const until = (holds: (state: RootState) => boolean) =>
+    untilState(store, holds);
 
   await until(state => state.session.launched);
   return { ...services, device, store, stop, until };
