@@ -1,4 +1,4 @@
-import { countOf } from '@rumfa/contract';
+import { countOf, type GoogleChannel } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { Bone, Card, MenuGroup, MenuRow, Skeleton } from '../../elements';
 import { CheckAgain, OutsideLink } from '../Share/Channels';
@@ -30,6 +30,15 @@ export function AtGoogleStep({ google }: StepProps): ReactElement {
   );
 }
 
+function servicesNote({ services, failure, working }: GoogleChannel): string {
+  if (failure !== null || (working && services === null)) {
+    return 'Your latest changes have not reached Google yet';
+  }
+  return services === null
+    ? 'Google takes no services for this kind of business'
+    : 'Names and prices follow your changes';
+}
+
 export function VerifiedStep({ google }: StepProps): ReactElement {
   const { services, mapsUrl } = google;
   return (
@@ -38,11 +47,7 @@ export function VerifiedStep({ google }: StepProps): ReactElement {
         <MenuRow
           icon="calendar"
           title={countOf(services ?? 0, 'service')}
-          detail={
-            services === null
-              ? 'Google takes no services for this kind of business'
-              : 'Names and prices follow your changes'
-          }
+          detail={servicesNote(google)}
         />
         <MenuRow
           icon="box"

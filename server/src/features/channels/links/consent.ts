@@ -107,7 +107,7 @@ export async function finishConsent(
     .where('expiresAt', '>', ctx.clock.now())
     .returning(['channel', 'sealedCode'])
     .executeTakeFirstOrThrow(() =>
-      conflict('consent_expired', 'That link has run out. Start it again here'),
+      conflict('consent_expired', 'That link has been used, or has run out'),
     );
   const code = sealedCode && unseal(ctx, ticket, sealedCode);
   const grant = code ? await exchange(ctx, channel, code) : null;

@@ -45,7 +45,7 @@ export function ChannelsSection(): ReactElement {
         <MenuRow
           icon="sheet"
           title="Catalogue feed"
-          detail="Send your products to Meta without linking"
+          detail="Reach Meta without linking"
           onPress={() => navigation.navigate('CatalogueFeed')}
         />
       </MenuGroup>

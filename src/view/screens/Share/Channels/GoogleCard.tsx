@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { GoogleChannel, GoogleProfileStatus, Tone } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuRow, Pill, Text } from '../../../elements';
+import { MenuRow, Pill, Text, ValueRow } from '../../../elements';
 import { styles } from './ChannelsStyle';
 import { googleStepWords } from './googleWording';
 import { LinkPrompt } from './LinkPrompt';
@@ -53,14 +53,17 @@ export function GoogleCard({
         icon="pin"
         title={TITLE}
         detail={googleStepWords[google.step].title}
-        right={<GoogleStatusPill status={google.status} />}
         onPress={() => navigation.navigate('GoogleProfile')}
       />
-      {google.failure !== null && (
-        <View style={styles.underRow}>
+      <View style={styles.underRow}>
+        <ValueRow
+          label="Status"
+          value={<GoogleStatusPill status={google.status} />}
+        />
+        {google.failure !== null && (
           <SyncFailure channel="google" reason={google.failure} />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function LinkPrompt({
     return (
       <Notice
         tone="neutral"
-        title={`Rumfa is not connected to ${name} yet`}
+        title="Linking is not available yet"
         detail={WITHOUT_A_LINK[channel]}
       />
     );

@@ -74,6 +74,7 @@ function Linked({ meta }: MetaProps): ReactElement {
   )} did not reach Meta. Your Catalogue says why.`;
   return (
     <>
+      <ValueRow label="Status" value={<StatusPill meta={meta} />} />
       {(failure !== null || items.failed > 0) && (
         <SyncFailure channel="meta" reason={failure ?? failedItems} />
       )}
@@ -88,17 +89,15 @@ function Linked({ meta }: MetaProps): ReactElement {
 }
 
 export function MetaCard({ meta }: MetaProps): ReactElement {
-  const linked = meta.link === 'linked';
   return (
     <View role="group" aria-label="Instagram and Facebook">
       <MenuRow
         icon="tag"
         title="Instagram and Facebook"
         detail="Your products, ready for ads"
-        right={linked && <StatusPill meta={meta} />}
       />
       <View style={styles.underRow}>
-        {linked ? (
+        {meta.link === 'linked' ? (
           <Linked meta={meta} />
         ) : (
           <>
