@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, phoneSchema } from './contact';
 import { idSchema } from './http';
-import { parseLagosTime } from './lagosTime';
+import { MINUTE_MS, parseLagosTime } from './lagosTime';
 import { koboSchema } from './money';
 import {
   fulfilmentSchema,
@@ -106,6 +106,9 @@ export const paymentStartSchema = z.object({
   checkoutUrl: z.string().nullable(),
 });
 export type PaymentStart = z.infer<typeof paymentStartSchema>;
+
+/** After this, paying starts a new attempt, which claims the stock afresh. */
+export const FIRST_ATTEMPT_MS = 10 * MINUTE_MS;
 
 export const placedOrderSchema = paymentStartSchema.extend({
   ref: z.string(),

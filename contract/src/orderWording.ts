@@ -1,5 +1,7 @@
+import type { IconName } from './icons';
 import type {
   Fulfilment,
+  OrderLine,
   OrderStatus,
   PaymentMethod,
   SharedOrder,
@@ -40,6 +42,19 @@ export const methodLabels: Record<PaymentMethod, string> = {
   card: 'Card',
   transfer: 'Bank transfer',
   crypto: 'Crypto',
+};
+
+export const methodIcons: Record<PaymentMethod, IconName> = {
+  card: 'card',
+  transfer: 'bank',
+  crypto: 'coin',
+};
+
+export const lineIcons: Record<OrderLine['kind'], IconName> = {
+  product: 'bag',
+  service: 'calendar',
+  custom: 'tag',
+  delivery: 'truck',
 };
 
 export function statusLabel(

@@ -42,7 +42,7 @@ export type StackParams = {
   FindShop: undefined;
   Shop: { handle: string; itemId?: string };
   Cart: { handle: string };
-  Checkout: { handle: string };
+  Checkout: { handle: string; buyNow?: true };
   MyOrders: undefined;
   Purchase: { buyerToken: string };
   BuyerChat: { handle: string; buyerToken?: string; itemId?: string };

@@ -1,5 +1,5 @@
 import { colors, radii } from '@rumfa/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -11,6 +11,8 @@ interface StepperProps {
   min?: number;
   max: number;
   onChange(value: number): void;
+  /** Replaces the count, such as a box to type it in. */
+  children?: ReactNode;
 }
 
 export function Stepper({
@@ -19,6 +21,7 @@ export function Stepper({
   min = 0,
   max,
   onChange,
+  children,
 }: StepperProps): ReactElement {
   return (
     <View style={styles.pill}>
@@ -29,15 +32,17 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text
-        variant="cardTitle"
-        typed
-        centered
-        aria-live="polite"
-        style={styles.count}
-      >
-        {value}
-      </Text>
+      {children ?? (
+        <Text
+          variant="cardTitle"
+          typed
+          centered
+          aria-live="polite"
+          style={styles.count}
+        >
+          {value}
+        </Text>
+      )}
       <IconButton
         kind="filled"
         icon="plus"

@@ -1,7 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { combineSlices } from '@reduxjs/toolkit';
+import { cartsSlice } from '../../buyer/carts';
+import { myOrdersSlice } from '../../buyer/myOrders';
+import { profileSlice } from '../../buyer/profile';
+import { unansweredSlice } from '../../buyer/unanswered';
 
-export const buyerSlice = createSlice({
-  name: 'buyer',
-  initialState: {},
-  reducers: {},
-});
+export const buyerSlice = {
+  reducerPath: 'buyer' as const,
+  reducer: combineSlices(
+    cartsSlice,
+    myOrdersSlice,
+    profileSlice,
+    unansweredSlice,
+  ),
+};

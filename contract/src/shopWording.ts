@@ -1,0 +1,125 @@
+import type { Quote } from './checkout';
+import { feeLabel } from './delivery';
+import type { IconName } from './icons';
+import { LOW_STOCK, type ShopItem } from './items';
+import { formatNaira } from './naira';
+import { formatClockTime, weekdays, type OpeningHours } from './openingHours';
+import type { MoneyNote } from './orders';
+import type { Storefront } from './stores';
+import { countOf } from './text';
+import type { Tone } from './tokens';
+
+export type Fact = [label: string, value: string];
+
+export const shopWords = {
+  closed: 'You can look around, but not order just now.',
+  changed: 'Changed since you chose it',
+  protectionAtCheckout:
+    'Checkout tells you whether your order is protected, before you pay.',
+  chooseOption: 'Choose one of these',
+  measurementsHint: 'Add your measurements, or how you want it made.',
+  orderLinkHint: 'We send your order link here.',
+  bookingHint: 'Nigerian time. If the seller declines it, you are refunded.',
+  searchAgain: 'Search for something else, or look through the whole store.',
+  noItems: {
+    icon: 'stall',
+    title: 'Nothing on sale yet',
+    detail: 'This store is still setting up. Look again soon.',
+  },
+  emptyCart: {
+    icon: 'cart',
+    title: 'Your cart is empty',
+    detail: 'What you add from this store waits here.',
+  },
+} as const;
+
+export function hasPriceRange({ options, priceKobo }: ShopItem): boolean {
+  return options.some(option => option.priceKobo !== priceKobo);
+}
+
+export function priceLabel(item: ShopItem): string {
+  return `${hasPriceRange(item) ? 'From ' : ''}${formatNaira(item.priceKobo)}`;
+}
+
+export function stockWarning(stock: number | null): string | null {
+  if (stock === 0) {
+    return 'Sold out';
+  }
+  return stock !== null && stock <= LOW_STOCK ? `Only ${stock} left` : null;
+}
+
+interface Tag {
+  label: string;
+  tone: Tone;
+}
+
+export function itemTags({ type, stock, daysToMake }: ShopItem): Tag[] {
+  const warning = stockWarning(stock);
+  const tags: Tag[] = [
+    type === 'service'
+      ? { label: 'Ask for a date at checkout', tone: 'info' }
+      : { label: warning ?? 'In stock', tone: warning ? 'waiting' : 'good' },
+  ];
+  if (daysToMake) {
+    const label = `Made to order in ${countOf(daysToMake, 'day')}`;
+    tags.push({ label, tone: 'info' });
+  }
+  return tags;
+}
+
+/** From Monday. */
+export function hoursByDay(hours: OpeningHours): Fact[] {
+  const days = weekdays.map((name, weekday): Fact => {
+    const day = hours.find(listed => listed.weekday === weekday);
+    return [
+      name,
+      day
+        ? `${formatClockTime(day.opens)} – ${formatClockTime(day.closes)}`
+        : 'Closed',
+    ];
+  });
+  return [...days.slice(1), ...days.slice(0, 1)];
+}
+
+export function deliveryFacts({
+  deliveryAreas,
+  pickupAddress,
+}: Storefront): Fact[] {
+  const fees = deliveryAreas.map(
+    ({ name, feeKobo }): Fact => [name, feeLabel(feeKobo)],
+  );
+  return pickupAddress ? [...fees, ['Pickup', pickupAddress]] : fees;
+}
+
+export function protectionNote(
+  isProtected: boolean,
+): MoneyNote & { icon: IconName } {
+  return isProtected
+    ? {
+        tone: 'good',
+        icon: 'shield',
+        title: 'Protected by Rumfa',
+        detail:
+          'We hold your money until you confirm you received it, or until 72 hours after it is sent.',
+      }
+    : {
+        tone: 'neutral',
+        icon: 'info',
+        title: 'Not protected',
+        detail:
+          'Your money goes to the seller without waiting for you to confirm.',
+      };
+}
+
+export function addressWords({ fulfilment, daysToShip }: Quote): {
+  label: string;
+  hint?: string;
+} {
+  const days = countOf(daysToShip, 'day');
+  return fulfilment === 'service'
+    ? { label: 'Address or note' }
+    : {
+        label: 'Delivery address or note',
+        hint: `The seller has ${days} from payment to send it or have it ready.`,
+      };
+}

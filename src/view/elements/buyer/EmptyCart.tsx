@@ -1,0 +1,24 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { shopWords } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import type { QuotedCart } from '../../../shared/buyer';
+import { EmptyState } from '../EmptyState';
+import { ChangesNotice } from './ChangesNotice';
+
+export function EmptyCart({ cart }: { cart: QuotedCart }): ReactElement {
+  const navigation = useNavigation();
+  const { handle } = cart.name;
+  return (
+    <>
+      <ChangesNotice cart={cart} totalKobo={0} />
+      <EmptyState
+        {...shopWords.emptyCart}
+        action={{
+          label: 'Browse the store',
+          onPress: () =>
+            navigation.dispatch(StackActions.popTo('Shop', { handle })),
+        }}
+      />
+    </>
+  );
+}

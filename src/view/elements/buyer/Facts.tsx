@@ -1,0 +1,9 @@
+import type { Fact } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { ValueRow } from '../ValueRow';
+
+export function Facts({ rows }: { rows: Fact[] }): ReactElement[] {
+  return rows.map(([label, value], position) => (
+    <ValueRow key={position} label={label} value={value} />
+  ));
+}

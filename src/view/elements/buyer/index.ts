@@ -1,0 +1,10 @@
+export { ChangesNotice } from './ChangesNotice';
+export { DropSheet } from './DropSheet';
+export { EmptyCart } from './EmptyCart';
+export { Facts } from './Facts';
+export { LineProblem } from './LineProblem';
+export { MethodChoice } from './MethodChoice';
+export { ShopNotices } from './ShopNotices';
+export { TotalBar } from './TotalBar';
+export { UnansweredNotice } from './UnansweredNotice';
+export { usePaymentPage } from './usePaymentPage';

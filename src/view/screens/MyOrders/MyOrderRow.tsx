@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import type { MyOrder } from '../../../shared/buyer';
+import { usePurchaseQuery } from '../../../shared/services/purchaseService';
+import { OrderCard, type OrderHint } from '../../elements/order';
+
+const hints: Record<NonNullable<MyOrder['task']>, OrderHint> = {
+  pay: { icon: 'clock', label: 'Waiting for your payment', tone: 'waiting' },
+  confirm: { icon: 'box', label: 'Confirm once you have it', tone: 'accent' },
+  collectRefund: {
+    icon: 'refund',
+    label: 'A refund is waiting for you',
+    tone: 'waiting',
+  },
+};
+
+export const MyOrderRow = memo(
+  ({ order }: { order: MyOrder }): ReactElement => {
+    const { buyerToken, lines, status, storeName, task } = order;
+    const navigation = useNavigation();
+    // Fetching an order brings its kept copy up to date. Even a lapsed one can gain a refund.
+    usePurchaseQuery(buyerToken, {
+      skip: status === 'completed' && lines !== undefined && !task,
+    });
+    return (
+      <OrderCard
+        order={order}
+        name={storeName}
+        hint={task ? hints[task] : undefined}
+        onPress={() => navigation.navigate('Purchase', { buyerToken })}
+      />
+    );
+  },
+);

@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  canOrderAgain,
+  formatNaira,
+  type PaymentMethod,
+  type Purchase,
+} from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { buyNowChosen } from '../../../shared/buyer';
+import { useAppDispatch, useOnline } from '../../../shared/redux/hooks';
+import { problemOf } from '../../../shared/services/apiError';
+import { useStartPaymentMutation } from '../../../shared/services/purchaseService';
+import { Button, Notice, Text, layout } from '../../elements';
+import { usePaymentPage } from '../../elements/buyer';
+import type { OpensSheets, PurchaseProps } from './purchaseProps';
+
+type PayProps = PurchaseProps & { method: PaymentMethod };
+
+function PayButton({ buyerToken, purchase, method }: PayProps): ReactElement {
+  const online = useOnline();
+  const openPaymentPage = usePaymentPage();
+  const [startPayment, { error, isLoading }] = useStartPaymentMutation();
+
+  async function pay(): Promise<void> {
+    const { data } = await startPayment({ buyerToken, method });
+    if (data) {
+      openPaymentPage(data);
+    }
+  }
+
+  return (
+    <>
+      {online && error && (
+        <Notice tone="bad" detail={problemOf(error).message} />
+      )}
+      <Button
+        icon="lock"
+        label={`Pay ${formatNaira(purchase.totalKobo)}`}
+        busy={isLoading}
+        disabled={!online}
+        onPress={pay}
+      />
+    </>
+  );
+}
+
+function OrderAgainButton({
+  purchase: {
+    lines,
+    store: { handle },
+  },
+}: {
+  purchase: Purchase;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Order again"
+      disabled={!useOnline()}
+      onPress={() => {
+        dispatch(buyNowChosen({ handle, lines }));
+        navigation.navigate('Checkout', { handle, buyNow: true });
+      }}
+    />
+  );
+}
+
+export function hasMainActions(purchase: Purchase): boolean {
+  return (
+    canOrderAgain(purchase) ||
+    purchase.actions.some(action =>
+      ['pay', 'confirm', 'dispute'].includes(action),
+    )
+  );
+}
+
+export function MainActions({
+  onOpen,
+  ...paying
+}: PayProps & OpensSheets): ReactElement {
+  const { purchase } = paying;
+  const online = useOnline();
+  const canReport = purchase.actions.includes('dispute');
+  const canConfirm = purchase.actions.includes('confirm');
+  const look = { disabled: !online, style: layout.grow };
+  return (
+    <>
+      {!online && (
+        <Text variant="caption" centered>
+          Connect to act on this order
+        </Text>
+      )}
+      {purchase.actions.includes('pay') && <PayButton {...paying} />}
+      {(canReport || canConfirm) && (
+        <View style={layout.wrap}>
+          {canReport && (
+            <Button
+              {...look}
+              kind="outline"
+              label="Report a problem"
+              onPress={() => onOpen('dispute')}
+            />
+          )}
+          {canConfirm && (
+            <Button
+              {...look}
+              kind={purchase.status === 'shipped' ? 'filled' : 'outline'}
+              label="I received it"
+              onPress={() => onOpen('confirm')}
+            />
+          )}
+        </View>
+      )}
+      {canOrderAgain(purchase) && <OrderAgainButton purchase={purchase} />}
+    </>
+  );
+}

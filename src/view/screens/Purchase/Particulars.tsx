@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { purchaseFacts, purchaseWords } from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDevice } from '../../../shared/context/ServicesContext';
+import { useOnline } from '../../../shared/redux/hooks';
+import {
+  Avatar,
+  Button,
+  MenuGroup,
+  MenuRow,
+  SectionCard,
+  Text,
+  toast,
+} from '../../elements';
+import { Facts } from '../../elements/buyer';
+import { OrderBill } from '../../elements/order';
+import type { OpensSheets } from './purchaseProps';
+import { styles } from './PurchaseStyle';
+
+function OrderLink({ url }: { url: string }): ReactElement {
+  const device = useDevice();
+
+  async function copy(): Promise<void> {
+    await device.copyText(url);
+    toast.done('Link copied');
+  }
+
+  return (
+    <SectionCard title="Your order link">
+      <View style={styles.link}>
+        <Text variant="support" color="ink" selectable typed>
+          {url}
+        </Text>
+      </View>
+      <Text variant="support">{purchaseWords.keepLinkPrivate}</Text>
+      <Button
+        kind="outline"
+        size="small"
+        icon="copy"
+        label="Copy link"
+        onPress={() => copy().catch(toast.failed)}
+      />
+    </SectionCard>
+  );
+}
+
+export function Particulars({ purchase, onOpen }: OpensSheets): ReactElement {
+  const { handle, name, logoUrl } = purchase.store;
+  const navigation = useNavigation();
+  const online = useOnline();
+  return (
+    <>
+      <OrderBill order={purchase} />
+      <SectionCard title="Details">
+        <Facts rows={purchaseFacts(purchase)} />
+      </SectionCard>
+      <MenuGroup>
+        {purchase.paidAt !== null && (
+          <MenuRow
+            icon="receipt"
+            title="Receipt"
+            detail="Save it or share it"
+            onPress={() => onOpen('receipt')}
+          />
+        )}
+        <MenuRow
+          typed
+          left={<Avatar name={name} uri={logoUrl} size={42} />}
+          title="Go to the store"
+          detail={name}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('Shop', { handle }))
+          }
+        />
+      </MenuGroup>
+      <OrderLink url={purchase.url} />
+      {purchase.actions.includes('drop') && (
+        <MenuGroup>
+          <MenuRow
+            icon="trash"
+            tone="bad"
+            title="Drop this order"
+            disabled={!online}
+            onPress={() => onOpen('drop')}
+          />
+        </MenuGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  formatNaira,
+  itemTags,
+  priceLabel,
+  protectionNote,
+  type Shop,
+} from '@rumfa/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, Notice, Pill, Sheet, Text, layout } from '../../elements';
+import { ChoiceFields } from './ChoiceFields';
+import { Gallery } from './Gallery';
+import { useChoosing, type ChoosingOptions } from './useChoosing';
+
+export interface ProductSheetProps extends ChoosingOptions {
+  shop: Shop;
+  visible: boolean;
+}
+
+export function ProductSheet({
+  shop,
+  visible,
+  ...choosing
+}: ProductSheetProps): ReactElement {
+  const { item, onClose } = choosing;
+  const { handle, closedNotice } = shop;
+  const navigation = useNavigation();
+  const { form, submit } = useChoosing(handle, choosing);
+  const optionId = form.watch('optionId');
+  const option = item.options.find(({ id }) => id === optionId);
+  const asChosen = { ...item, stock: (option ?? item).stock };
+  const refusal =
+    (item.stock === 0 && 'Sold out') || (closedNotice && 'The store is closed');
+  // The field at fault may be scrolled out of sight.
+  const { errors } = form.formState;
+  const problem = errors.optionId
+    ? `Choose the ${(item.optionLabel ?? 'option').toLowerCase()} first`
+    : (errors.qty ?? errors.note)?.message;
+
+  const actions = (
+    <>
+      {problem !== undefined && (
+        <Text variant="caption" color="red" centered typed>
+          {problem}
+        </Text>
+      )}
+      <View style={layout.row}>
+        <Button
+          kind="outline"
+          label="Add to cart"
+          onPress={() => submit('cart')}
+          style={layout.fill}
+        />
+        <Button
+          label="Buy now"
+          onPress={() => submit('buyNow')}
+          style={layout.fill}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      typedTitle
+      visible={visible}
+      title={item.name}
+      onClose={onClose}
+      footer={
+        refusal ? (
+          <Button disabled label={refusal} onPress={onClose} />
+        ) : (
+          actions
+        )
+      }
+    >
+      {item.photos.length > 0 && <Gallery item={item} />}
+      <Text variant="total" color="deepPink" aria-live="polite" typed>
+        {option ? formatNaira(option.priceKobo) : priceLabel(item)}
+      </Text>
+      <View style={layout.wrap}>
+        {itemTags(asChosen).map(tag => (
+          <Pill key={tag.label} {...tag} />
+        ))}
+      </View>
+      {item.description !== '' && (
+        <Text color="grey" selectable typed>
+          {item.description}
+        </Text>
+      )}
+      {item.stock !== 0 && (
+        <ChoiceFields item={asChosen} control={form.control} />
+      )}
+      <Notice {...protectionNote(item.protectDefault)} />
+      <Button
+        kind="plain"
+        icon="chat"
+        label="Ask about this item"
+        onPress={() =>
+          navigation.navigate('BuyerChat', { handle, itemId: item.id })
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,133 @@
+import { shopWords, type Shop, type ShopItem } from '@rumfa/contract';
+import { useContext, useMemo, useState, type ReactElement } from 'react';
+import { PixelRatio, View } from 'react-native';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { shopApi } from '../../../shared/services/shopService';
+import {
+  BottomClearance,
+  EmptyState,
+  PagedList,
+  SearchField,
+  layout,
+} from '../../elements';
+import { ShopNotices, UnansweredNotice } from '../../elements/buyer';
+import { ProductBones, ProductCard } from './ProductCard';
+import { ShopHero } from './ShopHero';
+import { CART_BAR_ROOM, styles } from './ShopStyle';
+import type { ShelvesView } from './useShelves';
+
+const NAME_SCROLLS_AWAY_AT = 64;
+
+/** Widths from which one more column fits. Large text makes a screen count as narrower. */
+const COLUMN_WIDTHS = [0, 240, 600];
+
+/** The last row is padded, so that its cards are as wide as the others. */
+function inRows(
+  items: ShopItem[],
+  columns: number,
+): (ShopItem | undefined)[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / columns) },
+    (_row, row) =>
+      Array.from(
+        { length: columns },
+        (_cell, cell) => items[row * columns + cell],
+      ),
+  );
+}
+
+function NoItems({
+  shelves: { sought, search },
+}: {
+  shelves: ShelvesView;
+}): ReactElement {
+  return sought ? (
+    <EmptyState
+      icon="search"
+      title={`Nothing matches “${sought}”`}
+      detail={shopWords.searchAgain}
+      action={{
+        kind: 'outline',
+        label: 'See everything',
+        onPress: () => search(''),
+      }}
+    />
+  ) : (
+    <EmptyState {...shopWords.noItems} />
+  );
+}
+
+interface ShelvesProps {
+  shop: Shop;
+  shelves: ShelvesView;
+  onPastHero(past: boolean): void;
+}
+
+export function Shelves({
+  shop,
+  shelves,
+  onPastHero,
+}: ShelvesProps): ReactElement {
+  const { items, query, typed, sought, search } = shelves;
+  const dispatch = useAppDispatch();
+  const [columns, setColumns] = useState(2);
+  const rows = useMemo(() => items && inRows(items, columns), [columns, items]);
+  const paddingBottom = CART_BAR_ROOM + useContext(BottomClearance);
+  const isBare = items?.length === 0 && !typed && !sought;
+
+  function refetch(): unknown {
+    dispatch(shopApi.util.prefetch('shop', shop.handle, { force: true }));
+    return query.refetch();
+  }
+
+  return (
+    <PagedList
+      rows={rows}
+      query={{ ...query, refetch }}
+      keyExtractor={row => row[0]?.id ?? ''}
+      renderItem={({ item: row }) => (
+        <View style={[styles.gutter, styles.cells]}>
+          {row.map((item, cell) => (
+            <View key={item?.id ?? cell} style={styles.cell}>
+              {item && <ProductCard shop={shop} item={item} />}
+            </View>
+          ))}
+        </View>
+      )}
+      initialNumToRender={3}
+      ListHeaderComponent={
+        <View style={layout.stack}>
+          <ShopHero shop={shop} />
+          <View style={styles.gutter}>
+            <ShopNotices shop={shop} />
+            <UnansweredNotice handle={shop.handle} />
+            {!isBare && (
+              <SearchField
+                label="Search this store"
+                value={typed}
+                onChange={search}
+              />
+            )}
+          </View>
+        </View>
+      }
+      empty={<NoItems shelves={shelves} />}
+      skeleton={
+        <View style={styles.gutter}>
+          <ProductBones />
+        </View>
+      }
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+      onScroll={({ nativeEvent }) =>
+        onPastHero(nativeEvent.contentOffset.y > NAME_SCROLLS_AWAY_AT)
+      }
+      onLayout={({ nativeEvent }) => {
+        const width = nativeEvent.layout.width / PixelRatio.getFontScale();
+        // A covered screen measures nothing.
+        if (width > 0) {
+          setColumns(COLUMN_WIDTHS.filter(least => width >= least).length);
+        }
+      }}
+    />
+  );
+}
