@@ -5,6 +5,7 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 import type { QueryView } from '../../shared/redux/keptQueries';
@@ -25,6 +26,7 @@ interface PagedListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
   query: PagedQuery;
   empty: ReactElement;
   skeleton?: ReactNode;
+  ref?: Ref<FlatList<Row>>;
 }
 
 /** The list reports its end only once, so that is remembered through a refetch. */

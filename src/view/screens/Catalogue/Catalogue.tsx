@@ -5,9 +5,11 @@ import {
   useDeferredValue,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
 } from 'react';
+import type { FlatList } from 'react-native';
 import type { TabProps } from '../../../constants/routes';
 import { useItems, type SellerItem } from '../../../shared/catalogue';
 import { useAppSelector, useOnline } from '../../../shared/redux/hooks';
@@ -71,6 +73,10 @@ export function CatalogueScreen({
     () => query.data && filterItems(query.data, applied),
     [query.data, applied],
   );
+  const list = useRef<FlatList<SellerItem>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [applied]);
   const hasItems = Boolean(query.data?.length);
   const count = rows && hasItems ? countOf(rows.length, 'item') : undefined;
   const open = useCallback(
@@ -112,7 +118,10 @@ export function CatalogueScreen({
       {...frame}
     >
       <PagedList
-        key={`${applied.shelf} ${applied.typed}`}
+        ref={list}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
+        windowSize={5}
         rows={rows}
         query={query}
         ListHeaderComponent={
