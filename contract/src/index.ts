@@ -30,7 +30,6 @@ export * from './photos';
 export * from './photoSizes';
 export * from './purchases';
 export * from './purchaseWording';
-export * from './purchaseWording';
 export * from './shopWording';
 export * from './spreadsheets';
 export * from './stores';

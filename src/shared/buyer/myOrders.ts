@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
+  buyerRefundSchema,
   orderLineSchema,
   purchaseSummarySchema,
   type Purchase,
@@ -13,6 +14,7 @@ export const myOrderSchema = purchaseSummarySchema.extend({
   handle: z.string().optional(),
   lines: z.array(orderLineSchema).optional(),
   protected: z.boolean().optional(),
+  refunds: z.array(buyerRefundSchema).optional(),
   /** What the order waits for the buyer to do. */
   task: z.enum(['pay', 'confirm', 'collectRefund']).nullish(),
 });

@@ -1,6 +1,7 @@
 import {
   FIRST_ATTEMPT_MS,
   checkoutSchema,
+  placedOrderSchema,
   type PlacedOrder,
 } from '@rumfa/contract';
 import { SLOW_REQUEST_TIMEOUT_MS as timeout } from '../../config';
@@ -27,8 +28,9 @@ function post({
   return async (_dispatch, _getState, { http }) => {
     const headers = { 'Idempotency-Key': idempotencyKey };
     const path = `/api/shops/${handle}/orders`;
-    return (await http.post<PlacedOrder>(path, checkout, { headers, timeout }))
-      .data;
+    const { data } = await http.post(path, checkout, { headers, timeout });
+    // A carrier's own page can answer in the server's place.
+    return placedOrderSchema.parse(data);
   };
 }
 

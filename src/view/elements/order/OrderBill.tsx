@@ -1,9 +1,9 @@
 import {
   colors,
   formatNaira,
+  lineIcons,
   radii,
   space,
-  type IconName,
   type OrderLine,
   type SharedOrder,
 } from '@rumfa/contract';
@@ -14,18 +14,11 @@ import { Divider, SectionCard } from '../Card';
 import { Thumbnail } from '../Photo';
 import { Amount, Text } from '../Text';
 
-const kindIcons: Record<OrderLine['kind'], IconName> = {
-  product: 'bag',
-  service: 'calendar',
-  custom: 'tag',
-  delivery: 'truck',
-};
-
 export function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
   return (
     <View style={styles.line}>
       <View style={layout.row}>
-        <Thumbnail uri={line.photoUrl} size={44} icon={kindIcons[line.kind]} />
+        <Thumbnail uri={line.photoUrl} size={44} icon={lineIcons[line.kind]} />
         <View style={layout.fill}>
           <Text typed weight="Medium">
             {line.nameSnapshot}

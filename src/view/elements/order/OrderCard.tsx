@@ -36,6 +36,7 @@ interface OrderCardProps {
     Partial<Pick<SharedOrder, 'lines' | 'protected'>>;
   /** The other side: the buyer's name, or the store's. */
   name: string;
+  statusLabel?: string;
   hint?: OrderHint;
   onPress(): void;
 }
@@ -59,6 +60,7 @@ function HintStrip({ icon, label, tone }: OrderHint): ReactElement {
 export function OrderCard({
   order,
   name,
+  statusLabel,
   hint,
   onPress,
 }: OrderCardProps): ReactElement {
@@ -98,7 +100,7 @@ export function OrderCard({
             />
             {order.protected && <ProtectedMark />}
           </View>
-          <StatusPill order={order} />
+          <StatusPill order={order} label={statusLabel} />
         </View>
       </View>
       {hint && <HintStrip {...hint} />}

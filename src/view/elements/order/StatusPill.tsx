@@ -13,16 +13,14 @@ import { Text } from '../Text';
 
 export function StatusPill({
   order,
+  label = statusLabel(order),
 }: {
   order: Pick<SharedOrder, 'status' | 'fulfilment'>;
+  label?: string;
 }): ReactElement {
   return (
     <View>
-      <Pill
-        dot
-        label={statusLabel(order)}
-        tone={statusLooks[order.status].tone}
-      />
+      <Pill dot label={label} tone={statusLooks[order.status].tone} />
     </View>
   );
 }

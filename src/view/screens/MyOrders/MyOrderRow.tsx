@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { purchaseStatusLabel } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import type { MyOrder } from '../../../shared/buyer';
 import { usePurchaseQuery } from '../../../shared/services/purchaseService';
@@ -26,6 +27,7 @@ export const MyOrderRow = memo(
       <OrderCard
         order={order}
         name={storeName}
+        statusLabel={purchaseStatusLabel(order)}
         hint={task ? hints[task] : undefined}
         onPress={() => navigation.navigate('Purchase', { buyerToken })}
       />

@@ -1,6 +1,7 @@
 import {
   isHeadlineRefund,
   purchaseIcon,
+  purchaseStatusLabel,
   tones,
   type BuyerRefund,
 } from '@rumfa/contract';
@@ -69,7 +70,7 @@ export function MoneyCard(props: OpensSheets): ReactElement {
           {detail}
         </Text>
         <View style={styles.status}>
-          <StatusPill order={purchase} />
+          <StatusPill order={purchase} label={purchaseStatusLabel(purchase)} />
         </View>
       </View>
       {purchase.refunds.map(refund => (
