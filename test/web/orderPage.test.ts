@@ -99,7 +99,7 @@ test.each([
   },
 );
 
-test('a refund that needs bank details asks for them', async () => {
+test('a refund that needs bank details asks for them, and reads "Refunded" only once sent', async () => {
   const { seller, ref, reopen } = await orderAt('paidOrder', {
     method: 'transfer',
   });
@@ -108,7 +108,9 @@ test('a refund that needs bank details asks for them', async () => {
   await server.advance(MINUTES);
   server.standIns.reset();
 
-  const form = await (await reopen()).follow('Give your bank details');
+  const owed = await reopen();
+  expect(owed.text).not.toMatch(/refunded/i);
+  const form = await owed.follow('Give your bank details');
   const refused = await form.press('Send my refund', {
     bankCode: 'Zenith',
     accountNumber: '12345',
@@ -118,7 +120,7 @@ test('a refund that needs bank details asks for them', async () => {
   );
   await refused.press('Send my refund', { accountNumber: '012 345 6789' });
   await server.advance(MINUTES);
-  expect((await reopen()).text).not.toContain('Give your bank details');
+  expect((await reopen()).text).toContain('Refunded');
   expect((await server.processor()).refunds).toMatchObject([
     { amountKobo: 5000_00, status: 'processed' },
   ]);

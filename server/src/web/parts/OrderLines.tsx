@@ -1,18 +1,11 @@
 import {
   formatNaira,
+  lineIcons,
   totalOf,
-  type IconName,
   type OrderLine,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Thumb } from './Thumb';
-
-export const lineIcons: Record<OrderLine['kind'], IconName> = {
-  product: 'bag',
-  service: 'calendar',
-  custom: 'tag',
-  delivery: 'truck',
-};
 
 export function OrderLines({
   lines,

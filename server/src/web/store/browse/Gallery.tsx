@@ -1,7 +1,6 @@
-import { sizedPhoto, type ShopItem } from '@rumfa/contract';
+import { lineIcons, sizedPhoto, type ShopItem } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
-import { lineIcons } from '../../parts/OrderLines';
 
 export function Gallery({ item }: { item: ShopItem }): VNode {
   const { photos, name } = item;

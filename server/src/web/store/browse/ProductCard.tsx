@@ -1,12 +1,12 @@
 import {
   formatNaira,
+  lineIcons,
   photoSides,
   sizedPhoto,
   type ShopItem,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
-import { lineIcons } from '../../parts/OrderLines';
 import { findLine } from '../cart/cartLines';
 import { LineForm, Stepper } from '../cart/LineForm';
 import { shopPath, type Visit } from '../visit';
@@ -34,7 +34,7 @@ function Picture({ item, onFirstRow }: CardProps): VNode {
           sizes="(min-width: 600px) 260px, 50vw"
           alt=""
           loading={onFirstRow ? undefined : 'lazy'}
-          fetchpriority={onFirstRow ? 'high' : undefined}
+          fetchpriority={onFirstRow ? 'high' : 'low'}
         />
       ) : (
         <Icon name={lineIcons[item.type]} />

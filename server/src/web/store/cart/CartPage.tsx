@@ -1,8 +1,7 @@
-import { formatNaira, totalOf, type Quote } from '@rumfa/contract';
+import { formatNaira, lineIcons, totalOf, type Quote } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
 import { Icon } from '../../parts/Icon';
-import { lineIcons } from '../../parts/OrderLines';
 import { Thumb } from '../../parts/Thumb';
 import { TopBar } from '../../parts/TopBar';
 import { ChangesNotice, ProtectionNotice, ShopNotices } from '../Notices';

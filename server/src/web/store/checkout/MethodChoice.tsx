@@ -1,17 +1,7 @@
-import {
-  methodLabels,
-  type IconName,
-  type PaymentMethod,
-} from '@rumfa/contract';
+import { methodIcons, methodLabels, type PaymentMethod } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Choices } from '../../parts/Choices';
-
-const methodIcons: Record<PaymentMethod, IconName> = {
-  card: 'card',
-  transfer: 'bank',
-  crypto: 'coin',
-};
 
 interface MethodChoiceProps {
   form: Form;

@@ -1,4 +1,9 @@
-import { formatDate, formatNaira, type PurchaseSummary } from '@rumfa/contract';
+import {
+  formatDate,
+  formatNaira,
+  purchaseStatusLabel,
+  type PurchaseSummary,
+} from '@rumfa/contract';
 import type { ComponentChildren, VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Document } from '../../parts/Document';
@@ -113,7 +118,7 @@ function FoundOrder({ order }: { order: PurchaseSummary }): VNode {
       <b>{order.storeName}</b>
       <span class="spread">
         <b class="amount">{formatNaira(order.totalKobo)}</b>
-        <StatusPill order={order} />
+        <StatusPill order={order} label={purchaseStatusLabel(order)} />
       </span>
     </a>
   );

@@ -1,5 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { IconName, OrderStatus, Purchase } from '@rumfa/contract';
+import {
+  purchaseStatusLabel,
+  type IconName,
+  type OrderStatus,
+  type Purchase,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { DisputeSides } from '../../parts/DisputeSides';
@@ -52,7 +57,7 @@ function Progress(props: OrderProps & { form: Form }): VNode {
       <FormErrors form={form} beside={['method']} />
       <div class="card stack">
         <Headline icon={held ? 'shield' : statusIcons[status]} {...money}>
-          <StatusPill order={purchase} />
+          <StatusPill order={purchase} label={purchaseStatusLabel(purchase)} />
         </Headline>
         <Refunds {...props} />
         <OrderActions {...props} />

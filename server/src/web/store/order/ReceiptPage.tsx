@@ -1,4 +1,4 @@
-import { formatDate, formatTime, statusLabel } from '@rumfa/contract';
+import { formatDate, formatTime, purchaseStatusLabel } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
 import { OrderLines, Total } from '../../parts/OrderLines';
@@ -28,7 +28,7 @@ export function ReceiptPage({
             ['Order', purchase.ref],
             ['Seller', `${name}, ${city}`],
             ['Paid on', `${formatDate(paidAt)}, ${formatTime(paidAt)}`],
-            ['Status', statusLabel(purchase)],
+            ['Status', purchaseStatusLabel(purchase)],
           ]}
         />
         <h2 class="label">Items</h2>
