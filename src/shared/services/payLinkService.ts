@@ -1,6 +1,5 @@
 import {
   payLinkSchema,
-  type NewMessage,
   type NewPayLink,
   type Page,
   type PayLink,
@@ -12,7 +11,6 @@ import { byCursor, pagesSchema, type Cursor, type Pages } from './paging';
 export const {
   useCreatePayLinkMutation,
   usePayLinksInfiniteQuery,
-  useSendPayLinkInChatMutation,
   useWithdrawPayLinkMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -27,17 +25,6 @@ export const {
     createPayLink: build.mutation<PayLink, NewPayLink>({
       query: data => ({ method: 'POST', url: '/api/pay-links', data }),
       invalidatesTags: ['PayLinks'],
-    }),
-    sendPayLinkInChat: build.mutation<
-      unknown,
-      NewMessage & { conversationId: string }
-    >({
-      query: ({ conversationId, ...data }) => ({
-        method: 'POST',
-        url: `/api/conversations/${conversationId}/messages`,
-        data,
-      }),
-      invalidatesTags: ['Conversations', 'Messages'],
     }),
     withdrawPayLink: build.mutation<PayLink, string>({
       query: id => ({ method: 'POST', url: `/api/pay-links/${id}/withdraw` }),

@@ -1,8 +1,8 @@
 import type { PayLink } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
-import { useMyStore } from '../../../shared/redux/hooks';
-import { useSendPayLinkInChatMutation } from '../../../shared/services/payLinkService';
+import { messageQueued, sellerChat } from '../../../shared/chat';
+import { useAppDispatch, useMyStore } from '../../../shared/redux/hooks';
 import {
   MenuGroup,
   Screen,
@@ -25,7 +25,7 @@ export function NewPayLinkScreen({
   const conversationId = route.params?.conversationId;
   const store = useMyStore();
   const makeLink = useMakeLink();
-  const [sendInChat] = useSendPayLinkInChatMutation();
+  const dispatch = useAppDispatch();
   const [made, setMade] = useState<PayLink>();
   const form = useSchemaForm(
     draftSchema,
@@ -33,12 +33,8 @@ export function NewPayLinkScreen({
     async draft => {
       const link = await makeLink(draft);
       if (conversationId) {
-        // With the link's id, a second try cannot send it twice.
-        await sendInChat({
-          conversationId,
-          id: link.id,
-          body: payLinkMessage(link, store.name),
-        }).unwrap();
+        const message = { id: link.id, body: payLinkMessage(link, store.name) };
+        dispatch(messageQueued({ chat: sellerChat(conversationId), message }));
         navigation.goBack();
       } else {
         setMade(link);

@@ -5,6 +5,7 @@ import { useAppSelector, useOnline } from '../../../shared/redux/hooks';
 import { filterOrders } from '../../../shared/redux/slices/knownOrders';
 import { useOrdersInfiniteQuery } from '../../../shared/services/orderService';
 import { useRows } from '../../../shared/services/paging';
+import { useDebounced } from '../../../shared/utils/useDebounced';
 import { PagedList } from '../../elements';
 import { OrderBones } from '../../elements/order';
 import { NoOrders } from './NoOrders';
@@ -25,22 +26,22 @@ const renderOrder: ListRenderItem<Order> = ({ item }) => (
 export const OrderList = memo(
   ({ tab, search, onSearchAll }: OrderListProps): ReactElement => {
     const online = useOnline();
-    const filter = useMemo(
-      () => ({ status: tab.value, q: search || undefined }),
-      [tab, search],
-    );
-    const query = useOrdersInfiniteQuery(filter);
-    const fetched = useRows(query.currentData);
+    const status = tab.value;
+    const asked = useDebounced(search);
+    const query = useOrdersInfiniteQuery({ status, q: asked || undefined });
+    const settled = asked === search;
+    const fetched = useRows(settled ? query.currentData : undefined);
     const known = useAppSelector(state => (fetched ? null : state.knownOrders));
     const saved = useMemo(
-      () => (known ? filterOrders(known, filter) : []),
-      [known, filter],
+      () => filterOrders(known ?? [], { status, q: search }),
+      [known, search, status],
     );
 
     return (
       <PagedList
+        key={search ? 'found' : 'listed'}
         rows={fetched ?? (saved.length > 0 || !online ? saved : undefined)}
-        query={query}
+        query={{ ...query, hasNextPage: settled && query.hasNextPage }}
         keyExtractor={refOf}
         renderItem={renderOrder}
         initialNumToRender={4}

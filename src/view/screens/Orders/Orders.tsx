@@ -1,6 +1,11 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
 import type { TabProps } from '../../../constants/routes';
-import { useDebounced } from '../../../shared/utils/useDebounced';
 import {
   ChipBand,
   FilterBand,
@@ -17,7 +22,7 @@ export function OrdersScreen({
 }: TabProps<'Orders'>): ReactElement {
   const [status, setStatus] = useState(params?.status);
   const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim());
+  const search = useDeferredValue(typed.trim());
   const showAll = useCallback(() => setStatus(undefined), []);
   const tab = tabFor(status);
 
@@ -59,7 +64,7 @@ export function OrdersScreen({
       }
     >
       <OrderList
-        key={`${tab.label} ${search}`}
+        key={tab.label}
         tab={tab}
         search={search}
         onSearchAll={showAll}
