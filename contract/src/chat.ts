@@ -2,10 +2,14 @@ import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH } from './chatThread';
 import { phoneSchema } from './contact';
 import { idSchema, pageQuerySchema, timeSchema } from './http';
+import { MINUTE_MS } from './lagosTime';
 import { koboSchema } from './money';
 import { paragraphSchema } from './text';
 
 export const DEFERRAL_LINE = "I'll ask the seller and get back to you";
+
+/** How long after the seller's last message the assistant takes a chat back. */
+export const SELLER_SILENCE_MS = 30 * MINUTE_MS;
 
 /** Always `seller` while the store's assistant is switched off. */
 export const chatModeSchema = z.enum(['assistant', 'seller']);

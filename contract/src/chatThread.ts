@@ -26,3 +26,64 @@ export function caughtUpTo(thread: readonly Placed[]): number {
   );
   return last?.position ?? 0;
 }
+
+/** Fetches a page of messages by its query string, and gives the next cursor. */
+type LoadPage = (query: string) => Promise<string | null>;
+
+const PAGE = 'limit=50';
+
+/** Loads what a thread lacks at its end; for an empty one, the latest page. */
+export async function loadMissed(
+  thread: readonly Placed[],
+  load: LoadPage,
+): Promise<void> {
+  if (thread.length === 0) {
+    await load(`${PAGE}&direction=back`);
+    return;
+  }
+  let cursor: string | null = String(caughtUpTo(thread));
+  while (cursor) {
+    cursor = await load(`${PAGE}&cursor=${cursor}`);
+  }
+}
+
+export function earlierQuery([first]: readonly Placed[]): string | null {
+  return first && first.position > 1
+    ? `${PAGE}&direction=back&cursor=${first.position}`
+    : null;
+}
+
+export function hasGap(thread: readonly Placed[]): boolean {
+  return caughtUpTo(thread) !== (thread[thread.length - 1]?.position ?? 0);
+}
+
+/** Only Rumfa's addresses, such as a pay link, can be tapped. Others stay text. */
+export function splitOwnLinks(
+  body: string,
+  origin: string,
+): { text: string; isLink: boolean }[] {
+  const pieces: ReturnType<typeof splitOwnLinks> = [];
+  for (const [index, text] of body.split(/(https?:\/\/\S*[\w-])/).entries()) {
+    const isLink = index % 2 === 1 && text.startsWith(`${origin}/`);
+    const last = pieces[pieces.length - 1];
+    if (last && !last.isLink && !isLink) {
+      last.text += text;
+    } else if (text) {
+      pieces.push({ text, isLink });
+    }
+  }
+  return pieces;
+}
+
+/** What a buyer is told about who answers. */
+export const chatModeWords = {
+  assistant: {
+    status: 'Assistant active',
+    invitation:
+      'Ask about prices or what is in stock. The assistant answers at once, and passes anything else to the seller.',
+  },
+  seller: {
+    status: 'The seller replies here',
+    invitation: 'Write to the seller. Their reply shows here.',
+  },
+};

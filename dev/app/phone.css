@@ -47,6 +47,11 @@ select {
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 #banners {
   position: fixed;
   inset: 6px 64px auto;

@@ -1,22 +1,29 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { buyerSlice } from './slices/buyer';
+import { buyerChatsSlice } from './slices/buyerChats';
 import { catalogueSlice } from './slices/catalogue';
 import { connectionSlice } from './slices/connection';
 import { editQueueSlice } from './slices/editQueue';
+import { knownChatsSlice } from './slices/knownChats';
 import { knownOrdersSlice } from './slices/knownOrders';
 import { lastResultsSlice } from './slices/lastResults';
 import { sessionEnded, sessionSlice } from './slices/session';
+import { threadsSlices } from './slices/threads';
 
 const slices = combineSlices(
   api,
   buyerSlice,
+  buyerChatsSlice,
   catalogueSlice,
   connectionSlice,
   editQueueSlice,
+  knownChatsSlice,
   knownOrdersSlice,
   lastResultsSlice,
   sessionSlice,
+  threadsSlices.buyer,
+  threadsSlices.seller,
 );
 
 export type RootState = ReturnType<typeof slices>;
@@ -28,7 +35,13 @@ export function rootReducer(
 ): RootState {
   if (state && sessionEnded.match(action)) {
     return slices(
-      { api: state.api, buyer: state.buyer, connection: state.connection },
+      {
+        api: state.api,
+        buyer: state.buyer,
+        buyerChats: state.buyerChats,
+        buyerThreads: state.buyerThreads,
+        connection: state.connection,
+      },
       action,
     );
   }

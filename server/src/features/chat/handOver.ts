@@ -1,4 +1,4 @@
-import { MINUTE_MS, later, type ChatMode } from '@rumfa/contract';
+import { SELLER_SILENCE_MS, later, type ChatMode } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
@@ -6,7 +6,6 @@ import { conflict } from '../../http/refusal';
 import { announceMode } from './events';
 import { lockChat, type Chat, type SellerKey } from './records';
 
-const SELLER_SILENCE_MS = 30 * MINUTE_MS;
 const CHATS_AT_ONCE = 200;
 
 function silentSince(tx: Tx): Date {

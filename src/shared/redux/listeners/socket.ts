@@ -53,11 +53,5 @@ export const socketArea: Area = {
         alert &&
         extra.device.push.raise({ ...alert, about: { orderRef: ref } }),
     });
-    listen({
-      actionCreator: unreadChanged,
-      effect: ({ payload: { alert, conversationId } }, { extra }) =>
-        alert &&
-        extra.device.push.raise({ ...alert, about: { conversationId } }),
-    });
   },
 };

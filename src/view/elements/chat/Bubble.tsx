@@ -1,0 +1,84 @@
+import { colors, formatTime, type Message } from '@rumfa/contract';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Side } from '../../../shared/chat';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { bubbleStyles as styles } from './bubbleStyles';
+import { ItemCard, LinkCard } from './Cards';
+import { useOwnLinks } from './useOwnLinks';
+
+const inks = {
+  own: { body: 'white', time: 'tint' },
+  other: { body: 'ink', time: 'grey' },
+  assistant: { body: 'ink', time: 'indigo' },
+} as const;
+
+interface BubbleProps {
+  message: Message;
+  /** Who is looking. */
+  side: Side;
+  handle: string;
+  /** Set when the message before it has the same author. */
+  inRun: boolean;
+}
+
+export const Bubble = memo(function MessageBubble({
+  message: { author, body, items, createdAt },
+  side,
+  handle,
+  inRun,
+}: BubbleProps): ReactElement {
+  const byPerson = author === side ? 'own' : 'other';
+  const look = author === 'assistant' ? author : byPerson;
+  // The assistant speaks for the store, so it sits on the seller's side.
+  const isOurs = (author === 'buyer') === (side === 'buyer');
+  const pieces = useOwnLinks(body === items[0]?.name ? '' : body);
+  const hasCards = items.length > 0 || pieces.some(({ isLink }) => isLink);
+  const time = formatTime(createdAt);
+  return (
+    <View
+      role="article"
+      style={[
+        styles.bubble,
+        styles[look],
+        isOurs ? styles.ours : styles.theirs,
+        inRun && styles.inRun,
+        hasCards && styles.wide,
+      ]}
+    >
+      {author === 'assistant' && (
+        <View style={styles.byline}>
+          <Icon name="assistant" size={14} color={colors.indigo} />
+          <Text variant="label" color="indigo">
+            Assistant
+          </Text>
+        </View>
+      )}
+      {pieces.map(({ text, isLink }, index) =>
+        isLink ? (
+          <LinkCard key={index} url={text} />
+        ) : (
+          <Text key={index} typed selectable color={inks[look].body}>
+            {text}
+          </Text>
+        ),
+      )}
+      {items.map(item => (
+        <ItemCard key={item.id} item={item} handle={handle} />
+      ))}
+      <View
+        accessible
+        role="note"
+        aria-label={`From ${
+          author === side ? 'you' : `the ${author}`
+        }, ${time}`}
+        style={styles.atEnd}
+      >
+        <Text variant="tiny" color={inks[look].time}>
+          {time}
+        </Text>
+      </View>
+    </View>
+  );
+});

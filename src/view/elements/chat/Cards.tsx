@@ -1,0 +1,96 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  colors,
+  radii,
+  space,
+  type ItemCard as SentItem,
+} from '@rumfa/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { destinationOfLink } from '../../../navigation/destinations';
+import { useServices } from '../../../shared/context/ServicesContext';
+import { layout } from '../../assets/styles/layout';
+import { Icon, IconTile } from '../Icon';
+import { Thumbnail } from '../Photo';
+import { Amount, Text } from '../Text';
+import { toast } from '../toast';
+import { Touchable } from '../Touchable';
+
+interface FrameProps {
+  picture: ReactNode;
+  onPress(): void;
+  children: ReactNode;
+}
+
+function Frame({ picture, onPress, children }: FrameProps): ReactElement {
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.card}>
+      {picture}
+      <View style={layout.fill}>{children}</View>
+      <Icon name="forward" size={16} color={colors.grey} />
+    </Touchable>
+  );
+}
+
+export function ItemCard({
+  item,
+  handle,
+}: {
+  item: SentItem;
+  handle: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Frame
+      picture={<Thumbnail uri={item.photoUrl} size={48} />}
+      onPress={() => navigation.navigate('Shop', { handle, itemId: item.id })}
+    >
+      <Text variant="support" color="ink" typed numberOfLines={2}>
+        {item.name}
+      </Text>
+      <Amount kobo={item.priceKobo} />
+    </Frame>
+  );
+}
+
+export function LinkCard({ url }: { url: string }): ReactElement {
+  const navigation = useNavigation();
+  const { device, serverUrl } = useServices();
+  const path = url.slice(serverUrl.length);
+  const isPayLink = /^\/p\/[\w-]+$/.test(path);
+
+  function open(): void {
+    const screen = destinationOfLink(url, serverUrl);
+    if (screen && !screen.forSeller) {
+      navigation.dispatch(StackActions.push(screen.name, screen.params));
+    } else {
+      device.links.open(url).catch(toast.failed);
+    }
+  }
+
+  return (
+    <Frame
+      picture={<IconTile name={isPayLink ? 'card' : 'link'} />}
+      onPress={open}
+    >
+      <Text weight="Bold">{isPayLink ? 'Pay link' : 'Rumfa link'}</Text>
+      <Text variant="caption" typed={!isPayLink} numberOfLines={1}>
+        {isPayLink ? 'See the bill' : path}
+      </Text>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: -space.xs,
+    padding: space.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.white,
+  },
+});

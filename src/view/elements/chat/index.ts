@@ -1,0 +1,3 @@
+export { Composer } from './Composer';
+export { MessageList } from './MessageList';
+export { PendingThread } from './PendingThread';
