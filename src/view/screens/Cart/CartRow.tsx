@@ -37,7 +37,10 @@ export function CartRow({
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
-        <Touchable onPress={onOpen} style={[layout.row, layout.fill]}>
+        <Touchable
+          onPress={onOpen}
+          style={[layout.row, layout.fill, styles.top]}
+        >
           <Thumbnail
             uri={line.photoUrl}
             size={64}

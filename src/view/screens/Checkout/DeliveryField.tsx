@@ -29,7 +29,9 @@ export function DeliveryField({
       <Select
         label={LABEL}
         placeholder="Choose your area"
-        hint={chosen?.detail}
+        hint={
+          chosen && (chosen.detail ?? `Delivery: ${feeLabel(chosen.feeKobo)}`)
+        }
         problem={problem}
         options={ways.map(({ id, name, feeKobo }) => ({
           value: id,

@@ -48,14 +48,15 @@ function useShowOrder(): (buyerToken: string) => void {
   const navigation = useNavigation();
   return buyerToken =>
     navigation.dispatch(state => {
-      const kept = state.routes.filter(
-        ({ name }) => name !== 'Cart' && name !== 'Checkout',
-      );
       const order = {
         key: `Purchase-${buyerToken}`,
         name: 'Purchase',
         params: { buyerToken },
       };
+      const kept = state.routes.filter(
+        ({ key, name }) =>
+          name !== 'Cart' && name !== 'Checkout' && key !== order.key,
+      );
       return CommonActions.reset({
         ...state,
         routes: [...kept, order],

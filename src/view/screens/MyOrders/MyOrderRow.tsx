@@ -6,7 +6,7 @@ import { usePurchaseQuery } from '../../../shared/services/purchaseService';
 import { OrderCard, type OrderHint } from '../../elements/order';
 
 const hints: Record<NonNullable<MyOrder['task']>, OrderHint> = {
-  pay: { icon: 'clock', label: 'Waiting for your payment', tone: 'waiting' },
+  pay: { icon: 'clock', label: 'Pay for it or drop it', tone: 'waiting' },
   confirm: { icon: 'box', label: 'Confirm once you have it', tone: 'accent' },
   collectRefund: {
     icon: 'refund',

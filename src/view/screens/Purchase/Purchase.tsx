@@ -27,7 +27,7 @@ function OrderStatus({
   const [method = purchase.method, setMethod] = useState<PaymentMethod>();
   return (
     <Screen
-      title={`Order ${purchase.ref}`}
+      title={purchase.ref}
       subtitle={store.name}
       actions={
         <IconButton

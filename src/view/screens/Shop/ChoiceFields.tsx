@@ -25,7 +25,10 @@ interface ChoiceFieldsProps {
   control: ChoiceForm['control'];
 }
 
-function OptionField({ item, control }: ChoiceFieldsProps): ReactElement {
+export function OptionField({
+  item,
+  control,
+}: ChoiceFieldsProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'optionId' });
   const label = item.optionLabel ?? 'Option';
   const options = item.options.map(({ id, name, priceKobo, stock }) => {
@@ -88,13 +91,12 @@ function QuantityField({
 }
 
 /** `item` carries the stock of the chosen option, once there is one. */
-export function ChoiceFields({
+export function QuantityAndNote({
   item,
   control,
 }: ChoiceFieldsProps): ReactElement {
   return (
     <>
-      {item.options.length > 0 && <OptionField item={item} control={control} />}
       <QuantityField control={control} stock={item.stock} />
       <TextField
         control={control}

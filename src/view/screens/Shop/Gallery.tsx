@@ -10,14 +10,14 @@ export function Gallery({
 }: {
   item: ShopItem;
 }): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const [current, setCurrent] = useState(0);
   const [enlarged, setEnlarged] = useState<number | null>(null);
   return (
     <>
       <View
         style={styles.gallery}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
         <ScrollView
           horizontal
@@ -33,7 +33,7 @@ export function Gallery({
               key={index}
               aria-label={`Enlarge photo ${index + 1} of ${photos.length}`}
               onPress={() => setEnlarged(index)}
-              style={{ width }}
+              style={{ width, height }}
             >
               {/* Data is dear, so a photo loads only once it is next in line. */}
               <Photo

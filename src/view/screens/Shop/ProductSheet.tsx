@@ -8,8 +8,16 @@ import {
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Notice, Pill, Sheet, Text, layout } from '../../elements';
-import { ChoiceFields } from './ChoiceFields';
+import {
+  Button,
+  FieldFrame,
+  Notice,
+  Pill,
+  Sheet,
+  Text,
+  layout,
+} from '../../elements';
+import { OptionField, QuantityAndNote } from './ChoiceFields';
 import { Gallery } from './Gallery';
 import { useChoosing, type ChoosingOptions } from './useChoosing';
 
@@ -84,13 +92,16 @@ export function ProductSheet({
           <Pill key={tag.label} {...tag} />
         ))}
       </View>
-      {item.description !== '' && (
-        <Text color="grey" selectable typed>
-          {item.description}
-        </Text>
+      {item.options.length > 0 && (
+        <OptionField item={item} control={form.control} />
       )}
-      {item.stock !== 0 && (
-        <ChoiceFields item={asChosen} control={form.control} />
+      {!refusal && <QuantityAndNote item={asChosen} control={form.control} />}
+      {item.description !== '' && (
+        <FieldFrame label="Description">
+          <Text selectable typed>
+            {item.description}
+          </Text>
+        </FieldFrame>
       )}
       <Notice {...protectionNote(item.protectDefault)} />
       <Button

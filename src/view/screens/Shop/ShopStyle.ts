@@ -90,7 +90,7 @@ export const styles = StyleSheet.create({
 
   gallery: {
     overflow: 'hidden',
-    aspectRatio: 4 / 3,
+    aspectRatio: 8 / 7,
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
