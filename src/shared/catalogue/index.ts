@@ -17,4 +17,4 @@ export {
   selectItemsOnSale,
 } from './selectors';
 export { useItems } from './useItems';
-export { priceInWords, stockInWords } from './wording';
+export { stockInWords } from './wording';

@@ -11,8 +11,14 @@ export const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   summary: { flex: 1, padding: space.md },
   words: { flex: 1, gap: space.xs, alignItems: 'flex-start' },
+  priceLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
   price: {
-    paddingHorizontal: 10,
+    paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: radii.control,
     overflow: 'hidden',

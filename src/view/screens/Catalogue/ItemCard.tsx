@@ -1,12 +1,14 @@
-import { LOW_STOCK, colors, isLowOnStock } from '@rumfa/contract';
+import {
+  LOW_STOCK,
+  colors,
+  hasPriceRange,
+  isLowOnStock,
+} from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { stockInWords, type SellerItem } from '../../../shared/catalogue';
 import {
-  priceInWords,
-  stockInWords,
-  type SellerItem,
-} from '../../../shared/catalogue';
-import {
+  Amount,
   Card,
   Icon,
   Pill,
@@ -50,7 +52,7 @@ interface ItemCardProps {
   onSoldOne(item: SellerItem): void;
 }
 
-export const ItemCard = memo(function ItemCard({
+function ItemRowCard({
   item,
   chosen,
   onPress,
@@ -68,16 +70,22 @@ export const ItemCard = memo(function ItemCard({
         >
           <Thumbnail
             uri={item.photos[0]}
-            size={72}
+            size={64}
             icon={item.type === 'service' ? 'calendar' : 'image'}
           />
           <View style={styles.words}>
             <Text typed weight="Medium" numberOfLines={2} style={styles.wide}>
               {item.name}
             </Text>
-            <Text typed weight="Bold" color="deepPink" style={styles.price}>
-              {priceInWords(item)}
-            </Text>
+            <View style={styles.priceLine}>
+              {hasPriceRange(item) && <Text variant="tiny">From </Text>}
+              <Amount
+                kobo={item.priceKobo}
+                variant="support"
+                color="deepPink"
+                style={styles.price}
+              />
+            </View>
             <Stock item={item} />
           </View>
           {choosing && <Tick role="checkbox" checked={chosen} />}
@@ -100,4 +108,6 @@ export const ItemCard = memo(function ItemCard({
       <ItemTags item={item} />
     </Card>
   );
-});
+}
+
+export const ItemCard = memo(ItemRowCard);

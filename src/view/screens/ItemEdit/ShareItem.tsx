@@ -1,9 +1,6 @@
+import { formatNaira, hasPriceRange } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
-import {
-  priceInWords,
-  selectItemsOnSale,
-  type SellerItem,
-} from '../../../shared/catalogue';
+import { selectItemsOnSale, type SellerItem } from '../../../shared/catalogue';
 import { useDevice } from '../../../shared/context/ServicesContext';
 import { useAppSelector, useMyStore } from '../../../shared/redux/hooks';
 import { Button, IconButton, Notice, Sheet, Text, toast } from '../../elements';
@@ -18,7 +15,10 @@ function ShareChoices({
   const { share, copyText } = useDevice();
   const store = useMyStore();
   const link = `${store.url}/i/${item.id}`;
-  const offer = `${item.name}: ${priceInWords(item)} at ${store.name}`;
+  const price = `${hasPriceRange(item) ? 'from ' : ''}${formatNaira(
+    item.priceKobo,
+  )}`;
+  const offer = `${item.name}: ${price} at ${store.name}`;
   const send = (how: 'whatsApp' | 'sheet'): Promise<void> =>
     share[how](`${offer}\n${link}`).catch(toast.failed).then(onDone);
   return (
