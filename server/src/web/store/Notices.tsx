@@ -1,4 +1,11 @@
-import { formatNaira, type Quote, type Shop } from '@rumfa/contract';
+import {
+  formatNaira,
+  openOrderTitle,
+  protectionNote,
+  shopWords,
+  type Quote,
+  type Shop,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Notice } from '../parts/Notice';
 import type { OpenOrder } from './cookies';
@@ -8,18 +15,10 @@ function OpenOrderNotice({
   purchase,
   here,
 }: OpenOrder & { here: string }): VNode {
-  const { actions, totalKobo, money } = purchase;
+  const { actions } = purchase;
   const payable = actions.includes('pay');
   return (
-    <Notice
-      tone="info"
-      icon="clock"
-      title={
-        payable
-          ? `You have an unpaid order for ${formatNaira(totalKobo)}`
-          : money.title
-      }
-    >
+    <Notice tone="info" icon="clock" title={openOrderTitle(purchase)}>
       <form class="buttons" method="post" action={`/o/${token}/drop`}>
         <a class="button small" href={`/o/${token}`}>
           {payable ? 'Pay for it' : 'See the order'}
@@ -50,7 +49,7 @@ export function ShopNotices({
     <>
       {shop.closedNotice && (
         <Notice tone="waiting" icon="pause" title={shop.closedNotice}>
-          <p>You can look around, but not order just now.</p>
+          <p>{shopWords.closed}</p>
         </Notice>
       )}
       {openOrder && <OpenOrderNotice {...openOrder} here={here} />}
@@ -63,7 +62,7 @@ export function ChangesNotice({
   totalKobo,
 }: Pick<Quote, 'changes' | 'totalKobo'>): VNode | null {
   return changes.length === 0 ? null : (
-    <Notice tone="waiting" icon="alert" title="Changed since you chose it">
+    <Notice tone="waiting" icon="alert" title={shopWords.changed}>
       {changes.map(change => (
         <p>{change}.</p>
       ))}
@@ -81,16 +80,10 @@ export function ProtectionNotice({
 }: {
   isProtected: boolean;
 }): VNode {
-  return isProtected ? (
-    <Notice tone="good" icon="shield" title="Protected by Rumfa">
-      <p>
-        We hold your money until you confirm you received it, or until 72 hours
-        after it is sent.
-      </p>
-    </Notice>
-  ) : (
-    <Notice tone="neutral" icon="info" title="Not protected">
-      <p>Your money goes to the seller without waiting for you to confirm.</p>
+  const { detail, ...look } = protectionNote(isProtected);
+  return (
+    <Notice {...look}>
+      <p>{detail}</p>
     </Notice>
   );
 }

@@ -1,4 +1,11 @@
-import { MAX_LINE_QTY, formatNaira, type ShopItem } from '@rumfa/contract';
+import {
+  MAX_LINE_QTY,
+  formatNaira,
+  hasPriceRange,
+  shopWords,
+  stockWarning,
+  type ShopItem,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Choices } from '../../parts/Choices';
@@ -6,7 +13,6 @@ import { FieldNote, FormErrors, TextArea } from '../../parts/Field';
 import { Icon } from '../../parts/Icon';
 import { pricedChoice } from '../pricedChoice';
 import { shopPath, type Visit } from '../visit';
-import { hasPriceRange, stockWarning } from './itemWording';
 
 export interface ItemFormProps {
   visit: Visit;
@@ -95,11 +101,7 @@ export function ItemForm({ visit, item, form }: ItemFormProps): VNode {
         form={form}
         name="note"
         label="Note for the seller"
-        hint={
-          item.daysToMake
-            ? 'Add your measurements, or how you want it made.'
-            : undefined
-        }
+        hint={item.daysToMake ? shopWords.measurementsHint : undefined}
         rows={2}
         optional
       />

@@ -1,16 +1,20 @@
-import { countOf, type ShopItem } from '@rumfa/contract';
+import {
+  countOf,
+  itemTags,
+  priceLabel,
+  unitsIn,
+  type ShopItem,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
 import { Icon } from '../../parts/Icon';
 import { TopBar } from '../../parts/TopBar';
-import { unitsIn } from '../cart/cartLines';
 import { ChatButton } from '../ChatButton';
 import { LinkPreview, type Preview } from '../LinkPreview';
 import { ProtectionNotice, ShopNotices } from '../Notices';
 import { shopPath, type Visit } from '../visit';
 import { Gallery } from './Gallery';
 import { ItemActions, ItemForm, type ItemFormProps } from './ItemForm';
-import { priceLabel, stockWarning } from './itemWording';
 
 function CartButton({ visit }: { visit: Visit }): VNode {
   const units = unitsIn(visit.cart);
@@ -27,7 +31,6 @@ function CartButton({ visit }: { visit: Visit }): VNode {
 }
 
 function ItemFacts({ item }: { item: ShopItem }): VNode {
-  const warning = stockWarning(item.stock);
   return (
     <div class="card stack item-facts typed">
       <h1>{item.name}</h1>
@@ -35,18 +38,9 @@ function ItemFacts({ item }: { item: ShopItem }): VNode {
         {priceLabel(item)}
       </p>
       <p class="tags">
-        {item.type === 'service' ? (
-          <span class="tag tone-info">Ask for a date at checkout</span>
-        ) : (
-          <span class={`tag tone-${warning ? 'waiting' : 'good'}`}>
-            {warning ?? 'In stock'}
-          </span>
-        )}
-        {item.daysToMake && (
-          <span class="tag tone-info">
-            Made to order in {countOf(item.daysToMake, 'day')}
-          </span>
-        )}
+        {itemTags(item).map(({ label, tone }) => (
+          <span class={`tag tone-${tone}`}>{label}</span>
+        ))}
       </p>
     </div>
   );

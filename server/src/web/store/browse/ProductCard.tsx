@@ -1,16 +1,17 @@
 import {
+  findLine,
   formatNaira,
+  hasPriceRange,
   lineIcons,
   photoSides,
   sizedPhoto,
+  stockWarning,
   type ShopItem,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
-import { findLine } from '../cart/cartLines';
 import { LineForm, Stepper } from '../cart/LineForm';
 import { shopPath, type Visit } from '../visit';
-import { hasPriceRange, stockWarning } from './itemWording';
 
 interface CardProps {
   visit: Visit;

@@ -1,5 +1,7 @@
 import {
   formatNaira,
+  shopWords,
+  unitsIn,
   type Page,
   type Quote,
   type SearchQuery,
@@ -10,7 +12,6 @@ import { Document } from '../../parts/Document';
 import { Headline } from '../../parts/Headline';
 import { Icon } from '../../parts/Icon';
 import { TopBar } from '../../parts/TopBar';
-import { unitsIn } from '../cart/cartLines';
 import { ChatButton } from '../ChatButton';
 import { Footer } from '../Footer';
 import { LinkPreview, type Preview } from '../LinkPreview';
@@ -56,21 +57,14 @@ function SearchForm({ visit, search }: StorePageProps): VNode {
 
 function NoItems({ visit, search: { q, cursor } }: StorePageProps): VNode {
   if (!q && !cursor) {
-    return (
-      <Headline
-        level="h2"
-        icon="stall"
-        title="Nothing on sale yet"
-        detail="This store is still setting up. Look again soon."
-      />
-    );
+    return <Headline level="h2" {...shopWords.noItems} />;
   }
   return (
     <Headline
       level="h2"
       icon="search"
       title={q ? `Nothing matches “${q}”` : 'That was everything'}
-      detail="Search for something else, or look through the whole store."
+      detail={shopWords.searchAgain}
     >
       <a class="button outline" href={shopPath(visit)}>
         See everything

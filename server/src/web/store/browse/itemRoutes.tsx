@@ -1,6 +1,9 @@
 import {
   cartLineSchema,
+  findLine,
   idSchema,
+  priceLabel,
+  shopWords,
   type CartLine,
   type Shop,
   type ShopItem,
@@ -15,7 +18,7 @@ import type { Routes } from '../../../http/app';
 import { conflict, invalid } from '../../../http/refusal';
 import { links } from '../../../links';
 import { blankForm, refusedForm, typedIn, type ByField } from '../../forms';
-import { findLine, packLines, withLine } from '../cart/cartLines';
+import { packLines, withLine } from '../cart/cartLines';
 import { previewImage, type Preview } from '../LinkPreview';
 import { readPricedChoice } from '../pricedChoice';
 import {
@@ -26,7 +29,6 @@ import {
   type Visit,
 } from '../visit';
 import { ItemPage } from './ItemPage';
-import { priceLabel } from './itemWording';
 
 const itemParams = shopParams.extend({ itemId: idSchema });
 
@@ -57,7 +59,7 @@ function chosenLine(item: ShopItem, typed: ByField): CartLine {
   const option = readPricedChoice(typed.option);
   const optionId = item.options.find(({ id }) => id === option.id)?.id;
   if (item.options.length > 0 && !optionId) {
-    throw invalid('Choose one of these', 'option');
+    throw invalid(shopWords.chooseOption, 'option');
   }
   return cartLineSchema.parse({
     itemId: item.id,

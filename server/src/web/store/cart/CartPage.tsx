@@ -1,4 +1,10 @@
-import { formatNaira, lineIcons, totalOf, type Quote } from '@rumfa/contract';
+import {
+  cartFrom,
+  formatNaira,
+  lineIcons,
+  totalOf,
+  type Quote,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
 import { Icon } from '../../parts/Icon';
@@ -6,7 +12,6 @@ import { Thumb } from '../../parts/Thumb';
 import { TopBar } from '../../parts/TopBar';
 import { ChangesNotice, ProtectionNotice, ShopNotices } from '../Notices';
 import { shopPath, type Visit } from '../visit';
-import { cartFrom } from './cartLines';
 import { EmptyCart } from './EmptyCart';
 import { LineForm, Stepper } from './LineForm';
 

@@ -1,11 +1,19 @@
-import { countOf, inLagos, type Quote, type Shop } from '@rumfa/contract';
+import {
+  addressWords,
+  hasBooking,
+  inLagos,
+  shopWords,
+  type DeliveryWay,
+  type Quote,
+  type Shop,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { TextArea, TextField } from '../../parts/Field';
-import { DeliveryChoice, type DeliveryWay } from './DeliveryChoice';
+import { DeliveryChoice } from './DeliveryChoice';
 
 export function ContactCard({ shop, form }: { shop: Shop; form: Form }): VNode {
-  const linkHint = 'We send your order link here.';
+  const linkHint = shopWords.orderLinkHint;
   return (
     <section class="card stack">
       <h2>Your details</h2>
@@ -34,10 +42,6 @@ export function ContactCard({ shop, form }: { shop: Shop; form: Form }): VNode {
   );
 }
 
-export function hasBooking(quote: Quote): boolean {
-  return quote.lines.some(line => line.kind === 'service');
-}
-
 interface FulfilmentCardProps {
   quote: Quote;
   ways: DeliveryWay[];
@@ -61,7 +65,7 @@ export function FulfilmentCard({
           form={form}
           name="bookedFor"
           label="Date and time"
-          hint="Nigerian time. If the seller declines it, you are refunded."
+          hint={shopWords.bookingHint}
           optional
           input={{
             type: 'datetime-local',
@@ -72,15 +76,7 @@ export function FulfilmentCard({
       <TextArea
         form={form}
         name="address"
-        label={serviceOnly ? 'Address or note' : 'Delivery address or note'}
-        hint={
-          serviceOnly
-            ? undefined
-            : `The seller has ${countOf(
-                quote.daysToShip,
-                'day',
-              )} from payment to send it or have it ready.`
-        }
+        {...addressWords(quote)}
         optional={serviceOnly}
       />
     </section>

@@ -1,4 +1,11 @@
-import { formatNaira, type Quote, type Shop } from '@rumfa/contract';
+import {
+  deliveryWays,
+  formatNaira,
+  hasBooking,
+  type DeliveryWay,
+  type Quote,
+  type Shop,
+} from '@rumfa/contract';
 import type { ComponentChildren, VNode } from 'preact';
 import { newToken } from '../../../secrets';
 import type { Form } from '../../forms';
@@ -6,8 +13,8 @@ import { FormErrors } from '../../parts/Field';
 import { OrderLines } from '../../parts/OrderLines';
 import type { OpenOrder } from '../cookies';
 import { ChangesNotice, ProtectionNotice, ShopNotices } from '../Notices';
-import { ContactCard, FulfilmentCard, hasBooking } from './BuyerFields';
-import { chosenWay, deliveryWays, type DeliveryWay } from './DeliveryChoice';
+import { ContactCard, FulfilmentCard } from './BuyerFields';
+import { chosenWay } from './DeliveryChoice';
 import { MethodChoice } from './MethodChoice';
 
 export interface CheckoutFormProps {
@@ -54,7 +61,7 @@ function Bill({ quote, way }: { quote: Quote; way?: DeliveryWay }): VNode {
 
 export function CheckoutForm(props: CheckoutFormProps): VNode {
   const { shop, quote, form, here, children } = props;
-  const ways = quote.fulfilment === 'service' ? [] : deliveryWays(shop);
+  const ways = deliveryWays(shop, quote);
   const way = chosenWay(ways, form);
   const totalKobo = quote.totalKobo + (way?.feeKobo ?? 0);
   return (

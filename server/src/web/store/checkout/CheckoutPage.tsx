@@ -1,9 +1,9 @@
-import type { Quote } from '@rumfa/contract';
+import { cartFrom, type Quote } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Document } from '../../parts/Document';
 import { TopBar } from '../../parts/TopBar';
-import { cartFrom, packLines } from '../cart/cartLines';
+import { packLines } from '../cart/cartLines';
 import { EmptyCart } from '../cart/EmptyCart';
 import { ChangesNotice, ShopNotices } from '../Notices';
 import { shopPath, type Visit } from '../visit';

@@ -1,37 +1,13 @@
-import { formatNaira, type Shop } from '@rumfa/contract';
+import {
+  MOST_DELIVERY_ROWS,
+  feeLabel,
+  type DeliveryWay,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Choices } from '../../parts/Choices';
 import { SelectField } from '../../parts/Field';
 import { pricedChoice, readPricedChoice } from '../pricedChoice';
-
-const MOST_ROWS = 6;
-
-export interface DeliveryWay {
-  id: string;
-  name: string;
-  feeKobo: number;
-  detail?: string;
-}
-
-export function feeLabel(feeKobo: number): string {
-  return feeKobo > 0 ? formatNaira(feeKobo) : 'Free';
-}
-
-export function deliveryWays({
-  deliveryAreas,
-  pickupAddress,
-}: Shop): DeliveryWay[] {
-  if (!pickupAddress) {
-    return deliveryAreas;
-  }
-  // A store that names no areas delivers to whatever address is given.
-  const anywhere = { id: '', name: 'Have it delivered', feeKobo: 0 };
-  return [
-    ...(deliveryAreas.length > 0 ? deliveryAreas : [anywhere]),
-    { id: 'pickup', name: 'Pick it up', feeKobo: 0, detail: pickupAddress },
-  ];
-}
 
 export function chosenWay(
   ways: DeliveryWay[],
@@ -62,7 +38,7 @@ export function DeliveryChoice({
     amount: feeLabel(feeKobo),
     detail,
   }));
-  return choices.length <= MOST_ROWS ? (
+  return choices.length <= MOST_DELIVERY_ROWS ? (
     <Choices {...field} look="rows" choices={choices} />
   ) : (
     <SelectField

@@ -2,6 +2,7 @@ import {
   formatDate,
   formatNaira,
   purchaseStatusLabel,
+  purchaseWords,
   type PurchaseSummary,
 } from '@rumfa/contract';
 import type { ComponentChildren, VNode } from 'preact';
@@ -132,12 +133,7 @@ export function FoundPage({ orders }: { orders: PurchaseSummary[] }): VNode {
         <FoundOrder order={order} />
       ))}
       {orders.length === 0 && (
-        <Headline
-          level="h2"
-          icon="receipt"
-          title="No orders found"
-          detail="You may have ordered with another number or address."
-        >
+        <Headline level="h2" icon="receipt" {...purchaseWords.noneFound}>
           <a class="button" href="/find">
             Try another
           </a>

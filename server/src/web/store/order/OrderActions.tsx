@@ -1,8 +1,13 @@
-import { formatNaira, type Purchase } from '@rumfa/contract';
+import {
+  canOrderAgain,
+  cartFrom,
+  formatNaira,
+  type Purchase,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Icon } from '../../parts/Icon';
-import { cartFrom, packLines } from '../cart/cartLines';
+import { packLines } from '../cart/cartLines';
 import { MethodChoice } from '../checkout/MethodChoice';
 import type { OrderProps } from './OrderStep';
 
@@ -25,9 +30,8 @@ function PayForm({ token, purchase, form }: ActionProps): VNode {
 }
 
 function OrderAgain({ purchase }: { purchase: Purchase }): VNode | null {
-  const { status, lines, store } = purchase;
-  const lapsed = status === 'cancelled' || status === 'expired';
-  return lapsed && lines.every(line => line.kind !== 'custom') ? (
+  const { lines, store } = purchase;
+  return canOrderAgain(purchase) ? (
     <a
       class="button"
       href={`/s/${store.handle}/checkout?buy=${packLines(cartFrom(lines))}`}

@@ -1,3 +1,4 @@
+import { purchaseWords } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
 
@@ -8,10 +9,7 @@ export function OrderLink({ url }: { url: string }): VNode {
       <a class="typed" href={url}>
         {url}
       </a>
-      <p>
-        Keep it to yourself. Whoever has it can confirm this order, so never
-        send it to the seller.
-      </p>
+      <p>{purchaseWords.keepLinkPrivate}</p>
       <button
         type="button"
         class="button small outline scripted"

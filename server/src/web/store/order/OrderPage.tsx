@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import {
+  purchaseFacts,
+  purchaseIcon,
   purchaseStatusLabel,
-  type IconName,
-  type OrderStatus,
   type Purchase,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
@@ -14,27 +14,15 @@ import { Headline } from '../../parts/Headline';
 import { Icon } from '../../parts/Icon';
 import { OrderLines, Total } from '../../parts/OrderLines';
 import { StatusPill } from '../../parts/Pill';
-import { Section } from '../../parts/Section';
+import { Facts, Section } from '../../parts/Section';
 import { Timeline } from '../../parts/Timeline';
 import { TopBar } from '../../parts/TopBar';
 import { ChatButton, type ChatPlace } from '../ChatButton';
 import { Footer } from '../Footer';
 import { OrderActions } from './OrderActions';
-import { OrderFacts } from './OrderFacts';
 import { OrderLink } from './OrderLink';
 import type { OrderProps } from './OrderStep';
 import { Refunds } from './Refunds';
-
-const statusIcons: Record<OrderStatus, IconName> = {
-  awaiting_payment: 'clock',
-  paid: 'check',
-  shipped: 'box',
-  completed: 'check',
-  disputed: 'alert',
-  refunded: 'refund',
-  cancelled: 'close',
-  expired: 'clock',
-};
 
 /** Changes whenever the page has something new to say. */
 function versionOf({
@@ -50,13 +38,12 @@ function versionOf({
 
 function Progress(props: OrderProps & { form: Form }): VNode {
   const { purchase, form } = props;
-  const { money, status, dispute } = purchase;
-  const held = purchase.escrow === 'held' && status !== 'disputed';
+  const { money, dispute } = purchase;
   return (
     <div class="stack">
       <FormErrors form={form} beside={['method']} />
       <div class="card stack">
-        <Headline icon={held ? 'shield' : statusIcons[status]} {...money}>
+        <Headline icon={purchaseIcon(purchase)} {...money}>
           <StatusPill order={purchase} label={purchaseStatusLabel(purchase)} />
         </Headline>
         <Refunds {...props} />
@@ -92,7 +79,7 @@ function Particulars({
         )}
       </Section>
       <Section title="Details">
-        <OrderFacts purchase={purchase} />
+        <Facts rows={purchaseFacts(purchase)} />
         <ChatButton
           look="button outline"
           label="Chat with the seller"

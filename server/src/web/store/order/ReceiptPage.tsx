@@ -1,9 +1,8 @@
-import { formatDate, formatTime, purchaseStatusLabel } from '@rumfa/contract';
+import { purchaseFacts, receiptFacts } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
 import { OrderLines, Total } from '../../parts/OrderLines';
 import { Facts } from '../../parts/Section';
-import { OrderFacts } from './OrderFacts';
 import { OrderStep, type OrderProps } from './OrderStep';
 
 /** Leaves the order's link out, since a receipt may be shown to the seller. */
@@ -12,7 +11,6 @@ export function ReceiptPage({
   ...order
 }: OrderProps & { paidAt: string }): VNode {
   const { purchase } = order;
-  const { name, city } = purchase.store;
   return (
     <OrderStep {...order} title="Receipt">
       <div class="card stack receipt">
@@ -23,19 +21,12 @@ export function ReceiptPage({
             Rumfa
           </span>
         </div>
-        <Facts
-          rows={[
-            ['Order', purchase.ref],
-            ['Seller', `${name}, ${city}`],
-            ['Paid on', `${formatDate(paidAt)}, ${formatTime(paidAt)}`],
-            ['Status', purchaseStatusLabel(purchase)],
-          ]}
-        />
+        <Facts rows={receiptFacts(purchase, paidAt)} />
         <h2 class="label">Items</h2>
         <OrderLines lines={purchase.lines} />
         <Total label="Total paid" kobo={purchase.totalKobo} />
         <h2 class="label">Details</h2>
-        <OrderFacts purchase={purchase} />
+        <Facts rows={purchaseFacts(purchase)} />
       </div>
       <button type="button" class="button scripted" data-print>
         <Icon name="print" />

@@ -1,4 +1,4 @@
-import type { Bank } from '@rumfa/contract';
+import { purchaseWords, type Bank } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { FormErrors, SelectField, TextField } from '../../parts/Field';
@@ -18,11 +18,7 @@ export function RefundAccountPage({
         action={`/o/${order.token}/refund`}
         noValidate
       >
-        <Headline
-          icon="bank"
-          title="Where should your refund go?"
-          detail="It cannot go back the way it came, so we need an account of yours."
-        />
+        <Headline icon="bank" {...purchaseWords.refundAccount} />
         <FormErrors form={form} beside={['bankCode', 'accountNumber']} />
         <SelectField
           form={form}

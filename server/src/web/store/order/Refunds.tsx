@@ -1,4 +1,4 @@
-import type { BuyerRefund } from '@rumfa/contract';
+import { isHeadlineRefund, type BuyerRefund } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Notice } from '../../parts/Notice';
 import type { OrderProps } from './OrderStep';
@@ -8,11 +8,9 @@ function Refund({
   purchase,
   refund,
 }: OrderProps & { refund: BuyerRefund }): VNode {
-  const { refunds, money } = purchase;
-  const isHeadline = refunds.length === 1 && refund.title === money.title;
   return (
     <>
-      {!isHeadline && (
+      {!isHeadlineRefund(purchase, refund) && (
         <Notice tone={refund.tone} icon="refund" title={refund.title}>
           <p>{refund.detail}</p>
         </Notice>

@@ -1,4 +1,8 @@
-import { MAX_EVIDENCE_PHOTOS, formatNaira, photoSides } from '@rumfa/contract';
+import {
+  MAX_EVIDENCE_PHOTOS,
+  photoSides,
+  whatReportingDoes,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { FormErrors, TextArea, TextField } from '../../parts/Field';
@@ -53,12 +57,7 @@ export function ReportPage({
           input={{ type: 'file', accept: 'image/*', multiple: true }}
         />
         <Notice tone="info" icon="shield" title="What happens next">
-          <p>
-            {purchase.escrow === 'held' &&
-              `Your ${formatNaira(purchase.totalKobo)} stays held. `}
-            The seller can answer or refund you. If you don’t agree, Rumfa looks
-            at both sides and decides.
-          </p>
+          <p>{whatReportingDoes(purchase)}</p>
         </Notice>
         <button class="button">Send report</button>
       </form>

@@ -1,4 +1,8 @@
-import { MINUTE_MS, paymentMethodSchema } from '@rumfa/contract';
+import {
+  FIRST_ATTEMPT_MS,
+  paymentMethodSchema,
+  purchaseWords,
+} from '@rumfa/contract';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../../../context';
 import {
@@ -23,13 +27,9 @@ import { OrderPage } from './OrderPage';
 import { PlacedPage } from './PlacedPage';
 import { ReceiptPage } from './ReceiptPage';
 
-// After this, paying starts a new attempt, which claims the stock afresh.
-const FIRST_ATTEMPT_MS = 10 * MINUTE_MS;
 const BUYER_PAGE = /^\/[sp]\/[\w/?=&-]+$/;
 
-const unreached = unavailable(
-  'We could not open the payment page. Your order is saved and nothing was charged. Try again',
-);
+const unreached = unavailable(purchaseWords.paymentPageUnreached);
 
 async function showOrder(
   ctx: Context,
