@@ -93,9 +93,13 @@ test.each([
     'Retry the ₦4,800.00 payout to Far Bank?',
     ['failed', 'success'],
   ],
-  ['Pay by hand', 'Have you paid ₦4,800.00 to Far Bank?', ['failed']],
-])('a failed payout is settled by "%s"', async (link, question, sent) => {
-  const desk = await server.reviewer();
+  ['Record payment', 'Have you paid ₦4,800.00 to Far Bank?', ['failed']],
+  [
+    'Hand back',
+    'Hand the ₦4,800.00 payout to Far Bank back to the processor?',
+    ['failed', 'success'],
+  ],
+])('a failed payout is settled once by "%s"', async (link, question, sent) => {
   const stall = await openStall(
     server,
     { protectDefault: false },
@@ -105,6 +109,16 @@ test.each([
   await server.dev('behaviour', { transfers: 'failed' });
   await server.advance(11 * MINUTES);
   await server.dev('behaviour', { transfers: 'success' });
+  if (link !== 'Retry payout') {
+    const takeOver = 'Take over the ₦4,800.00 payout to Far Bank?';
+    await confirm(
+      await (await server.reviewer()).open('/admin'),
+      'Pay by hand',
+      takeOver,
+    );
+    await server.advance(25 * 60 * MINUTES);
+  }
+  const desk = await server.reviewer();
 
   await confirm(await desk.open('/admin'), link, question, {
     paid: '₦4800.00',

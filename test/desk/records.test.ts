@@ -135,6 +135,11 @@ test('deleting an account erases what reviewers wrote, even while paying it off'
   await confirm(
     await desk.store(stall),
     'Pay by hand',
+    'Take over the ₦4,800.00 payout to Deleted store?',
+  );
+  await confirm(
+    await desk.open('/admin'),
+    'Record payment',
     'Have you paid ₦4,800.00 to Deleted store?',
     {
       paid: '4800',

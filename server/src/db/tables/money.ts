@@ -57,11 +57,12 @@ export type RefundStage =
   | 'settled';
 
 /** An `open` payout still gathers money. From `sending` on, its amount is fixed. */
-export type PayoutStage = 'open' | 'sending' | 'pending' | 'paid' | 'failed';
+type PayoutStage = 'open' | 'sending' | 'pending' | 'paid' | 'failed';
 
 export type PayoutProblem =
   | 'low_balance'
   | 'needs_approval'
+  | 'with_staff'
   | 'refused'
   | 'failed'
   | 'reversed';

@@ -43,10 +43,12 @@ export function waitingForStaff(now: Date): RawBuilder<unknown> {
     where stage = 'open' and amount_kobo > 0 and (problem is not null
       or deletion_requested_at is not null and amount_kobo < ${MIN_PAYOUT_KOBO})
     union all
-    select 'stuck_payout', id::text, null, store_id, amount_kobo, 'NGN',
+    select case problem when 'with_staff' then 'payout_by_hand' else 'stuck_payout' end,
+      id::text, null, store_id, amount_kobo, 'NGN',
       'Transfer ' || provider_ref || case problem
         when 'low_balance' then ' waits for the processor balance to be topped up'
         when 'needs_approval' then ' waits for approval at the processor'
+        when 'with_staff' then ' will not be sent by the processor'
         else ' has had no outcome'
       end,
       created_at, null

@@ -11,6 +11,8 @@ export type StaffAction =
   | 'retryRefund'
   | 'recordRefundByHand'
   | 'retryPayout'
+  | 'takeOverPayout'
+  | 'handBackPayout'
   | 'recordPayoutByHand'
   | 'recordCryptoFunding'
   | 'dismissStrayEvent';
@@ -65,7 +67,13 @@ const guidance = {
     title: 'Payout that cannot be delivered',
     advice:
       'Ask the seller to check their account and try again, or pay it by hand.',
-    actions: ['retryPayout', 'recordPayoutByHand'],
+    actions: ['retryPayout', 'takeOverPayout'],
+  },
+  payout_by_hand: {
+    title: 'Payout that staff took over',
+    advice:
+      "Pay it from the platform's own bank account and record it, or hand it back.",
+    actions: ['recordPayoutByHand', 'handBackPayout'],
   },
   crypto_to_fund: {
     title: 'Crypto order to fund',

@@ -7,7 +7,12 @@ import {
   recordCryptoFunding,
   refundParkedPayment,
 } from '../orders';
-import { recordPayoutByHand, retryPayout } from '../payouts';
+import {
+  handBackPayout,
+  recordPayoutByHand,
+  retryPayout,
+  takeOverPayout,
+} from '../payouts';
 import { recordRefundByHand, retryRefund } from '../refunds';
 import { dismissStrayEvent } from '../webhooks';
 import { setStanding } from './suspension';
@@ -17,7 +22,7 @@ export type DeskAction = StaffAction | 'suspendStore' | 'reinstateStore';
 type Operation = (
   tx: Tx,
   id: string,
-  ruling: { reason: string; paidKobo: number },
+  ruling: { reason: string },
 ) => Promise<void>;
 
 export const operations: Record<DeskAction, Operation> = {
@@ -28,8 +33,9 @@ export const operations: Record<DeskAction, Operation> = {
   retryRefund,
   recordRefundByHand,
   retryPayout,
-  recordPayoutByHand: (tx, id, { paidKobo }) =>
-    recordPayoutByHand(tx, id, paidKobo),
+  takeOverPayout,
+  handBackPayout,
+  recordPayoutByHand,
   recordCryptoFunding,
   dismissStrayEvent,
   suspendStore: (tx, id) => setStanding(tx, id, 'suspended'),

@@ -43,7 +43,7 @@ async function carryOut(tx: Tx, matter: Matter, ruling: Ruling): Promise<void> {
   if (isPaidByHand(action) && paidKobo !== matter.amountKobo) {
     throw invalid('Record this once exactly the amount above is paid', 'paid');
   }
-  await operations[action](tx, id, { reason, paidKobo });
+  await operations[action](tx, id, { reason });
 }
 
 /** Acts and records who, when and why, or does neither. Gives the record's number. */

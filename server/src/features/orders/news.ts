@@ -10,7 +10,7 @@ import {
 import type { BuyerNotice, OrderRow, SellerAlert } from '../timeline';
 
 /** What a step is called in the timeline, and what each side is sent. */
-export interface News {
+interface News {
   title?: string;
   seller?: SellerAlert;
   buyer?: BuyerNotice;

@@ -9,11 +9,7 @@ import {
 import { addToTimeline, announce, tellBuyer, type OrderRow } from '../timeline';
 import { refreshFlags } from './returns';
 
-export type ParkedStage =
-  | 'mismatched'
-  | 'unconfirmed'
-  | 'doubtful'
-  | 'rejected';
+type ParkedStage = 'mismatched' | 'unconfirmed' | 'doubtful' | 'rejected';
 
 export interface ParkedPayment
   extends Pick<PaymentRow, 'receivedKobo' | 'currency'> {

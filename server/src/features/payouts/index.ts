@@ -21,7 +21,13 @@ export {
   takeBackShare,
   type Share,
 } from './shares';
-export { payOutClosingStore, recordPayoutByHand, retryPayout } from './staff';
+export {
+  handBackPayout,
+  payOutClosingStore,
+  recordPayoutByHand,
+  retryPayout,
+  takeOverPayout,
+} from './staff';
 export { payoutNote, type Payee, type PayoutStanding } from './wording';
 
 export const payoutsFeature: Feature = {

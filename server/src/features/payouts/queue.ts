@@ -101,11 +101,10 @@ export async function fixPayout(
   tx: Tx,
   payout: PayoutRow,
   { storeId, available, debt }: StoreBalances,
-  mostKobo = MAX_PAYOUT_KOBO,
 ): Promise<PayoutRow> {
   const repaid = Math.min(available, debt);
   const due = available - repaid;
-  const transfers = Math.max(1, Math.ceil(due / mostKobo));
+  const transfers = Math.max(1, Math.ceil(due / MAX_PAYOUT_KOBO));
   const amountKobo = Math.ceil(due / transfers);
   const payoutId = due > 0 ? payout.id : undefined;
   const reach = transfers > 1 ? repaid + amountKobo : Number.MAX_SAFE_INTEGER;

@@ -40,7 +40,7 @@ function closePayout(ctx: Context, due: PayoutRow): Promise<void> {
       return;
     }
     await (isTooSmall(payout)
-      ? savePayout(tx, payout, { checkAt: null })
+      ? savePayout(tx, payout, { problem: null, checkAt: null })
       : fixPayout(tx, payout, balances));
   });
 }

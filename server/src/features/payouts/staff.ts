@@ -1,6 +1,7 @@
 import type { Tx } from '../../db/transaction';
 import { conflict, type Refusal } from '../../http/refusal';
 import { lockBalances, post, type StoreBalances } from '../ledger';
+import { getStore } from '../stores';
 import {
   fixPayout,
   isTooSmall,
@@ -8,6 +9,7 @@ import {
   savePayout,
   type PayoutRow,
 } from './queue';
+import { stoppageOf } from './wording';
 
 function movedOn(): Refusal {
   return conflict('moved_on', 'That payout no longer needs this');
@@ -16,6 +18,7 @@ function movedOn(): Refusal {
 async function lockUnfinished(
   tx: Tx,
   id: string,
+  handledBy: 'processor' | 'staff',
 ): Promise<{ payout: PayoutRow; balances: StoreBalances }> {
   const found = await tx.db
     .selectFrom('payouts')
@@ -23,7 +26,9 @@ async function lockUnfinished(
     .where('id', '=', id)
     .executeTakeFirstOrThrow(movedOn);
   const { payout, balances } = await lockPayout(tx, found);
-  if (!payout || payout.stage === 'paid' || payout.stage === 'failed') {
+  const handler = payout?.problem === 'with_staff' ? 'staff' : 'processor';
+  const finished = payout?.stage === 'paid' || payout?.stage === 'failed';
+  if (!payout || finished || handler !== handledBy) {
     throw movedOn();
   }
   return { payout, balances };
@@ -31,32 +36,47 @@ async function lockUnfinished(
 
 /** Tries a waiting payout now. A suspension or pause still holds it. */
 export async function retryPayout(tx: Tx, payoutId: string): Promise<void> {
-  const { payout } = await lockUnfinished(tx, payoutId);
+  const { payout } = await lockUnfinished(tx, payoutId, 'processor');
   await savePayout(tx, payout, { checkAt: tx.now });
 }
 
 /**
- * Records that staff paid an open payout from the platform's own bank account.
- * They name the amount, since an open payout can change while they look at it.
+ * Fixes an open payout's amount and keeps it from the processor, so that staff
+ * can pay it from the platform's own bank account without its going twice.
  */
-export async function recordPayoutByHand(
-  tx: Tx,
-  payoutId: string,
-  paidKobo: number,
-): Promise<void> {
-  const { payout, balances } = await lockUnfinished(tx, payoutId);
+export async function takeOverPayout(tx: Tx, payoutId: string): Promise<void> {
+  const { payout, balances } = await lockUnfinished(tx, payoutId, 'processor');
   if (payout.stage !== 'open' || payout.amountKobo === 0) {
     throw movedOn();
   }
-  const fixed = await fixPayout(tx, payout, balances, Infinity);
-  if (fixed.amountKobo !== paidKobo) {
-    throw conflict('amount_changed', 'The amount of that payout has changed');
+  const stoppage = stoppageOf(await getStore(tx, payout.storeId), tx.now);
+  if (stoppage) {
+    throw conflict('not_allowed', "This store's payouts are frozen or paused");
   }
-  const { storeId } = payout;
+  const fixed = await fixPayout(tx, payout, balances);
+  await savePayout(tx, fixed, { problem: 'with_staff', checkAt: null });
+}
+
+/** Staff have paid nothing, so the processor takes it up again. */
+export async function handBackPayout(tx: Tx, payoutId: string): Promise<void> {
+  const { payout } = await lockUnfinished(tx, payoutId, 'staff');
+  await savePayout(tx, payout, { problem: null, checkAt: tx.now });
+}
+
+export async function recordPayoutByHand(
+  tx: Tx,
+  payoutId: string,
+): Promise<void> {
+  const { payout } = await lockUnfinished(tx, payoutId, 'staff');
+  const { storeId, amountKobo } = payout;
   await post(tx, { cause: `paid_by_hand:${payoutId}`, storeId, payoutId }, [
-    ['paying_out', 'costs', paidKobo],
+    ['paying_out', 'costs', amountKobo],
   ]);
-  await savePayout(tx, fixed, { stage: 'paid', sentAt: tx.now, checkAt: null });
+  await savePayout(tx, payout, {
+    stage: 'paid',
+    problem: null,
+    sentAt: tx.now,
+  });
 }
 
 /**
@@ -74,9 +94,10 @@ export async function payOutClosingStore(
     .where('storeId', '=', storeId)
     .where('stage', 'in', ['open', 'sending', 'pending'])
     .execute();
-  const moving = unfinished.filter(
-    payout =>
-      payout.stage !== 'open' || !(payout.problem || isTooSmall(payout)),
+  const moving = unfinished.filter(payout =>
+    payout.stage === 'open'
+      ? !payout.problem && !isTooSmall(payout)
+      : payout.problem !== 'with_staff',
   );
   const open = moving.find(payout => payout.stage === 'open');
   if (open) {

@@ -20,6 +20,7 @@ const problems: Record<PayoutProblem, string> = {
     'Waiting for our payment processor to settle, usually by the next working day. We send it as soon as it does',
   needs_approval:
     'Waiting for Rumfa to approve the transfer. Our staff have been told',
+  with_staff: 'Rumfa staff are paying this to you directly',
   refused: 'Your account could not receive this payout',
   failed: 'Your bank did not accept this payout',
   reversed: 'Your bank sent this payout back',

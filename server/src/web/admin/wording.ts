@@ -41,9 +41,19 @@ export const actionWords: Record<
     offer: 'Retry payout',
     done: 'Retried a payout',
   },
-  recordPayoutByHand: {
+  takeOverPayout: {
     icon: 'bank',
     offer: 'Pay by hand',
+    done: 'Took over a payout',
+  },
+  handBackPayout: {
+    icon: 'refresh',
+    offer: 'Hand back',
+    done: 'Handed a payout back',
+  },
+  recordPayoutByHand: {
+    icon: 'bank',
+    offer: 'Record payment',
     done: 'Paid out by hand',
   },
   recordCryptoFunding: {

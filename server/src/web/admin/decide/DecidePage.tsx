@@ -53,7 +53,7 @@ function Payee({ store }: { store: StoreCard }): VNode {
 }
 
 function Background({ action, order, store }: Matter): VNode | null {
-  if (store && (action === 'retryPayout' || action === 'recordPayoutByHand')) {
+  if (store && action.includes('Payout')) {
     return <Payee store={store} />;
   }
   return (

@@ -58,10 +58,21 @@ export function questionOf(matter: Matter): Question {
       detail: 'It is tried now instead of later, and cannot be paid twice.',
       confirm: 'Retry payout',
     },
+    takeOverPayout: {
+      title: `Take over the ${amount} payout to ${store}?`,
+      detail:
+        'The processor stops trying, so it cannot be paid twice. Pay nothing until you have done this.',
+      confirm: 'Take it over',
+    },
+    handBackPayout: {
+      title: `Hand the ${amount} payout to ${store} back to the processor?`,
+      detail:
+        'It is sent at once, so do this only if nobody has paid it by hand.',
+      confirm: 'Hand back',
+    },
     recordPayoutByHand: {
       title: `Have you paid ${amount} to ${store}?`,
-      detail:
-        'Pay from Rumfa’s own bank account, then record it at once. Until you do, the processor keeps trying too.',
+      detail: 'Pay from Rumfa’s own bank account. This only records it.',
       confirm: 'Record as paid',
     },
     recordCryptoFunding: {

@@ -21,6 +21,7 @@ const taskLooks: Record<StaffTaskKind, [IconName, Tone]> = {
   stuck_payout: ['wallet', 'waiting'],
   stuck_refund: ['refund', 'waiting'],
   failed_payout: ['wallet', 'waiting'],
+  payout_by_hand: ['bank', 'waiting'],
   crypto_to_fund: ['coin', 'info'],
   mismatched_payment: ['bank', 'info'],
   doubtful_payment: ['coin', 'info'],
