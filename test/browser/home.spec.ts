@@ -1,7 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { newPhone } from '../support/market';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { openTab } from './support/actions';
+
+function socketAccepted(page: Page) {
+  return new Promise<void>(resolve =>
+    page.on('websocket', socket =>
+      socket.on(
+        'framereceived',
+        ({ payload }) => String(payload).startsWith('40') && resolve(),
+      ),
+    ),
+  );
+}
 
 test('a store just set up has sold ₦0.00, lists nothing and is shown its first steps', async ({
   market,
@@ -41,13 +53,13 @@ test('a store just set up has sold ₦0.00, lists nothing and is shown its first
 test('a payment shows on Home at once, and its notification opens the order', async ({
   market,
   openApp,
+  page,
 }) => {
   const seller = await market.newSeller();
   const item = await seller.addItem({ protectDefault: true });
-  const page = await openApp(seller);
+  await Promise.all([socketAccepted(page), openApp(seller)]);
   const screen = page.getByRole('main');
   await expect(screen).toContainText('First steps');
-  await page.waitForLoadState('networkidle');
 
   const { ref } = await seller.paidOrder(item);
 
@@ -63,12 +75,11 @@ test('a payment shows on Home at once, and its notification opens the order', as
   ).toBeVisible();
   await expect(screen).not.toContainText('First steps');
 
+  await expect(page.getByRole('button', { name: 'Alerts, 2' })).toBeVisible();
   await phoneOf(page).notification('₦5,000.00').click();
   await expect(screen).toContainText(ref);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(
-    page.getByRole('button', { name: 'Alerts', exact: true }),
-  ).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Alerts, 1' })).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -55,7 +55,10 @@ test('the saved QR image is fit to print and scans as the store link', async ({
   await phone.deny('photos');
   await button('Save QR').click();
   await expect(page.getByRole('dialog')).toContainText('Photo access is off');
-  await button('Open settings').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Settings' })
+    .click();
   expect(await phone.log()).toMatchObject({
     savedImages: [],
     opened: ['app-settings:'],

@@ -66,7 +66,7 @@ export function ShareScreen(): ReactElement {
         visible={denied}
         title="Photo access is off"
         message="Rumfa needs it to save your QR code. Allow it in your phone’s settings, then tap Save QR again. You can still share or copy your link."
-        confirmLabel="Open settings"
+        confirmLabel="Settings"
         onConfirm={links.openSettings}
         onClose={() => setDenied(false)}
       />
