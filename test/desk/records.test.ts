@@ -159,7 +159,7 @@ test('deleting an account erases what reviewers wrote, even while paying it off'
       .selectAll()
       .where('storeId', '=', stall.storeId)
       .execute(),
-  ).toMatchObject([kept, kept]);
+  ).toMatchObject([kept, kept, kept]);
   for (const page of [await desk.order(order), await desk.store(stall)]) {
     expect(page.text).toContain('The reason was erased');
     expect(page.text).not.toMatch(/Test Buyer|Test Stall|TEST ACCOUNT/);
