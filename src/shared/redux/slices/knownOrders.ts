@@ -4,6 +4,7 @@ import {
   isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import {
   orderSearchText,
   orderSearchWords,
@@ -24,8 +25,9 @@ const newestFirst = (a: Order, b: Order): number =>
 function merged(known: Order[], arrived: Order[]): Order[] {
   const byRef = new Map(known.map(order => [order.ref, order]));
   for (const order of arrived) {
-    if (order.updatedAt >= (byRef.get(order.ref)?.updatedAt ?? '')) {
-      byRef.set(order.ref, order);
+    const before = byRef.get(order.ref);
+    if (!before || order.updatedAt >= before.updatedAt) {
+      byRef.set(order.ref, copyWithStructuralSharing(before, order));
     }
   }
   const all = [...byRef.values()].sort(newestFirst);

@@ -54,7 +54,12 @@ export function TotalRow({
   return (
     <View accessible style={layout.facing}>
       <Text variant="cardTitle">{label}</Text>
-      <Amount kobo={kobo} variant="header" color="deepPink" />
+      <Amount
+        kobo={kobo}
+        variant="header"
+        color="deepPink"
+        style={styles.sum}
+      />
     </View>
   );
 }

@@ -67,7 +67,7 @@ export function OrderCard({
   const { lines } = order;
   return (
     <Touchable onPress={onPress} style={styles.card}>
-      <View style={[styles.strip, styles.spread, styles.head]}>
+      <View style={[styles.strip, layout.facing, styles.head]}>
         <Text variant="caption" weight="Bold" color="ink" typed>
           {order.ref}
         </Text>
@@ -91,8 +91,8 @@ export function OrderCard({
             )}
           </View>
         </View>
-        <View style={[layout.wrap, styles.spread]}>
-          <View style={[layout.wrap, layout.shrink]}>
+        <View style={layout.row}>
+          <View style={styles.worth}>
             <Amount
               kobo={order.totalKobo}
               variant="cardTitle"
@@ -148,6 +148,6 @@ const styles = StyleSheet.create({
   },
   head: { backgroundColor: colors.inset, borderBottomWidth: 1 },
   hint: { borderTopWidth: 1 },
-  spread: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  worth: { ...layout.wrap, flex: 1, rowGap: 0 },
   body: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: 10 },
 });

@@ -44,7 +44,9 @@ export const OrderList = memo(
         query={{ ...query, hasNextPage: settled && query.hasNextPage }}
         keyExtractor={refOf}
         renderItem={renderOrder}
-        initialNumToRender={4}
+        initialNumToRender={3}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         skeleton={<OrderBones />}
         empty={
           <NoOrders
