@@ -67,7 +67,6 @@ create index on orders (store_id, status, seq) include (search_text);
 create index on orders (buyer_phone, seq);
 create index on orders (buyer_email, seq) where buyer_email is not null;
 create index on orders (check_at) where check_at is not null;
-create index on orders (store_id, ship_by) where status = 'paid';
 create index on orders (ship_by) where status = 'paid' and reminded;
 create index on orders (store_id, booked_for) where booked_for is not null;
 create index on orders (store_id) where frozen;
