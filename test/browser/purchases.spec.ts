@@ -39,6 +39,7 @@ test('an order is found by code, reported with a photo, and refunded to a bank a
   await choosePhotos(page, 'teal');
   await sheetButton(page, 'Send report').click();
   await expect(orderSummary(page)).toContainText('Disputed');
+  await expect(page.getByText('Found 1 order')).toBeHidden();
   await expect(sheet(page)).toBeHidden();
   await expectAccessible(page);
   expect((await seller.get(`/api/orders/${ref}`)).dispute).toMatchObject({

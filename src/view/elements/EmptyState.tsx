@@ -2,7 +2,11 @@ import { space, type IconName } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QueryView } from '../../shared/redux/keptQueries';
-import { UNREACHABLE, problemOf } from '../../shared/services/apiError';
+import {
+  UNREACHABLE,
+  isRefusal,
+  problemOf,
+} from '../../shared/services/apiError';
 import { Button, type ButtonProps } from './Button';
 import { IconDisc } from './Icon';
 import { Skeleton } from './Skeleton';
@@ -40,12 +44,21 @@ export function EmptyState({
 interface PendingProps {
   query: Omit<QueryView<unknown>, 'data'>;
   skeleton?: ReactNode;
+  /** Shown when the server refuses, since trying again would not help. */
+  missing?: EmptyStateProps;
 }
 
 /** What a query shows until it has data: a skeleton, or why it failed. */
-export function Pending({ query, skeleton }: PendingProps): ReactElement {
+export function Pending({
+  query,
+  skeleton,
+  missing,
+}: PendingProps): ReactElement {
   if (!query.error) {
     return <Skeleton>{skeleton}</Skeleton>;
+  }
+  if (missing && isRefusal(query.error)) {
+    return <EmptyState {...missing} />;
   }
   const { code, message } = problemOf(query.error);
   const offline = code === UNREACHABLE.code;

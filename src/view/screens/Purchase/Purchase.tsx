@@ -5,9 +5,8 @@ import type { ScreenProps } from '../../../constants/routes';
 import { usePurchase } from '../../../shared/buyer';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { api } from '../../../shared/services/api';
-import { isRefusal } from '../../../shared/services/apiError';
 import { useBuyerEvents } from '../../../shared/services/useBuyerEvents';
-import { Card, EmptyState, IconButton, Pending, Screen } from '../../elements';
+import { Card, IconButton, Pending, Screen } from '../../elements';
 import { MethodChoice } from '../../elements/buyer';
 import { DisputeCard, OrderBones, OrderTimeline } from '../../elements/order';
 import { MainActions, hasMainActions } from './MainActions';
@@ -93,19 +92,20 @@ export function PurchaseScreen({
   }
   return (
     <Screen title="Your order">
-      {isRefusal(query.error) ? (
-        <EmptyState
-          icon="receipt"
-          title="We could not find that order"
-          detail="The link may be cut short. You can find the order with the number you ordered with."
-          action={{
+      <Pending
+        query={query}
+        skeleton={<OrderBones />}
+        missing={{
+          icon: 'receipt',
+          title: 'We could not find that order',
+          detail:
+            'The link may be cut short. Find the order with your phone number instead.',
+          action: {
             label: 'My orders',
             onPress: () => navigation.popTo('MyOrders'),
-          }}
-        />
-      ) : (
-        <Pending query={query} skeleton={<OrderBones />} />
-      )}
+          },
+        }}
+      />
     </Screen>
   );
 }

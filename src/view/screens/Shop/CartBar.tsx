@@ -20,7 +20,7 @@ export function CartBar({ handle }: { handle: string }): ReactElement | null {
   const units = unitsIn(lines);
   const totalKobo = totalOf(lines);
   return units === 0 ? null : (
-    <View style={[styles.dock, { marginBottom }]}>
+    <View aria-live="polite" style={[styles.dock, { marginBottom }]}>
       <FadeUp style={styles.gutter}>
         <Touchable
           aria-label={`View cart, ${countOf(units, 'item')}, ${formatNaira(

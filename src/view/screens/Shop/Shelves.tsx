@@ -1,6 +1,12 @@
 import { shopWords, type Shop, type ShopItem } from '@rumfa/contract';
-import { useContext, useMemo, useState, type ReactElement } from 'react';
-import { PixelRatio, View } from 'react-native';
+import {
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { PixelRatio, View, type FlatList } from 'react-native';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { shopApi } from '../../../shared/services/shopService';
 import {
@@ -21,11 +27,10 @@ const NAME_SCROLLS_AWAY_AT = 64;
 /** Widths from which one more column fits. Large text makes a screen count as narrower. */
 const COLUMN_WIDTHS = [0, 240, 600];
 
+type Row = (ShopItem | undefined)[];
+
 /** The last row is padded, so that its cards are as wide as the others. */
-function inRows(
-  items: ShopItem[],
-  columns: number,
-): (ShopItem | undefined)[][] {
+function inRows(items: ShopItem[], columns: number): Row[] {
   return Array.from(
     { length: Math.ceil(items.length / columns) },
     (_row, row) =>
@@ -70,6 +75,7 @@ export function Shelves({
 }: ShelvesProps): ReactElement {
   const { items, query, typed, sought, search } = shelves;
   const dispatch = useAppDispatch();
+  const list = useRef<FlatList<Row>>(null);
   const [columns, setColumns] = useState(2);
   const rows = useMemo(() => items && inRows(items, columns), [columns, items]);
   const paddingBottom = CART_BAR_ROOM + useContext(BottomClearance);
@@ -82,6 +88,7 @@ export function Shelves({
 
   return (
     <PagedList
+      ref={list}
       rows={rows}
       query={{ ...query, refetch }}
       keyExtractor={row => row[0]?.id ?? ''}
@@ -97,7 +104,8 @@ export function Shelves({
       initialNumToRender={3}
       ListHeaderComponent={
         <View style={layout.stack}>
-          <ShopHero shop={shop} />
+          {/* Searching puts the hero away, so that results show above the keyboard. */}
+          {typed ? <View /> : <ShopHero shop={shop} />}
           <View style={styles.gutter}>
             <ShopNotices shop={shop} />
             <UnansweredNotice handle={shop.handle} />
@@ -105,7 +113,10 @@ export function Shelves({
               <SearchField
                 label="Search this store"
                 value={typed}
-                onChange={search}
+                onChange={text => {
+                  search(text);
+                  list.current?.scrollToOffset({ offset: 0, animated: false });
+                }}
               />
             )}
           </View>

@@ -3,8 +3,7 @@ import type { ScreenProps } from '../../../constants/routes';
 import { shopVisited, useShop, type Choice } from '../../../shared/buyer';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectStore } from '../../../shared/redux/slices/session';
-import { isRefusal } from '../../../shared/services/apiError';
-import { EmptyState, IconButton, Pending, Screen } from '../../elements';
+import { IconButton, Pending, Screen } from '../../elements';
 import { CartBar } from './CartBar';
 import { ProductBones } from './ProductCard';
 import { OpenedItem } from './OpenedItem';
@@ -31,28 +30,30 @@ function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactElement {
   if (!shop) {
     return (
       <Screen title="Store">
-        {isRefusal(query.error) ? (
-          <EmptyState
-            icon="stall"
-            title="We could not find that store"
-            detail="Its link may have changed. Ask the seller for the new one."
-            action={{
+        <Pending
+          query={query}
+          skeleton={<ProductBones />}
+          missing={{
+            icon: 'stall',
+            title: 'We could not find that store',
+            detail:
+              'Its link may have changed. Ask the seller for the new one.',
+            action: {
               label: 'Find a store',
               onPress: () => navigation.popTo('FindShop'),
-            }}
-          />
-        ) : (
-          <Pending query={query} skeleton={<ProductBones />} />
-        )}
+            },
+          }}
+        />
       </Screen>
     );
   }
+  const named = pastHero || shelves.typed !== '';
   return (
     <Screen
       fixed
       onHero
-      title={pastHero ? shop.name : 'Store'}
-      typedTitle={pastHero}
+      title={named ? shop.name : 'Store'}
+      typedTitle={named}
       subtitle={isOwn ? 'As buyers see it' : undefined}
       actions={
         <>

@@ -17,7 +17,7 @@ import {
   type Choice,
 } from '../../../shared/buyer';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { toast, useSchemaForm, type SchemaForm } from '../../elements';
+import { useSchemaForm, type SchemaForm } from '../../elements';
 
 const choiceSchema: z.ZodType<Choice, Choice> = z.object({
   optionId: z.string().nullable(),
@@ -65,7 +65,6 @@ export function useChoosing(
         dispatch(lineSet({ handle, line: addedTo(cart, line) }));
         form.reset(UNCHOSEN);
         onClose();
-        toast.done('Added to your cart');
       }
     },
   );
