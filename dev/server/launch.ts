@@ -6,6 +6,7 @@ import {
   readEnvironment,
   urlSetting,
 } from '../../server/src/settingKinds';
+import { cannotUseDatabase } from '../../server/src/startErrors';
 import { devDatabaseUrl, ensureDatabase } from './database';
 import { holdVisitors, seedDemo } from './demo';
 import { startDevServer, type DevServer } from './devServer';
@@ -26,14 +27,7 @@ const devGroup = z.object({
 
 async function reachDatabase(): Promise<string> {
   const databaseUrl = devDatabaseUrl();
-  await ensureDatabase(databaseUrl).catch((error: NodeJS.ErrnoException) => {
-    const { host, pathname } = new URL(databaseUrl);
-    throw new StartError(
-      `Cannot use PostgreSQL at ${host}${pathname} (${
-        error.message || error.code
-      }). ` + 'Start it, or set DATABASE_URL to a database that you can reach.',
-    );
-  });
+  await ensureDatabase(databaseUrl).catch(cannotUseDatabase(databaseUrl));
   return databaseUrl;
 }
 

@@ -1,7 +1,7 @@
-import { Logger, run, type Task } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Context } from './context';
 import type { Feature, Sweep } from './feature';
+import { abandonedJobs, runJobs } from './jobQueue';
 
 export interface Background {
   /** Runs every sweep to its end now, and says how many rows they moved. */
@@ -9,36 +9,18 @@ export interface Background {
   stop(): Promise<void>;
 }
 
-const JOBS_AT_ONCE = 4;
-
-function taskListOf(ctx: Context, features: Feature[]): Record<string, Task> {
-  return Object.fromEntries(
-    features
-      .flatMap(feature => feature.jobs ?? [])
-      .map(job => [job.name, (payload: unknown) => job.run(ctx, payload)]),
-  );
-}
-
 export async function startBackground(
   ctx: Context,
   pool: Pool,
   features: Feature[],
 ): Promise<Background> {
-  const worker = await run({
-    pgPool: pool,
-    taskList: taskListOf(ctx, features),
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    // Its log details hold job payloads, and those hold order links.
-    logger: new Logger(() => (level, message) => {
-      if (level === 'error' || level === 'warning') {
-        ctx.log.warn(message);
-      }
-    }),
-  });
+  const jobs = features.flatMap(feature => feature.jobs ?? []);
+  const worker = await runJobs(ctx, pool, jobs);
 
-  const sweeps = features.flatMap(feature => feature.sweeps ?? []);
+  const sweeps = [
+    abandonedJobs,
+    ...features.flatMap(feature => feature.sweeps ?? []),
+  ];
   const running = new Map<Sweep, Promise<unknown>>();
   let stopping = false;
 

@@ -5,6 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import { Server } from 'socket.io';
 import type { Context } from './context';
+import type { RelayPools } from './db/connection';
 import type { Feature } from './feature';
 
 /** Clients only listen: everything they do goes through HTTP. */
@@ -19,16 +20,28 @@ export const rooms = {
 
 export function openSockets(
   http: HttpServer,
-  pool: Pool,
+  { listening, publishing }: RelayPools,
   log: FastifyBaseLogger,
 ): Sockets {
-  return new Server(http, {
+  // The adapter connects in order to listen, and queries in order to publish.
+  const pool = {
+    connect: listening.connect.bind(listening),
+    query: publishing.query.bind(publishing),
+  } as Pool;
+  const sockets: Sockets = new Server(http, {
     serveClient: false,
     maxHttpBufferSize: 4096,
     adapter: createAdapter(pool, {
       errorHandler: err => log.warn({ err }, 'socket relay failed'),
     }),
   });
+  listening.on('connect', listener => {
+    // The adapter never gives a lost connection back.
+    listener.once('end', () => listener.release(true));
+    // Events were missed while nothing listened. Clients catch up on reconnecting.
+    sockets.of('/').sockets.forEach(socket => socket.conn.close());
+  });
+  return sockets;
 }
 
 /** Puts each socket in the rooms its handshake earns, or turns it away. */

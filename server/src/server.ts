@@ -8,6 +8,7 @@ import { requireSeller } from './features/accounts';
 import type { Gateways } from './gateways';
 import { createHttpApp, type Routes } from './http/app';
 import { admitSockets, openSockets } from './realtime';
+import { cannotUseDatabase } from './startErrors';
 import { webFeatures, type Assets } from './web';
 
 export interface ServerParts {
@@ -44,12 +45,13 @@ async function addRoutes(
 export async function buildServer(parts: ServerParts): Promise<RumfaServer> {
   const { settings, gateways, clock } = parts;
   const app = await createHttpApp(settings);
-  const { db, pool, relayPool } = openDatabase(settings.databaseUrl, err =>
+  const { db, pool, relay } = openDatabase(settings.databaseUrl, err =>
     app.log.warn({ err }, 'database connection lost'),
   );
+  await pool.query('select 1').catch(cannotUseDatabase(settings.databaseUrl));
   await migrate(db, pool);
 
-  const sockets = openSockets(app.server, relayPool, app.log);
+  const sockets = openSockets(app.server, relay, app.log);
   const ctx: Context = { db, clock, settings, gateways, sockets, log: app.log };
   const features = [...productFeatures, ...webFeatures(parts.assets)];
 
@@ -67,7 +69,9 @@ export async function buildServer(parts: ServerParts): Promise<RumfaServer> {
   app.addHook('onClose', async () => {
     await background.stop();
     await sockets.of('/').adapter.close();
-    await Promise.all([pool.end(), relayPool.end()]);
+    await Promise.all(
+      [pool, relay.listening, relay.publishing].map(one => one.end()),
+    );
   });
   return { app, ctx, background };
 }

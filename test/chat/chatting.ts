@@ -54,7 +54,13 @@ export async function listen(market: Market, auth: object) {
   await connect();
   const heard = (name: string) =>
     events.filter(([event]) => event === name).map(([, payload]) => payload);
-  return { events, heard, connect, disconnect: () => socket.disconnect() };
+  return {
+    events,
+    heard,
+    connect,
+    isConnected: () => socket.connected,
+    disconnect: () => socket.disconnect(),
+  };
 }
 
 export const authorsOf = (messages: any[]) => messages.map(one => one.author);

@@ -11,10 +11,14 @@ import type { Database } from './tables';
 /** The pool, or a transaction on it. */
 export type Db = Kysely<Database>;
 
+/** One connection each, so socket events cannot overtake each other. */
+export interface RelayPools {
+  listening: pg.Pool;
+  publishing: pg.Pool;
+}
+
 // The job queue keeps one of these for listening.
 const POOL_SIZE = 13;
-// One listens and one publishes, so socket events cannot overtake each other.
-const RELAY_POOL_SIZE = 2;
 const MAX_PREPARED_STATEMENTS = 600;
 const MAX_PREPARED_LENGTH = 8000;
 
@@ -57,13 +61,17 @@ function preparing(pool: pg.Pool): PostgresPool {
 export function openDatabase(
   connectionString: string,
   onConnectionLost: (error: Error) => void,
-): { db: Db; pool: pg.Pool; relayPool: pg.Pool } {
+): { db: Db; pool: pg.Pool; relay: RelayPools } {
   const openPool = (max: number): pg.Pool =>
     new pg.Pool({
       connectionString,
       max,
       idleTimeoutMillis: 5 * 60_000,
       connectionTimeoutMillis: 30_000,
+      // A link that dies silently must leave no deaf listener and no locked row.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 30_000,
+      idle_in_transaction_session_timeout: 60_000,
     })
       .on('error', onConnectionLost)
       .on('connect', client => client.on('error', onConnectionLost));
@@ -72,7 +80,8 @@ export function openDatabase(
     dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, pool, relayPool: openPool(RELAY_POOL_SIZE) };
+  const relay = { listening: openPool(1), publishing: openPool(1) };
+  return { db, pool, relay };
 }
 
 /** Whether the database refused a write because of the named constraint. */
