@@ -1,16 +1,39 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { runUntilSignalled } from './lifetime';
+import { serveMetrics } from './metrics';
 import { buildServer } from './server';
 import { readConfiguration } from './settings';
+import { cannotUse } from './startErrors';
 import { loadAssets } from './web';
 
+function preparePhotoFolder(folder: string): Promise<void> {
+  return mkdir(folder, { recursive: true })
+    .then(() => access(folder, constants.W_OK))
+    .catch(cannotUse('the photo folder', 'Set PHOTO_FOLDER to another.'));
+}
+
 await runUntilSignalled(async () => {
-  const { address, settings, gateways } = readConfiguration(process.env);
+  const { address, metricsAddress, photoFolder, settings, gateways } =
+    readConfiguration(process.env);
+  if (photoFolder) {
+    await preparePhotoFolder(photoFolder);
+  }
   const { app } = await buildServer({
     settings,
     gateways,
     clock: { now: () => new Date() },
     assets: await loadAssets(),
+    async extend(routes, ctx) {
+      if (metricsAddress) {
+        await serveMetrics(routes, ctx, metricsAddress).catch(
+          cannotUse('that address', 'Check METRICS_HOST and METRICS_PORT.'),
+        );
+      }
+    },
   });
-  await app.listen(address);
+  await app.ready();
+  await app
+    .listen(address)
+    .catch(cannotUse('that address', 'Check HOST and PORT.'));
   return { close: () => app.close() };
 });

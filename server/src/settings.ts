@@ -1,3 +1,5 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { z } from 'zod';
 import type { Settings } from './context';
 import type { Gateways } from './gateways';
@@ -23,8 +25,16 @@ import {
   type Variables,
 } from './settingKinds';
 
+interface Address {
+  host: string;
+  port: number;
+}
+
 interface Configuration {
-  address: { host: string; port: number };
+  address: Address;
+  metricsAddress: Address | null;
+  /** Null when photos go to an S3 store. */
+  photoFolder: string | null;
   settings: Settings;
   gateways: Gateways;
 }
@@ -35,6 +45,8 @@ const required = z.string('is not set');
 const serverGroup = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: countSetting(65_535).optional(),
   DATABASE_URL: textSetting(
     /^postgres(ql)?:\/\//,
     'must be an address like postgres://user:password@host/rumfa',
@@ -106,15 +118,19 @@ const s3Group = optionalGroup({
   S3_SECRET_ACCESS_KEY: required,
 });
 
-// No default: a folder inside the release would be lost at the next one.
-const diskGroup = z.object({
-  PHOTO_FOLDER: z.string('is not set, and neither is an S3 store'),
-});
+/** The default is outside the release, so that an upgrade loses nothing. */
+function photoFolderIn(given: Variables): string {
+  return given.PHOTO_FOLDER ?? join(homedir(), 'rumfa-photos');
+}
 
 function readServer(given: Variables): Omit<Configuration, 'gateways'> {
   const env = serverGroup.parse(given);
   return {
     address: { host: env.HOST, port: env.PORT },
+    metricsAddress: env.METRICS_PORT
+      ? { host: env.METRICS_HOST, port: env.METRICS_PORT }
+      : null,
+    photoFolder: given.S3_ENDPOINT ? null : photoFolderIn(given),
     settings: {
       databaseUrl: env.DATABASE_URL,
       publicUrl: env.PUBLIC_URL,
@@ -179,7 +195,7 @@ const gatewayReaders: {
           accessKeyId: env.S3_ACCESS_KEY_ID,
           secretAccessKey: env.S3_SECRET_ACCESS_KEY,
         })
-      : createDiskStorage(diskGroup.parse(given).PHOTO_FOLDER);
+      : createDiskStorage(photoFolderIn(given));
   },
   channels: channelGatewaysFrom,
 };

@@ -8,5 +8,4 @@ export const leastSettings = {
   PAYSTACK_SECRET_KEY: `sk_test_${'0'.repeat(40)}`,
   SMTP_URL: 'smtps://rumfa:password@mail.example.com',
   MAIL_FROM: 'Rumfa <orders@example.com>',
-  PHOTO_FOLDER: 'photos',
 };
