@@ -13,6 +13,7 @@ import { lineSchema, paragraphSchema } from './text';
 
 export const LOW_STOCK = 3;
 export const MAX_STOCK = 1_000_000;
+export const MAX_STORE_ITEMS = 20_000;
 export const MAX_ITEM_PHOTOS = 6;
 export const MAX_ITEM_OPTIONS = 30;
 

@@ -63,10 +63,15 @@ export async function sendHttpCall(call: HttpCall): Promise<HttpReply> {
   }
 }
 
+/** PostgreSQL can hold neither a NUL nor half an emoji. */
+function storable(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/[\0\p{Cs}]/gu, '') : value;
+}
+
 /** Undefined when the bytes are not JSON, as with a proxy's error page. */
 export function jsonIn(bytes: Buffer): unknown {
   try {
-    return JSON.parse(bytes.toString());
+    return JSON.parse(bytes.toString(), storable);
   } catch {
     return undefined;
   }

@@ -15,6 +15,7 @@ import { checkChanges } from './changeChecks';
 import { once } from './once';
 import { presentItem } from './present';
 import { findItems, lockItems } from './records';
+import { requireRoom } from './room';
 import { saveItems } from './saving';
 import { getItem } from './sellerItems';
 import { alertIfFallenLow } from './stock';
@@ -45,6 +46,7 @@ export function createItem(
 ): Promise<Item> {
   return inTransaction(ctx, async tx => {
     if (!(await isIdTaken(tx, fields.id))) {
+      await requireRoom(tx, storeId, 1);
       const photoIds = await photoIdsOf(tx, photos, { sellerId }, 'photos');
       await saveItems(tx, storeId, [
         settleItem({ ...fields, photoIds, deletedAt: null }),

@@ -4,6 +4,7 @@ import { addEditingRoutes, addReadingRoutes, addShopRoutes } from './routes';
 
 export { catalogueVersion } from './changeFeed';
 export { findItems, lockItems, type ItemRecord } from './records';
+export { requireRoom } from './room';
 export { catalogueChanged, saveItems, type ItemDraft } from './saving';
 export { listItems } from './sellerItems';
 export { getShopItem, listActiveItems, listShopItems } from './shop';

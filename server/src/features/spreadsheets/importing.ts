@@ -5,7 +5,13 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { countUse } from '../../http/rateLimits';
-import { findItems, lockItems, saveItems, type ItemDraft } from '../catalogue';
+import {
+  findItems,
+  lockItems,
+  requireRoom,
+  saveItems,
+  type ItemDraft,
+} from '../catalogue';
 import { countKept, draftOf, type ItemImport } from './drafting';
 import { groupRows } from './matching';
 import { problemsOf } from './problems';
@@ -103,6 +109,7 @@ async function importRows(
     planned.filter(item => item.outcome === outcome).map(item => item.draft);
   const created = draftsOf('created');
   const updated = draftsOf('updated');
+  await requireRoom(tx, storeId, created.length);
   if (!query.preview) {
     // Lists show the newest first, so this keeps the file's order.
     await saveItems(tx, storeId, [...created.toReversed(), ...updated]);

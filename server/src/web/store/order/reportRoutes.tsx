@@ -1,4 +1,7 @@
-import multipart, { type MultipartFile } from '@fastify/multipart';
+import multipart, {
+  type Multipart,
+  type MultipartFile,
+} from '@fastify/multipart';
 import {
   MAX_EVIDENCE_PHOTOS,
   MAX_PHOTO_BYTES,
@@ -14,6 +17,7 @@ import { blankForm, refusedForm } from '../../forms';
 import { byToken } from '../paths';
 import { ReportPage } from './ReportPage';
 
+const MAX_REPORT_BYTES = 100 * 1024 * 1024;
 const uploadLimits = {
   fileSize: MAX_PHOTO_BYTES,
   fieldSize: 64 * 1024,
@@ -27,6 +31,10 @@ interface SentReport {
   photoFault?: string;
 }
 
+function cutShort(): never {
+  throw invalid('Your report did not arrive whole. Go back and send it again');
+}
+
 async function savePhoto(
   ctx: Context,
   token: string,
@@ -37,11 +45,22 @@ async function savePhoto(
     part.file.resume();
     throw invalid(`Add at most ${MAX_EVIDENCE_PHOTOS} photos`);
   }
-  const bytes = await part.toBuffer();
+  const bytes = await part.toBuffer().catch(cutShort);
   if (part.file.truncated) {
     throw invalid(`Choose a photo under ${MAX_PHOTO_BYTES / 2 ** 20} MB`);
   }
   return (await saveBuyerEvidence(ctx, token, bytes)).url;
+}
+
+async function* partsOf(request: FastifyRequest): AsyncIterable<Multipart> {
+  if (Number(request.headers['content-length']) > MAX_REPORT_BYTES) {
+    throw new Refusal(413, 'too_large', 'Those photos are too large to send');
+  }
+  try {
+    yield* request.parts();
+  } catch {
+    cutShort();
+  }
 }
 
 /** Reads to the form's end, so that one bad photo loses nothing else. */
@@ -51,7 +70,7 @@ async function readReport(
   request: FastifyRequest,
 ): Promise<SentReport> {
   const sent: SentReport = { reason: '', photos: [] };
-  for await (const part of request.parts()) {
+  for await (const part of partsOf(request)) {
     if (part.type === 'field') {
       if (part.fieldname === 'kept') {
         sent.photos.push(String(part.value));
