@@ -1,4 +1,4 @@
-import { formatNaira, type Message } from '@rumfa/contract';
+import { formatNaira, splitOwnLinks, type Message } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
 import { Thumb } from '../../parts/Thumb';
@@ -22,7 +22,11 @@ export function Bubble({ message }: { message: Message }): VNode {
         {author === 'assistant' && <Icon name="assistant" />}
         {authorNames[author]}
       </b>
-      <p class="written">{withOwnLinks(body)}</p>
+      <p class="written">
+        {splitOwnLinks(body, location.origin).map(({ text, isLink }) =>
+          isLink ? <a href={text}>{text}</a> : text,
+        )}
+      </p>
       {items.map(item => (
         <a class="item-card" key={item.id} href={item.url}>
           <Thumb url={item.photoUrl} />
@@ -35,17 +39,4 @@ export function Bubble({ message }: { message: Message }): VNode {
       <time dateTime={createdAt}>{sentAt.format(new Date(createdAt))}</time>
     </div>
   );
-}
-
-/** Only Rumfa's addresses, such as a pay link, can be tapped. */
-function withOwnLinks(body: string): (string | VNode)[] {
-  return body
-    .split(/(https?:\/\/\S*[\w-])/)
-    .map(piece =>
-      piece.startsWith(`${location.origin}/`) ? (
-        <a href={piece}>{piece}</a>
-      ) : (
-        piece
-      ),
-    );
 }

@@ -1,3 +1,4 @@
+import { chatModeWords } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { useEffect, useMemo, useRef, useState } from 'preact/hooks';
 import { Icon } from '../../parts/Icon';
@@ -6,18 +7,6 @@ import { Bubble } from './Bubble';
 import { ChatHead } from './ChatHead';
 import { Composer } from './Composer';
 import { ThreadLink, unopenedThread } from './ThreadLink';
-
-const modeWords = {
-  assistant: {
-    status: 'Assistant active',
-    invitation:
-      'Ask about prices or what is in stock. The assistant answers at once, and passes anything else to the seller.',
-  },
-  seller: {
-    status: 'The seller replies here',
-    invitation: 'Write to the seller. Their reply shows here.',
-  },
-};
 
 interface ThreadProps {
   place: ChatPlace;
@@ -37,7 +26,7 @@ export function Thread({ place, token, onToken }: ThreadProps): VNode {
     }
   }, [line, onToken]);
 
-  const words = mode && modeWords[mode];
+  const words = mode && chatModeWords[mode];
   const [first] = messages;
   return (
     <>

@@ -1,5 +1,7 @@
 import {
-  caughtUpTo,
+  earlierQuery,
+  hasGap,
+  loadMissed,
   mergeMessages,
   type BuyerChat,
   type ChatMode,
@@ -64,8 +66,10 @@ export class ThreadLink {
   }
 
   loadEarlier(): void {
-    const [first] = this.state.messages;
-    this.load(`direction=back&cursor=${first?.position}`).catch(this.reconnect);
+    const query = earlierQuery(this.state.messages);
+    if (query) {
+      this.load(query).catch(this.reconnect);
+    }
   }
 
   close(): void {
@@ -84,28 +88,15 @@ export class ThreadLink {
   private receive(arrived: Message[]): void {
     const messages = mergeMessages(this.state.messages, arrived);
     this.update({ messages });
-    if (caughtUpTo(messages) !== messages[messages.length - 1]?.position) {
+    if (hasGap(messages)) {
       void this.catchUp();
     }
   }
 
   private async load(query: string): Promise<string | null> {
-    const page = await callApi<Page<Message>>(
-      `${this.path}/messages?limit=50&${query}`,
-    );
+    const page = await callApi<Page<Message>>(`${this.path}/messages?${query}`);
     this.update({ messages: mergeMessages(this.state.messages, page.data) });
     return page.nextCursor;
-  }
-
-  private async loadMissed(): Promise<void> {
-    if (this.state.messages.length === 0) {
-      await this.load('direction=back');
-      return;
-    }
-    let cursor: string | null = String(caughtUpTo(this.state.messages));
-    while (cursor) {
-      cursor = await this.load(`cursor=${cursor}`);
-    }
   }
 
   private reconnectLater(): void {
@@ -121,7 +112,7 @@ export class ThreadLink {
     try {
       const [{ mode }] = await Promise.all([
         callApi<BuyerChat>(this.path),
-        this.loadMissed(),
+        loadMissed(this.state.messages, query => this.load(query)),
       ]);
       this.retries = 0;
       this.update({ mode, line: this.socket.connected ? 'live' : 'offline' });
