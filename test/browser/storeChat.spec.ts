@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Page, WebSocketRoute } from '@playwright/test';
-import type { TestSeller } from '../support/market';
+import { replyInLatestChat as reply } from '../support/chats';
 import { itemPath } from '../web/shopping';
 import { expect, expectAccessible, test } from './fixtures';
+import { messageBox, startChat } from './support/chat';
 
-const messageBox = (page: Page) =>
-  page.getByRole('textbox', { name: 'Message' });
 const bodies = (page: Page) => page.locator('.bubble > p');
 
 async function openChat(page: Page) {
@@ -13,22 +11,9 @@ async function openChat(page: Page) {
   await page.getByRole('button', { name: 'Chat with the store' }).click();
 }
 
-async function startChat(page: Page, phone = '0803 123 4567') {
-  await page.getByLabel('Phone number').fill(phone);
-  await page.getByRole('button', { name: 'Start chat' }).click();
-}
-
 async function say(page: Page, body: string) {
   await messageBox(page).fill(body);
   await messageBox(page).press('Enter');
-}
-
-async function reply(seller: TestSeller, body: string) {
-  const [{ id }] = (await seller.get('/api/conversations')).data;
-  await seller.post(`/api/conversations/${id}/messages`, {
-    id: randomUUID(),
-    body,
-  });
 }
 
 test('chat loads when opened, and the assistant answers until the seller joins', async ({

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     borderColor: colors.disabled,
     backgroundColor: colors.inset,
   },
-  off: { color: colors.grey, borderColor: colors.line },
+  off: { borderStyle: 'dashed' },
 });

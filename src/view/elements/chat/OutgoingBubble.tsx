@@ -37,8 +37,11 @@ export function OutgoingBubble({
       <Text typed selectable>
         {message.body}
       </Text>
-      <Text variant="caption" color="red" role="alert">
-        Not sent. {problem}
+      <Text variant="caption" role="alert">
+        <Text variant="caption" weight="Bold" color="red">
+          Not sent.
+        </Text>{' '}
+        {problem}
       </Text>
       <View style={[layout.wrap, styles.atEnd]}>
         <Button

@@ -9,6 +9,7 @@ import { useBuyerChatQuery } from '../../../shared/services/chatService';
 import { useBuyerEvents } from '../../../shared/services/useBuyerEvents';
 import { EmptyState, Screen } from '../../elements';
 import { Composer, MessageList } from '../../elements/chat';
+import { AskingAbout } from './AskingAbout';
 
 function useLiveChat(opened: OpenedChat): void {
   const { chatToken } = opened;
@@ -45,7 +46,15 @@ export function BuyerThread({
       typedTitle
       title={opened.storeName}
       subtitle={status}
-      footer={<Composer chat={chat} itemId={itemId} />}
+      footer={
+        <>
+          {/* Only the assistant is told the item; the seller is not. */}
+          {itemId !== undefined && opened.mode === 'assistant' && (
+            <AskingAbout handle={opened.storeHandle} itemId={itemId} />
+          )}
+          <Composer chat={chat} itemId={itemId} />
+        </>
+      }
     >
       <MessageList
         chat={chat}

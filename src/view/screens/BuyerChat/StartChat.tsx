@@ -1,6 +1,15 @@
-import { newChatSchema } from '@rumfa/contract';
+import { formatPhone, newChatSchema } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import { useOnline } from '../../../shared/redux/hooks';
+import {
+  detailsTyped,
+  selectBuyerDetails,
+  useShop,
+} from '../../../shared/buyer';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useOnline,
+} from '../../../shared/redux/hooks';
 import { useStartChatMutation } from '../../../shared/services/chatService';
 import {
   Button,
@@ -16,12 +25,17 @@ import {
 export function StartChat({ handle }: { handle: string }): ReactElement {
   const online = useOnline();
   const [start] = useStartChatMutation();
-  const form = useSchemaForm(newChatSchema, { buyerPhone: '' }, values =>
-    start({ handle, ...values }).unwrap(),
-  );
+  const dispatch = useAppDispatch();
+  const shop = useShop(handle).data;
+  const { buyerPhone } = useAppSelector(selectBuyerDetails);
+  const form = useSchemaForm(newChatSchema, { buyerPhone }, async values => {
+    await start({ handle, ...values }).unwrap();
+    dispatch(detailsTyped({ buyerPhone: formatPhone(values.buyerPhone) }));
+  });
   return (
     <Screen
-      title="Chat"
+      typedTitle
+      title={shop?.name ?? 'Chat'}
       footer={
         <>
           <FormProblem form={form} />

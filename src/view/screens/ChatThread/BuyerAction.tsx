@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@rumfa/contract';
 import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../../constants/routes';
 import { useDevice } from '../../../shared/context/ServicesContext';
 import { IconButton, toast } from '../../elements';
 
@@ -10,15 +11,23 @@ export function BuyerAction({
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'ChatThread'>['navigation']>();
   const { links } = useDevice();
+
+  function openOrder(ref: string): void {
+    const before = navigation.getState().routes.at(-2);
+    if (before?.params && 'ref' in before.params && before.params.ref === ref) {
+      navigation.goBack();
+    } else {
+      navigation.navigate('OrderDetail', { ref });
+    }
+  }
+
   return orderRef ? (
     <IconButton
       icon="receipt"
       label="Open the order"
-      onPress={() =>
-        navigation.navigate('OrderDetail', { ref: orderRef }, { pop: true })
-      }
+      onPress={() => openOrder(orderRef)}
     />
   ) : (
     <IconButton

@@ -1,5 +1,5 @@
 import type { Conversation } from '@rumfa/contract';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
 import { sellerChat } from '../../../shared/chat';
 import { buyerOf, standingOf } from '../../../shared/chat/wording';
@@ -52,6 +52,7 @@ function OpenThread({
 }
 
 export function ChatThreadScreen({
+  navigation,
   route: { params },
 }: ScreenProps<'ChatThread'>): ReactElement {
   const query = useConversationQuery(params);
@@ -63,6 +64,15 @@ export function ChatThreadScreen({
     ),
   );
   const conversation = known ?? query.currentData;
+
+  // A notification names the chat by its id, and must find it already open.
+  const conversationId = conversation?.id;
+  useEffect(() => {
+    if (conversationId && 'orderRef' in params) {
+      navigation.replaceParams({ conversationId });
+    }
+  }, [conversationId, navigation, params]);
+
   return conversation ? (
     <OpenThread key={conversation.id} conversation={conversation} />
   ) : (

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../../shared/redux/hooks';
 import { useActOnChatMutation } from '../../../shared/services/chatService';
-import { Button, Icon, layout, Text, toast } from '../../elements';
+import { Button, Icon, Text, toast } from '../../elements';
 import { styles } from './ChatThreadStyle';
 
 /** Who answers the buyer now, and how that changes. */

@@ -23,7 +23,9 @@ export function useReading({
   useEffect(() => {
     if (onScreen) {
       dispatch(chatShown(id));
-      return () => void dispatch(chatHidden(id));
+      return () => {
+        dispatch(chatHidden(id));
+      };
     }
   }, [dispatch, id, onScreen]);
 

@@ -39,16 +39,18 @@ export const ChatRow = memo(function ConversationRow({
       style={styles.card}
       onPress={() => navigation.navigate('ChatThread', { conversationId: id })}
     >
-      {buyerName ? (
-        <Avatar name={buyerName} size={FACE} />
-      ) : (
-        <IconDisc
-          name="person"
-          size={FACE}
-          color={colors.grey}
-          fill={colors.line}
-        />
-      )}
+      <View>
+        {buyerName ? (
+          <Avatar name={buyerName} size={FACE} />
+        ) : (
+          <IconDisc
+            name="person"
+            size={FACE}
+            color={colors.grey}
+            fill={colors.line}
+          />
+        )}
+      </View>
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
   list: { gap: space.sm },
-  card: { flexDirection: 'row', padding: space.md },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: space.md },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   marks: { marginTop: 2, rowGap: space.xs },

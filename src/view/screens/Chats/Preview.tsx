@@ -1,8 +1,13 @@
-import type { Conversation } from '@rumfa/contract';
+import {
+  DEFERRAL_LINE,
+  type Conversation,
+  type Message,
+} from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { sellerChat } from '../../../shared/chat';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import {
+  selectMessages,
   selectUnsent,
   type Unsent,
 } from '../../../shared/redux/slices/threads';
@@ -11,9 +16,20 @@ import type { ColorName } from '../../elements/Text';
 
 const leads = { buyer: '', seller: 'You: ', assistant: 'Assistant: ' };
 
+/** The question that the assistant has just left for the seller. */
+function passedOnIn(
+  { lastMessage: last }: Conversation,
+  thread: Message[] = [],
+): Message | undefined {
+  return last?.author === 'assistant' && last.body.includes(DEFERRAL_LINE)
+    ? thread.find(({ position }) => position === last.position - 1)
+    : undefined;
+}
+
 function lineFor(
   { lastMessage }: Conversation,
   { draft, outbox }: Unsent,
+  passedOn: Message | undefined,
 ): { lead?: string; color?: ColorName; body?: string } {
   const failed = outbox.find(({ problem }) => problem);
   if (failed) {
@@ -22,22 +38,27 @@ function lineFor(
   if (draft.trim()) {
     return { lead: 'Draft: ', color: 'deepPink', body: draft };
   }
+  if (passedOn) {
+    return { lead: 'For you: ', color: 'amber', body: passedOn.body };
+  }
   return lastMessage
     ? { lead: leads[lastMessage.author], body: lastMessage.body }
     : {};
 }
 
-/** The last message, unless the seller has left something unsent. */
+/** The last message, unless something waits for the seller. */
 export function Preview({
   conversation,
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const unsent = useAppSelector(state =>
-    selectUnsent(state, sellerChat(conversation.id)),
+  const chat = sellerChat(conversation.id);
+  const passedOn = useAppSelector(state =>
+    passedOnIn(conversation, selectMessages(state, chat)),
   );
+  const unsent = useAppSelector(state => selectUnsent(state, chat));
   const ink = conversation.unread ? 'ink' : 'grey';
-  const { lead, color = ink, body } = lineFor(conversation, unsent);
+  const { lead, color = ink, body } = lineFor(conversation, unsent, passedOn);
   return (
     <Text
       typed
