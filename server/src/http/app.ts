@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, {
@@ -16,6 +15,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Settings } from '../context';
 import { MAX_JSON_BYTES, allowEmptyJson } from './bodies';
 import { dropConnectionsAsTheyFinish } from './closing';
@@ -32,16 +32,24 @@ export type Routes = FastifyInstance<
   ZodTypeProvider
 >;
 
+// Made once: Fastify's own plugin would build it again for each request.
+const addSafetyHeaders = helmet({
+  // Pages replace this with a policy that names what they load.
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+});
+
 async function addPlugins(app: Routes, settings: Settings): Promise<void> {
-  await app.register(helmet, {
-    // Pages replace this with a policy that names what they load.
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-  });
+  app.addHook('onRequest', (request, reply, done) =>
+    addSafetyHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, {
     encodings: ['br', 'gzip'],
+    // Up to a page's size, a stream costs more than the compression itself.
+    syncThreshold: 96 * 1024,
+    zlibOptions: { level: 3 },
     globalDecompression: false,
   });
   await app.register(cookie, { secret: settings.secret });
