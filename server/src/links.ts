@@ -12,3 +12,8 @@ export const links = {
   payLink: ({ settings }: Located, token: string): string =>
     `${settings.publicUrl}/p/${token}`,
 };
+
+/** For a buyer's words: with an order's link, a seller could confirm its receipt. */
+export function hideOrderLinks(text: string): string {
+  return text.replace(/\/o\/[\w-]{22}/g, '/o/(hidden)');
+}

@@ -1,10 +1,9 @@
 import { expect, test } from 'vitest';
 import { openStall } from '../money/support';
 import { DAYS, HOURS, MINUTES } from '../support/market';
-import { confirm, disputedOrder, startDesk, textsOf } from './reviewing';
+import { confirm, disputedOrder, one, startDesk, textsOf } from './reviewing';
 
 const server = await startDesk();
-const one = (pattern: RegExp) => [expect.stringMatching(pattern)];
 
 test('a transfer whose webhook is a day late waits in the queue until it is resent', async () => {
   const stall = await server.stall({ priceKobo: 15000_00 });

@@ -6,6 +6,8 @@ import { plainBrowser, type PlainPage } from '../web/plainBrowser';
 export const FIRST = 'first@example.com';
 export const SECOND = 'second@example.com';
 
+export const one = (pattern: RegExp) => [expect.stringMatching(pattern)];
+
 export async function signInToDesk(
   server: TestServer,
   email: string,

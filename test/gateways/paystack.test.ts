@@ -190,7 +190,7 @@ test('a refund whose reply was lost is found by its note, and not made twice', a
     { note: 'ours', status: 'processed', amountKobo },
   ]);
   await expect(paystack.createRefund(refund)).rejects.toMatchObject({
-    code: 'already_refunded',
+    fault: 'refused',
   });
 });
 

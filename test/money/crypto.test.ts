@@ -1,4 +1,5 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { listStaffTasks } from '../../server/src/features/casework';
 import {
   dismissPayment,
   recordCryptoFunding,
@@ -92,6 +93,39 @@ test('an invoice marked paid by hand can be dismissed, and nothing is refunded',
     refunds: [],
   });
   expect(await stall.tasks()).toEqual([]);
+});
+
+test('a buyer whose coins are being checked is still told so once the order expires', async () => {
+  const stall = await server.stall();
+  const order = await stall.order(stall.item, { method: 'crypto' });
+  crypto.pay((await server.attemptsOf(order))[0], { outcome: 'unconfirmed' });
+
+  await server.advance(DAYS);
+
+  expect(await stall.buyerView(order)).toMatchObject({
+    status: 'expired',
+    money: { title: 'Crypto payment needs checking' },
+  });
+});
+
+test('more coins sent to an invoice that has been booked are put to staff', async () => {
+  const stall = await server.stall();
+  const order = await stall.paidOrder(stall.item, { method: 'crypto' });
+  const [reference] = await server.attemptsOf(order);
+  const gateway = server.ctx.gateways.crypto!;
+  const invoice = await gateway.findInvoice(crypto.findInvoice(reference)!.id);
+  vi.spyOn(gateway, 'findInvoice').mockResolvedValueOnce({
+    ...invoice!,
+    paidKobo: 7000_00,
+  });
+
+  await server.dev('resend', { ref: order.ref });
+
+  expect(
+    await listStaffTasks(server.ctx, { kind: 'stray_event' }),
+  ).toMatchObject([
+    { problem: expect.stringContaining(`₦2,000.00 came under ${reference}`) },
+  ]);
 });
 
 test('without their gateways, crypto is not offered and an e-mail address is required', async () => {

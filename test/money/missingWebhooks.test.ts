@@ -72,3 +72,16 @@ test('money sent weeks late on an old checkout page goes back, even with no webh
 
   expect(server.refundsOf(order)).toMatchObject([{ status: 'processed' }]);
 });
+
+test('a payout reversed days later, with no webhook, returns to the balance', async () => {
+  const stall = await server.stall({ protectDefault: false });
+  await stall.shippedOrder(stall.item);
+  await server.advance(10 * MINUTES);
+  await server.advance(2 * DAYS);
+
+  paystack.webhooks.mode = 'lose';
+  paystack.endTransfer((await stall.transfers())[0].reference, 'reversed');
+  await server.advance(5 * DAYS);
+
+  expect((await stall.payouts()).availableKobo).toBe(4800_00);
+});

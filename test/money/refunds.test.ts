@@ -69,6 +69,33 @@ describe('refunds', () => {
     expect([await status(), await stall.tasks()]).toEqual(['refunded', []]);
   });
 
+  test('news of an earlier try, arriving late, does not fail the one under way', async () => {
+    paystack.behaviour.refunds = 'failed';
+    const { stall, order, status } = await refundedSale();
+    paystack.behaviour.refunds = 'pending';
+    const [task] = await stall.tasks();
+    await server.staff(tx => retryRefund(tx, task.id));
+    await server.advance();
+
+    await server.dev('resend', { ref: order.ref });
+
+    expect([await status(), await stall.tasks()]).toEqual(['pending', []]);
+  });
+
+  test('a repeated request for bank details does not ask the buyer again', async () => {
+    paystack.behaviour.refunds = 'needs-attention';
+    const { stall, order, status } = await refundedSale();
+    paystack.behaviour.refunds = 'pending';
+    await stall.buyerAct(order, 'refund-account', {
+      bankCode: '058',
+      accountNumber: '1234567890',
+    });
+
+    await server.dev('resend', { ref: order.ref });
+
+    expect(await status()).toBe('pending');
+  });
+
   test('staff can record a failed refund as paid by hand, once', async () => {
     paystack.faults.failNext('createRefund', 'refuse');
     const { stall, order, status } = await refundedSale();
@@ -172,94 +199,5 @@ describe('money already paid out', () => {
       4800_00, 9600_00,
     ]);
     expect((await stall.payouts()).debtKobo).toBe(0);
-  });
-});
-
-describe('bank chargebacks', () => {
-  test('an open one blocks refund and release and alerts staff; winning unfreezes', async () => {
-    const stall = await server.stall();
-    const order = await stall.shippedOrder(stall.item);
-
-    await server.dev('chargeback', { ref: order.ref, step: 'open' });
-    await server.advance(4 * DAYS);
-
-    expect(await stall.tasks()).toMatchObject([
-      { kind: 'chargeback', dueAt: expect.any(Date) },
-    ]);
-    expect((await server.outbox('reviewer@example.com'))[0].body).toMatch(
-      new RegExp(`${order.ref}.* before `),
-    );
-    expect(await stall.view(order)).toMatchObject({
-      status: 'shipped',
-      actions: [],
-    });
-    expect((await stall.buyerAct(order, 'confirm')).body.error.message).toMatch(
-      /frozen/,
-    );
-    await server.dev('chargeback', { ref: order.ref, step: 'won' });
-    await server.dev('resend', { ref: order.ref });
-    await server.advance();
-    expect([(await stall.view(order)).status, await stall.tasks()]).toEqual([
-      'completed',
-      [],
-    ]);
-  });
-
-  test('a lost one is the refund, and a debt if the seller was paid', async () => {
-    const { stall, order } = await paidOutSale();
-    await stall.buyerAct(order, 'confirm');
-
-    await server.dev('chargeback', { ref: order.ref, step: 'lost' });
-    await server.advance();
-
-    expect(await stall.buyerView(order)).toMatchObject({
-      status: 'refunded',
-      refunds: [{ status: 'refunded' }],
-    });
-    expect(server.refundsOf(order)).toEqual([]);
-    expect((await stall.payouts()).debtKobo).toBe(4800_00);
-    expect((await stall.get('/api/store')).completedOrders).toBe(0);
-  });
-
-  test('one lost before the payment was heard of leaves that payment unable to pay', async () => {
-    const stall = await server.stall();
-    const order = await stall.order(stall.item);
-    await server.pay(order.ref, { deliveries: 0 });
-
-    await server.dev('chargeback', { ref: order.ref, step: 'lost' });
-    await server.dev('resend', { ref: order.ref });
-    await server.advance();
-
-    expect([(await stall.view(order)).status, server.refundsOf(order)]).toEqual(
-      ['awaiting_payment', []],
-    );
-  });
-
-  test('losing part of a payment costs the store that part, and a refund sends the rest', async () => {
-    const stall = await server.stall();
-    const order = await stall.paidOrder(stall.item);
-    const [reference] = await server.attemptsOf(order);
-
-    await server.webhook('charge.dispute.resolve', {
-      id: 7,
-      status: 'resolved',
-      resolution: 'merchant-accepted',
-      refund_amount: 1000_00,
-      transaction: { reference, amount: 5000_00 },
-    });
-
-    expect(await stall.payouts()).toMatchObject({
-      heldKobo: 4800_00,
-      debtKobo: 1000_00,
-    });
-    await stall.act(order, 'refund');
-    await server.advance(10 * MINUTES);
-    expect(server.refundsOf(order)).toMatchObject([{ amountKobo: 4000_00 }]);
-    expect(await stall.payouts()).toMatchObject({
-      data: [],
-      availableKobo: 0,
-      heldKobo: 0,
-      debtKobo: 0,
-    });
   });
 });

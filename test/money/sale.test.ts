@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import {
   orderSchema,
@@ -7,7 +8,7 @@ import {
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import { DAYS, HOURS, MINUTES, newPhone } from '../support/market';
-import { ledgerHolds, startMoneyServer } from './support';
+import { buy, ledgerHolds, startMoneyServer } from './support';
 
 const server = await startMoneyServer();
 
@@ -140,11 +141,33 @@ test('nothing that the seller can read holds the order link', async () => {
   const stall = await server.stall();
   const order = await stall.shippedOrder(stall.item);
   await stall.buyerAct(order, 'dispute', {
-    reason: `Torn, see ${server.url}/o/${order.buyerToken}`,
+    reason: `Torn, see ${order.buyerToken}`,
   });
+  const pasted = `As in ${server.url}/o/${order.buyerToken}`;
+  const { body: next } = await buy(
+    stall,
+    { note: pasted },
+    { address: pasted },
+  );
+  await server.pay(next.ref);
+  await stall.act(next, 'ship');
+  await stall.buyerAct(next, 'dispute', { reason: pasted });
+  const { chatToken } = (await stall.buyerAct(order, 'chat')).body;
+  await server.anyone.post(`/api/chats/${chatToken}/messages`, {
+    id: randomUUID(),
+    body: pasted,
+  });
+  const [chat] = (await stall.get('/api/conversations')).data;
   await server.advance(3 * MINUTES);
 
-  const paths = ['orders', `orders/${order.ref}`, 'alerts', 'payouts'];
+  const paths = [
+    'orders',
+    `orders/${order.ref}`,
+    'alerts',
+    'payouts',
+    'conversations',
+    `conversations/${chat.id}/messages`,
+  ];
   const seen = await Promise.all(paths.map(path => stall.get(`/api/${path}`)));
 
   expect(

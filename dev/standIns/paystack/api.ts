@@ -4,6 +4,7 @@ import type { Faults } from '../faults';
 import { keyIn, wireApi } from '../loopback';
 import { bankRows } from './banks';
 import type { Books } from './books';
+import { chargebackOnWire, chargebackWithId } from './chargebacks';
 import {
   chargeOnWire,
   chargeWithId,
@@ -25,6 +26,7 @@ const ROUTES = {
   startCharge: ['POST', '/transaction/initialize'],
   findCharge: ['GET', '/transaction/verify/:key'],
   findChargeById: ['GET', '/transaction/:key'],
+  getChargeback: ['GET', '/dispute/:key'],
   listBanks: ['GET', '/bank'],
   resolveAccount: ['GET', '/bank/resolve'],
   createRecipient: ['POST', '/transferrecipient', 201],
@@ -72,6 +74,8 @@ function answersFrom(
       success(chargeOnWire(chargeWithReference(books, keyIn(request)))),
     findChargeById: request =>
       success(chargeOnWire(chargeWithId(books, keyIn(request)))),
+    getChargeback: request =>
+      success(chargebackOnWire(books, chargebackWithId(books, keyIn(request)))),
     listBanks({ query }) {
       const start = listQuerySchema.parse(query).next;
       const end = start + BANKS_PER_PAGE;

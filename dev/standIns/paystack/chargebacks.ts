@@ -1,19 +1,51 @@
 import { later } from '@rumfa/contract';
-import { conflict } from '../../../server/src/http/refusal';
+import { Refusal, conflict } from '../../../server/src/http/refusal';
 import { announce, newId, type Books, type ChargebackRow } from './books';
 import { chargeOnWire, chargeWithReference, saveCharge } from './charges';
 
 const ANSWER_WITHIN_MS = 16 * 3600_000;
 
 const STEPS = {
-  open: { event: 'create', status: 'open', resolution: null },
-  remind: { event: 'remind', status: 'open', resolution: null },
-  won: { event: 'resolve', status: 'won', resolution: 'declined' },
-  lost: { event: 'resolve', status: 'lost', resolution: 'auto-accepted' },
+  open: { event: 'create', status: 'open' },
+  remind: { event: 'remind', status: 'open' },
+  won: { event: 'resolve', status: 'won' },
+  lost: { event: 'resolve', status: 'lost' },
 } as const;
+
+const RESOLUTIONS = { open: null, won: 'declined', lost: 'auto-accepted' };
 
 export type ChargebackStep = keyof typeof STEPS;
 export const chargebackSteps = Object.keys(STEPS) as ChargebackStep[];
+
+export function chargebackWithId(books: Books, id: string): ChargebackRow {
+  const found = [...books.chargebacks.values()].find(
+    row => row.id === Number(id),
+  );
+  if (!found) {
+    throw new Refusal(404, 'unknown', 'Dispute not found');
+  }
+  return found;
+}
+
+export function chargebackOnWire(
+  books: Books,
+  chargeback: ChargebackRow,
+): object {
+  const charge = chargeWithReference(books, chargeback.chargeReference);
+  const resolution = RESOLUTIONS[chargeback.status];
+  return {
+    id: chargeback.id,
+    domain: 'test',
+    status: resolution ? 'resolved' : 'awaiting-merchant-feedback',
+    resolution,
+    category: 'chargeback',
+    refund_amount: chargeback.amountKobo,
+    currency: charge.currency,
+    dueAt: chargeback.dueAt,
+    transaction: chargeOnWire(charge),
+    transaction_reference: null,
+  };
+}
 
 /** A payment has one chargeback at most, which any step opens if need be. */
 export function stepChargeback(
@@ -21,7 +53,7 @@ export function stepChargeback(
   reference: string,
   step: ChargebackStep,
 ): void {
-  let charge = chargeWithReference(books, reference);
+  const charge = chargeWithReference(books, reference);
   const earlier = books.chargebacks.get(reference);
   if (!charge.paidAt) {
     throw conflict('not_paid', 'Only a payment can be charged back');
@@ -29,7 +61,7 @@ export function stepChargeback(
   if (earlier && earlier.status !== 'open') {
     throw conflict('already_resolved', 'That chargeback has ended');
   }
-  const { event, status, resolution } = STEPS[step];
+  const { event, status } = STEPS[step];
   const chargeback: ChargebackRow = {
     id: newId(),
     chargeReference: reference,
@@ -40,19 +72,12 @@ export function stepChargeback(
   };
   books.chargebacks.set(reference, chargeback);
   if (status === 'lost') {
-    charge = saveCharge(books, { ...charge, status: 'reversed' });
+    saveCharge(books, { ...charge, status: 'reversed' });
   }
-  announce(books, `charge.dispute.${event}`, reference, {
-    id: chargeback.id,
-    domain: 'test',
-    status: resolution ? 'resolved' : 'awaiting-merchant-feedback',
-    resolution,
-    category: 'chargeback',
-    refund_amount: chargeback.amountKobo,
-    currency: charge.currency,
-    dueAt: chargeback.dueAt,
-    resolvedAt: resolution && books.clock.now().toISOString(),
-    transaction: chargeOnWire(charge),
-    transaction_reference: null,
-  });
+  announce(
+    books,
+    `charge.dispute.${event}`,
+    reference,
+    chargebackOnWire(books, chargeback),
+  );
 }

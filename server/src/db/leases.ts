@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Database } from './tables';
 
 // Longer than the few outside calls that one row can need.
-const LEASE_MS = 2 * MINUTE_MS;
+export const LEASE_MS = 2 * MINUTE_MS;
 const LANES = 4;
 const ROWS_PER_LANE = 25;
 

@@ -18,7 +18,6 @@ export interface Charge {
   /** `open` and `failed` can still succeed; `reversed` was paid, then returned. */
   status: 'open' | 'success' | 'failed' | 'reversed';
   amountKobo: number;
-  requestedKobo: number;
   /** The processor's own charge. */
   costKobo: number;
   currency: string;
@@ -77,6 +76,7 @@ export type ProcessorEvent =
       amountKobo: number;
     }
   | { kind: 'chargeback'; chargeback: Chargeback }
+  | { kind: 'unreadable'; reason: string }
   | { kind: 'ignored'; reason: string };
 
 /**
@@ -100,7 +100,7 @@ export interface PaymentProcessor {
   /** Refusal codes: `low_balance`, `duplicate_reference`. */
   sendTransfer(request: TransferRequest): Promise<Transfer>;
   findTransfer(reference: string): Promise<Transfer | null>;
-  /** Not safe to repeat. Refusal codes: `low_balance`, `already_refunded`. */
+  /** Not safe to repeat. Refusal code: `low_balance`. */
   createRefund(request: {
     chargeId: string;
     amountKobo: number;
@@ -111,6 +111,7 @@ export interface PaymentProcessor {
     refundId: string,
     account: BankAccount,
   ): Promise<ProcessorRefund>;
+  getChargeback(id: string): Promise<Chargeback>;
   /** Null unless the bytes carry the processor's signature. */
   readWebhook(
     body: Buffer,

@@ -15,6 +15,8 @@ const TIMED_TABLES = [
   'payments',
   'payouts',
   'refunds',
+  'chargebacks',
+  'chargebacks',
   'webhook_events',
 ];
 

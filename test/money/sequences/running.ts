@@ -64,7 +64,7 @@ async function unblock(trade: Trade) {
 
 /**
  * Ends the faults and lets time pass. Lost webhooks stay lost, but for the two
- * kinds that nothing can prompt us to ask about: chargebacks and late reversals.
+ * that we may never ask about: a chargeback's opening, and a very late reversal.
  */
 export async function windDown(server: TestServer, trades: Trade[]) {
   const { paystack, crypto } = server.standIns;
@@ -78,7 +78,7 @@ export async function windDown(server: TestServer, trades: Trade[]) {
   );
   await paystack.webhooks.resend(
     ({ event, reference }) =>
-      references.has(reference) && /dispute|reversed/.test(event),
+      references.has(reference) && /dispute\.create|reversed/.test(event),
   );
   // The first wait outlasts the gap between checks on the oldest checkout page.
   for (const days of [90, 4, 1, 1]) {

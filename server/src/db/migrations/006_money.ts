@@ -46,6 +46,7 @@ create table refunds (
   provider_id text,
   claim_url text,
   problem text,
+  calling_until timestamptz,
   check_at timestamptz,
   created_at timestamptz not null
 );
@@ -61,9 +62,11 @@ create table chargebacks (
   amount_kobo bigint not null,
   status text not null check (status in ('open', 'won', 'lost')),
   due_at timestamptz,
+  check_at timestamptz,
   created_at timestamptz not null
 );
 create index on chargebacks (order_id);
+create index on chargebacks (check_at) where check_at is not null;
 create index on chargebacks (due_at) where status = 'open';
 
 create table payouts (

@@ -115,6 +115,8 @@ export interface MoneyTables {
     claimUrl: string | null;
     /** What holds it up, for staff. */
     problem: string | null;
+    /** Until when a call that makes it may still be under way. */
+    callingUntil: Date | null;
     checkAt: Date | null;
     createdAt: Date;
   };
@@ -125,6 +127,7 @@ export interface MoneyTables {
     amountKobo: number;
     status: Chargeback['status'];
     dueAt: Date | null;
+    checkAt: Date | null;
     createdAt: Date;
   };
   payouts: {

@@ -9,8 +9,9 @@ import { MIN_PAYOUT_KOBO } from '../payouts';
 export function waitingForStaff(now: Date): RawBuilder<unknown> {
   const ago = (milliseconds: number): Date => later(now, -milliseconds);
   return sql`
-    select 'chargeback' as kind, id, order_id, null::uuid as store_id,
-      amount_kobo, 'NGN' as currency, null as problem, created_at as since, due_at
+    select 'chargeback' as kind, order_id::text as id, order_id,
+      null::uuid as store_id, amount_kobo, 'NGN' as currency,
+      'Number ' || id || ' at the processor' as problem, created_at as since, due_at
     from chargebacks where status = 'open'
     union all
     select 'dispute', order_id::text, order_id, null, null, 'NGN',

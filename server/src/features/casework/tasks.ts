@@ -15,6 +15,7 @@ export type StaffAction =
   | 'handBackPayout'
   | 'recordPayoutByHand'
   | 'recordCryptoFunding'
+  | 'checkChargeback'
   | 'dismissStrayEvent';
 
 interface Guidance {
@@ -28,7 +29,7 @@ const guidance = {
   chargeback: {
     title: 'Bank chargeback',
     advice: 'Answer it at the processor before its deadline, or it is lost.',
-    actions: [],
+    actions: ['checkChargeback'],
   },
   unconfirmed_payment: {
     title: 'Payment without its webhook',

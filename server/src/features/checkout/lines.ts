@@ -1,6 +1,7 @@
 import { formatNaira, nameWithOption, type CartLine } from '@rumfa/contract';
 import type { LineSnapshot } from '../../db/tables/orders';
 import type { Refusal } from '../../http/refusal';
+import { hideOrderLinks } from '../../links';
 import type { ItemRecord } from '../catalogue';
 
 /** What is being bought, read against the catalogue as it is now. */
@@ -38,13 +39,13 @@ export function snapshotOf(
     photoIds: item.photoIds,
     unitKobo: (option ?? item).priceKobo,
     qty,
-    note: note || null,
+    note: note ? hideOrderLinks(note) : null,
   };
 }
 
 /** A line that stands for no item. */
 export function plainLine(
-  kind: 'custom' | 'delivery',
+  kind: Exclude<LineSnapshot['kind'], 'product'>,
   nameSnapshot: string,
   unitKobo: number,
   qty: number,

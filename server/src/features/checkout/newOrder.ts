@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { LineSnapshot } from '../../db/tables/orders';
 import type { Tx } from '../../db/transaction';
 import type { Write } from '../../db/writes';
+import { hideOrderLinks } from '../../links';
 import { newToken } from '../../secrets';
 import type { OrderRow } from '../timeline';
 import type { Basket, PricedBasket } from './pricing';
@@ -60,7 +61,7 @@ export function newOrder(
     buyerEmail: request.buyerEmail ?? null,
     searchText: orderSearchText({ ...request, ref }),
     viewerKey: request.viewerKey ?? null,
-    address: request.address || null,
+    address: request.address ? hideOrderLinks(request.address) : null,
     totalKobo: priced.totalKobo,
     feeKobo: shareOf(priced.totalKobo, tx.settings.feeBasisPoints),
     protected: priced.protected,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Tx } from '../../db/transaction';
 import type { StaffAction } from '../casework';
 import {
+  checkChargeback,
   decideOrder,
   dismissPayment,
   recordCryptoFunding,
@@ -37,6 +38,7 @@ export const operations: Record<DeskAction, Operation> = {
   handBackPayout,
   recordPayoutByHand,
   recordCryptoFunding,
+  checkChargeback,
   dismissStrayEvent,
   suspendStore: (tx, id) => setStanding(tx, id, 'suspended'),
   reinstateStore: (tx, id) => setStanding(tx, id, 'reinstated'),

@@ -7,6 +7,7 @@ import type {
 } from '@rumfa/contract';
 import type { Context } from '../../context';
 import { conflict } from '../../http/refusal';
+import { hideOrderLinks } from '../../links';
 import {
   getOrder,
   getPurchase,
@@ -61,8 +62,10 @@ export async function reportProblem(
   buyerToken: string,
   { photos, ...report }: ProblemReport,
 ): Promise<Purchase> {
-  // The seller reads this, and a pasted order link would let them confirm receipt.
-  const reason = report.reason.replaceAll(buyerToken, '(hidden)');
+  const reason = hideOrderLinks(report.reason).replaceAll(
+    buyerToken,
+    '(hidden)',
+  );
   await withOrder(ctx, { buyerToken }, async (tx, order) => {
     const orderId = order.id;
     const buyerEvidence = await photoIdsOf(tx, photos, { orderId }, 'photos');

@@ -29,7 +29,12 @@ function unpaidNote(order: FullOrder): MoneyNote {
   };
 }
 
-function endedNote({ refunds, frozen }: FullOrder): MoneyNote {
+function endedNote({
+  refunds,
+  frozen,
+  parked,
+  totalKobo,
+}: FullOrder): MoneyNote {
   const refund =
     refunds.find(one => owedOn(one) > 0) ??
     refunds.find(one => one.paidOrder) ??
@@ -37,6 +42,9 @@ function endedNote({ refunds, frozen }: FullOrder): MoneyNote {
   if (refund) {
     const { tone, title, detail } = presentRefund(refund, frozen);
     return { tone, title, detail };
+  }
+  if (parked) {
+    return { tone: 'alarm', ...describeParked(parked, totalKobo) };
   }
   return {
     tone: 'neutral',

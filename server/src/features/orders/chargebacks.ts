@@ -1,4 +1,4 @@
-import { formatDateTime, formatNaira } from '@rumfa/contract';
+import { HOUR_MS, formatDateTime, formatNaira, later } from '@rumfa/contract';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import type { Chargeback } from '../../gateways/paymentProcessor';
@@ -32,9 +32,10 @@ async function saveChargeback(
     .select('status')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (known && stages.indexOf(known.status) >= stages.indexOf(status)) {
+  if (known && stages.indexOf(known.status) > stages.indexOf(status)) {
     return false;
   }
+  const checkAt = status === 'open' ? later(tx.now, HOUR_MS) : null;
   await tx.db
     .insertInto('chargebacks')
     .values({
@@ -44,11 +45,14 @@ async function saveChargeback(
       status,
       amountKobo,
       dueAt: dueAt ? new Date(dueAt) : null,
+      checkAt,
       createdAt: tx.now,
     })
-    .onConflict(same => same.column('id').doUpdateSet({ status, amountKobo }))
+    .onConflict(same =>
+      same.column('id').doUpdateSet({ status, amountKobo, checkAt }),
+    )
     .execute();
-  return true;
+  return known?.status !== status;
 }
 
 async function freezeWhileOpen(tx: Tx, order: OrderRow): Promise<OrderRow> {
@@ -157,4 +161,12 @@ export async function hearOfChargeback(
       await followChargeback(tx, order, { ...payment, ...facts }, chargeback);
     }
   });
+}
+
+/** Asks how an open chargeback stands, so that a lost webhook freezes nothing for good. */
+export async function watchChargeback(
+  ctx: Context,
+  { id }: { id: string },
+): Promise<void> {
+  await hearOfChargeback(ctx, await ctx.gateways.processor.getChargeback(id));
 }

@@ -12,6 +12,7 @@ import {
   tellBuyer,
   type OrderRow,
 } from '../timeline';
+import { watchChargeback } from './chargebacks';
 import { moveOrder } from './moveOrder';
 import { overdueNews, releaseReminder } from './news';
 import { checkAttempt, checkOpenAttempts } from './receiving';
@@ -66,6 +67,11 @@ export const deadlineSweeps: Sweep[] = [
     name: 'missing webhooks',
     everySeconds: 30,
     run: ctx => sweepDue(ctx, 'payments', watchAttempt),
+  },
+  {
+    name: 'open chargebacks',
+    everySeconds: 10,
+    run: ctx => sweepDue(ctx, 'chargebacks', watchChargeback),
   },
   {
     name: 'expiry',

@@ -22,6 +22,7 @@ export { saveOrder } from './saving';
 export { orderRoute, ownOrder } from './sellerRoutes';
 export { getOrder } from './selling';
 export {
+  checkChargeback,
   decideOrder,
   dismissPayment,
   recordCryptoFunding,

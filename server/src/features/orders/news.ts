@@ -30,12 +30,15 @@ function paid(order: OrderRow): News {
   const held = order.protected
     ? ' Rumfa holds it until you have your order.'
     : '';
+  const booked = order.bookedFor
+    ? `, booked for ${formatDateTime(order.bookedFor)}`
+    : '';
   return {
     title: `Paid by ${methodLabels[order.method].toLowerCase()}`,
     seller: {
       kind: 'order_paid',
       title: `New paid order: ${total}`,
-      body: `${order.buyerName} has paid for order ${order.ref}`,
+      body: `${order.buyerName} has paid for order ${order.ref}${booked}`,
     },
     buyer: {
       subject: 'Payment received',
@@ -113,8 +116,13 @@ function refunded(order: OrderRow, actor: Actor): News {
     title: `Order ${order.ref} was refunded`,
     body: refundReasonOf(actor),
   };
+  if (actor === 'processor') {
+    const sms = `Your bank has returned the ${total} you paid for this order.`;
+    const title = 'Returned by the bank';
+    return { title, seller, buyer: { subject: title, sms, body: sms } };
+  }
   return {
-    title: actor === 'processor' ? 'Returned by the bank' : 'Refund started',
+    title: 'Refund started',
     seller: actor === 'seller' ? undefined : seller,
     buyer: {
       subject: 'Your refund is on its way',

@@ -84,7 +84,7 @@ const PARTS = sql`
     select json_build_object(
       'stage', stage, 'receivedKobo', received_kobo, 'currency', currency
     ) from payments
-    where (flagged or unconfirmed) and order_id = orders.id
+    where paid_at is null and order_id = orders.id
       and stage in ('mismatched', 'unconfirmed', 'doubtful', 'rejected')
     order by stage = 'unconfirmed' desc, seq desc limit 1
   ) as parked,

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import {
   arrivalOf,
+  describeAmount,
   isInLedger,
   lockPayment,
   lookUpReceipt,
@@ -105,20 +106,30 @@ async function giveOutcome(
 
 /**
  * Gives money that has arrived its one outcome; hearing of it again changes
- * nothing. False if the reference is not one of ours.
+ * nothing. Gives the reason if only a person can act.
  */
 export function receivePayment(
   ctx: Context,
   reference: string,
   receipt: Receipt,
   heardBy: HeardBy,
-): Promise<boolean> {
+): Promise<string | void> {
+  const { standing, facts } = receipt;
   return inTransaction(ctx, async tx => {
     const locked = await lockPayment(tx, reference);
-    if (locked && !isInLedger(locked.payment)) {
-      await giveOutcome(tx, locked, receipt, heardBy);
+    if (!locked) {
+      const amount = describeAmount(facts);
+      return `${amount} came under ${reference}, a reference that Rumfa did not issue`;
     }
-    return locked !== undefined;
+    if (!isInLedger(locked.payment)) {
+      return giveOutcome(tx, locked, receipt, heardBy);
+    }
+    // A crypto invoice's address can be paid again.
+    const receivedKobo = facts.receivedKobo - locked.payment.receivedKobo;
+    if (receivedKobo > 0 && standing !== 'rejected') {
+      const extra = describeAmount({ ...facts, receivedKobo });
+      return `A further ${extra} came under ${reference}, and is owed to the buyer`;
+    }
   });
 }
 

@@ -93,3 +93,12 @@ export async function recordCryptoFunding(
   await placeShare(tx, order);
   await announce(tx, order);
 }
+
+/** Has the processor asked now how an order's open chargebacks have ended. */
+export async function checkChargeback(tx: Tx, orderId: string): Promise<void> {
+  await tx.db
+    .updateTable('chargebacks')
+    .set({ checkAt: tx.now })
+    .where(eb => eb.and({ orderId, status: 'open' }))
+    .execute();
+}

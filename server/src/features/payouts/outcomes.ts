@@ -9,6 +9,8 @@ import { lockPayout, queuePayout, savePayout, type PayoutRow } from './queue';
 import { recallShares } from './shares';
 
 const FOLLOW_UP_MS = 10 * MINUTE_MS;
+// A bank can still send a finished transfer back, and that webhook can be lost.
+const LAST_LOOK_MS = 7 * DAY_MS;
 
 /** Returns the money to the available balance, to be tried again in a day. */
 export async function failPayout(
@@ -48,33 +50,34 @@ async function markSent(
     ]);
   }
   // The reply to a transfer names no cost; its webhook and look-up do.
-  const costKobo = arrived ? transfer.costKobo : null;
-  if (costKobo !== null) {
+  const costKobo = payout.costKobo ?? (arrived ? transfer.costKobo : null);
+  if (costKobo && payout.costKobo === null) {
     await post(tx, { cause: `transfer_cost:${id}`, storeId, payoutId: id }, [
       ['costs', 'processor', costKobo],
     ]);
   }
-  const finished = costKobo !== null || (arrived && payout.stage === 'paid');
+  const sentAt = payout.sentAt ?? tx.now;
+  const finished = costKobo !== null || payout.stage === 'paid';
+  const checkAt = finished
+    ? later(sentAt, LAST_LOOK_MS)
+    : later(tx.now, FOLLOW_UP_MS);
   await savePayout(tx, payout, {
     stage: arrived ? 'paid' : 'pending',
     costKobo,
     problem: null,
-    sentAt: payout.sentAt ?? tx.now,
-    checkAt: finished ? null : later(tx.now, FOLLOW_UP_MS),
+    sentAt,
+    checkAt: checkAt > tx.now ? checkAt : null,
   });
 }
 
-/** Whether a report says nothing new, being a repeat or having been overtaken. */
-function isStale(payout: PayoutRow, { status }: Transfer): boolean {
+function isOvertaken(payout: PayoutRow, { status }: Transfer): boolean {
   switch (payout.stage) {
     case 'sending':
       return false;
     case 'pending':
       return status === 'needs_approval';
     case 'paid':
-      return status === 'success'
-        ? payout.costKobo !== null
-        : status === 'pending' || status === 'needs_approval';
+      return status === 'pending' || status === 'needs_approval';
     default:
       return true;
   }
@@ -88,7 +91,7 @@ export function recordTransfer(
   return inTransaction(ctx, async tx => {
     const { payout } = await lockPayout(tx, reported);
     const { status } = transfer;
-    if (!payout || isStale(payout, transfer)) {
+    if (!payout || isOvertaken(payout, transfer)) {
       return;
     }
     if (status === 'failed' || status === 'reversed') {

@@ -45,8 +45,21 @@ function closePayout(ctx: Context, due: PayoutRow): Promise<void> {
   });
 }
 
-function refuse(ctx: Context, refused: PayoutRow): Promise<void> {
-  return inTransaction(ctx, async tx => {
+/** Records the processor's word on a payout. False if it has none. */
+async function lookUp(ctx: Context, payout: PayoutRow): Promise<boolean> {
+  const known = await ctx.gateways.processor.findTransfer(payout.providerRef);
+  if (known) {
+    await recordTransfer(ctx, payout, known);
+  }
+  return known !== null;
+}
+
+/** What was refused may be only the repeat of a call that did get through. */
+async function refuse(ctx: Context, refused: PayoutRow): Promise<void> {
+  if (await lookUp(ctx, refused)) {
+    return;
+  }
+  await inTransaction(ctx, async tx => {
     const { payout } = await lockPayout(tx, refused);
     if (payout?.stage === 'sending') {
       await failPayout(tx, payout, 'refused');
@@ -94,12 +107,8 @@ export async function advancePayout(
   payout: PayoutRow,
 ): Promise<void> {
   if (payout.stage === 'open') {
-    return closePayout(ctx, payout);
-  }
-  const known = await ctx.gateways.processor.findTransfer(payout.providerRef);
-  if (known) {
-    await recordTransfer(ctx, payout, known);
-  } else if (payout.stage === 'sending') {
+    await closePayout(ctx, payout);
+  } else if (!(await lookUp(ctx, payout)) && payout.stage === 'sending') {
     await send(ctx, payout);
   }
 }

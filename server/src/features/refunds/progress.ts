@@ -2,16 +2,10 @@ import { HOUR_MS, MINUTE_MS, later } from '@rumfa/contract';
 import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
-import type { RefundStage, WebhookEvent } from '../../db/tables/money';
+import type { RefundStage } from '../../db/tables/money';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
-import {
-  findPayment,
-  getPayment,
-  owedOn,
-  recordReturn,
-  type PaymentRow,
-} from '../payments';
+import { getPayment, owedOn, recordReturn, type PaymentRow } from '../payments';
 import {
   addToTimeline,
   announce,
@@ -70,17 +64,6 @@ export async function wakeRefunds(tx: Tx, orderId: string): Promise<void> {
     .where('orderId', '=', orderId)
     .where('stage', 'not in', ['processed', 'settled'])
     .execute();
-}
-
-function findRefundOf(
-  ctx: Context,
-  paymentId: string,
-): Promise<RefundRow | undefined> {
-  return ctx.db
-    .selectFrom('refunds')
-    .selectAll()
-    .where('paymentId', '=', paymentId)
-    .executeTakeFirst();
 }
 
 export async function lockRefund(tx: Tx, id: string): Promise<LockedRefund> {
@@ -158,26 +141,4 @@ export function recordAnswer(
       await saveRefund(tx, asked, { checkAt: tx.now });
     }
   });
-}
-
-/** Acts on a refund's webhook, or says why a person must. */
-export async function hearOfRefund(
-  ctx: Context,
-  event: Extract<WebhookEvent, { kind: 'refund' }>,
-): Promise<string | void> {
-  // It may have been overtaken, and our own call has told us as much.
-  if (event.status === 'pending') {
-    return;
-  }
-  const payment = await findPayment(ctx, event.chargeReference);
-  const refund = payment && (await findRefundOf(ctx, payment.id));
-  if (!refund || event.amountKobo < owedOn(payment)) {
-    return `Payment ${event.chargeReference} has a refund that Rumfa did not make`;
-  }
-  await inTransaction(ctx, async tx =>
-    recordProgress(tx, await lockRefund(tx, refund.id), {
-      stage: event.status,
-      kobo: event.amountKobo,
-    }),
-  );
 }

@@ -10,13 +10,24 @@ export type RefundStanding = Pick<
 > &
   Pick<PaymentRow, 'method' | 'receivedKobo' | 'returnedKobo' | 'currency'>;
 
+type Sums = Pick<PaymentRow, 'receivedKobo' | 'returnedKobo' | 'currency'>;
+
+/** What is still to come, as a chargeback may have returned part; at the end, all. */
+function koboOf(payment: Sums): number {
+  return owedOn(payment) || payment.receivedKobo;
+}
+
+function amountOf(payment: Sums): string {
+  return describeAmount({ ...payment, receivedKobo: koboOf(payment) });
+}
+
 /** What the buyer is sent when a refund reaches a stage, if anything. */
 export function refundNews(
   stage: RefundStage,
   order: OrderRow,
   payment: PaymentRow,
 ): BuyerNotice | undefined {
-  const amount = describeAmount(payment);
+  const amount = amountOf(payment);
   const refund = `Your ${amount} refund from ${order.storeName}`;
   const sent = {
     subject: 'Refund sent',
@@ -63,7 +74,7 @@ function notesOn(
   refund: RefundStanding,
   frozen: boolean,
 ): Record<BuyerRefund['status'], MoneyNote> {
-  const amount = describeAmount(refund);
+  const amount = amountOf(refund);
   const inCoins = refund.method === 'crypto';
   return {
     pending: {
@@ -110,7 +121,7 @@ export function presentRefund(
   const { tone, title, detail } = notesOn(refund, frozen)[status];
   return {
     id: refund.id,
-    amountKobo: refund.receivedKobo,
+    amountKobo: koboOf(refund),
     status,
     claimUrl: status === 'claimable' ? refund.claimUrl : null,
     tone,

@@ -3,25 +3,11 @@ import type { WebhookEvent } from '../../db/tables/money';
 import { hearOfChargeback, receivePayment } from '../orders';
 import {
   cryptoGatewayOf,
-  describeAmount,
   receiptOfCharge,
   receiptOfInvoice,
-  type Receipt,
 } from '../payments';
 import { hearOfTransfer } from '../payouts';
 import { hearOfRefund } from '../refunds';
-
-async function hearOfPayment(
-  ctx: Context,
-  reference: string,
-  receipt: Receipt,
-): Promise<string | void> {
-  if (!(await receivePayment(ctx, reference, receipt, 'webhook'))) {
-    return `${describeAmount(
-      receipt.facts,
-    )} came under ${reference}, a reference that Rumfa did not issue`;
-  }
-}
 
 /** The event names only the processor's id, so the reference is looked up. */
 async function hearOfRejection(
@@ -32,10 +18,8 @@ async function hearOfRejection(
   const charge = await ctx.gateways.processor.findChargeById(chargeId);
   if (charge) {
     const { facts } = receiptOfCharge({ ...charge, amountKobo });
-    return hearOfPayment(ctx, charge.reference, {
-      standing: 'rejected',
-      facts,
-    });
+    const receipt = { standing: 'rejected' as const, facts };
+    return receivePayment(ctx, charge.reference, receipt, 'webhook');
   }
 }
 
@@ -44,7 +28,7 @@ async function hearOfInvoice(ctx: Context, id: string): Promise<string | void> {
   const invoice = await cryptoGatewayOf(ctx).findInvoice(id);
   const receipt = invoice && receiptOfInvoice(invoice);
   if (receipt) {
-    return hearOfPayment(ctx, invoice.reference, receipt);
+    return receivePayment(ctx, invoice.reference, receipt, 'webhook');
   }
 }
 
@@ -56,10 +40,11 @@ export async function actOn(
   switch (event.kind) {
     case 'charge':
       return event.charge.status === 'success'
-        ? hearOfPayment(
+        ? receivePayment(
             ctx,
             event.charge.reference,
             receiptOfCharge(event.charge),
+            'webhook',
           )
         : undefined;
     case 'transfer_rejected':
@@ -72,5 +57,7 @@ export async function actOn(
       return hearOfRefund(ctx, event);
     case 'chargeback':
       return hearOfChargeback(ctx, event.chargeback);
+    case 'unreadable':
+      return `The processor's ${event.reason}`;
   }
 }

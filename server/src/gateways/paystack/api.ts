@@ -27,7 +27,6 @@ const KNOWN_REFUSALS: [code: string, sign: RegExp][] = [
   ['invalid_key', /invalid[ _]key/i],
   ['low_balance', /insufficient[ _]balance|balance is not enough/i],
   ['duplicate_reference', /duplicate.*reference|reference already exists/i],
-  ['already_refunded', /transaction_reversed|fully reversed|exceed original/i],
   ['not_found', /(transaction|transfer)( reference)?[ _]not[ _]found/i],
   ['no_such_account', /invalid_account_number|could not resolve account/i],
 ];

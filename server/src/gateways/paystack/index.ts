@@ -14,6 +14,7 @@ import {
 import { bankDirectory } from './banks';
 import {
   chargeSchema,
+  chargebackSchema,
   listedRefundSchema,
   refundSchema,
   transferSchema,
@@ -33,13 +34,14 @@ const accountAnswer = answerOf(
 );
 const recipientAnswer = answerOf(z.object({ recipient_code: z.string() }));
 const chargeAnswer = answerOf(chargeSchema);
+const chargebackAnswer = answerOf(chargebackSchema);
 const transferAnswer = answerOf(transferSchema);
 const refundAnswer = answerOf(refundSchema);
 const refundsAnswer = answerOf(z.array(listedRefundSchema));
 
 function chargeCalls(
   api: PaystackApi,
-): Calls<'startCharge' | 'findCharge' | 'findChargeById'> {
+): Calls<'startCharge' | 'findCharge' | 'findChargeById' | 'getChargeback'> {
   const find = (path: string, key: string): Promise<Charge | null> =>
     api(`${path}/${encodeURIComponent(key)}`, chargeAnswer).then(
       ({ data }) => data,
@@ -61,6 +63,8 @@ function chargeCalls(
     },
     findCharge: reference => find('/transaction/verify', reference),
     findChargeById: id => find('/transaction', id),
+    getChargeback: async id =>
+      (await api(`/dispute/${encodeURIComponent(id)}`, chargebackAnswer)).data,
   };
 }
 

@@ -75,7 +75,6 @@ export const chargeSchema = z
       reference: raw.reference,
       status: chargeStatusSchema.parse(raw.status),
       amountKobo: raw.amount,
-      requestedKobo: raw.requested_amount ?? raw.amount,
       costKobo: raw.fees ?? 0,
       currency: raw.currency,
       raw,

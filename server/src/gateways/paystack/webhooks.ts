@@ -126,9 +126,10 @@ function eventIn(body: Buffer, ourDomain: string): ProcessorEvent {
     return ignored(`${event} is not from ${ourDomain} mode`);
   }
   const read = reader.safeParse(data);
+  const field = read.error?.issues[0]?.path.join('.');
   return read.success
     ? read.data
-    : ignored(`${event} has no usable ${read.error.issues[0]?.path.join('.')}`);
+    : { kind: 'unreadable', reason: `${event} has no usable ${field}` };
 }
 
 export function webhookReader({

@@ -61,6 +61,11 @@ export const actionWords: Record<
     offer: 'Record funding',
     done: 'Funded a crypto order',
   },
+  checkChargeback: {
+    icon: 'refresh',
+    offer: 'Apply outcome',
+    done: 'Asked for a chargeback’s outcome',
+  },
   dismissStrayEvent: {
     icon: 'close',
     offer: 'Dismiss',

@@ -80,6 +80,11 @@ export function questionOf(matter: Matter): Question {
       detail: `Crypto brings in no naira, so ${store} is paid from what you add. It cannot be undone.`,
       confirm: 'Record funding',
     },
+    checkChargeback: {
+      title: `Apply the outcome of this ${amount} chargeback?`,
+      detail: `Answer it at the processor first, as the outcome is read from there. Lost, it is the refund to ${buyer}; won, the order is unfrozen.`,
+      confirm: 'Apply outcome',
+    },
     dismissStrayEvent: {
       title: 'Dismiss this unmatched money?',
       detail:

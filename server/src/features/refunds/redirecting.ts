@@ -1,0 +1,55 @@
+import type { BankAccount } from '@rumfa/contract';
+import type { Context } from '../../context';
+import { GatewayError } from '../../gateways/gatewayError';
+import { conflict, invalid, unavailable } from '../../http/refusal';
+import { getPayment } from '../payments';
+import { resolveAccountName } from '../stores';
+import { lookUp, progressOf } from './lookingUp';
+import { recordAnswer, type RefundRow } from './progress';
+
+async function redirect(
+  ctx: Context,
+  refund: RefundRow,
+  account: BankAccount,
+): Promise<void> {
+  const payment = await getPayment(ctx, refund.paymentId);
+  let known = await lookUp(ctx, refund, payment);
+  if (known?.status === 'needs_account') {
+    known = await ctx.gateways.processor.sendRefundToAccount(known.id, account);
+  }
+  await recordAnswer(
+    ctx,
+    refund,
+    known ? progressOf(known) : { stage: 'queued' },
+  );
+}
+
+/** Passes the buyer's bank account to the processor. We do not keep it. */
+export async function sendRefundsToAccount(
+  ctx: Context,
+  orderId: string,
+  account: BankAccount,
+): Promise<void> {
+  const waiting = await ctx.db
+    .selectFrom('refunds')
+    .selectAll()
+    .where(eb => eb.and({ orderId, stage: 'needs_account' }))
+    .execute();
+  if (waiting.length === 0) {
+    throw conflict('not_allowed', 'No refund is waiting for your bank details');
+  }
+  await resolveAccountName(ctx, account, orderId);
+  for (const refund of waiting) {
+    await redirect(ctx, refund, account).catch(err => {
+      if (!(err instanceof GatewayError)) {
+        throw err;
+      }
+      throw err.fault === 'refused'
+        ? invalid(
+            'That account cannot take the refund. Use another',
+            'accountNumber',
+          )
+        : unavailable('We could not reach the bank. Try again');
+    });
+  }
+}
