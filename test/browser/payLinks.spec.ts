@@ -68,7 +68,7 @@ test('a lost reply makes no second link and never keeps an old price; a link can
   );
 
   await page.route(`${market.url}/api/pay-links`, async route =>
-    route.fulfill({ response: await route.fetch(), status: 504, body: '' }),
+    route.fulfill({ response: await route.fetch(), status: 500, body: '' }),
   );
   await page.getByLabel('Price for one').fill('1,500');
   for (let attempt = 0; attempt < 2; attempt++) {
