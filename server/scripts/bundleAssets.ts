@@ -8,6 +8,7 @@ export async function bundleAssets(): Promise<Assets> {
   const { outputFiles } = await build({
     absWorkingDir: join(import.meta.dirname, '../src/web'),
     entryPoints: ['browser/*.ts', 'styles/*.css'],
+    tsconfig: 'browser/tsconfig.json',
     outdir: 'assets',
     publicPath: '/assets',
     entryNames: '[name]-[hash]',

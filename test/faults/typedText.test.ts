@@ -66,7 +66,9 @@ test('typed text is whole in previews and mail, and no formula in an export', as
     '/api/exports/orders?format=csv',
     `/s/${seller.store.handle}/feed.csv`,
   ]) {
-    const cells = Papa.parse<string[]>(await seller.get(path)).data.flat();
+    const cells = Papa.parse<string[]>(await seller.get(path), {
+      delimiter: ',',
+    }).data.flat();
     expect(
       cells.some(cell => cell.includes(TYPED.slice(1))),
       path,

@@ -86,11 +86,11 @@ export function encodeBody({ url }: Route, body: any) {
 }
 
 /** A server, the routes that it really has, and ways to call any of them. */
-export async function startRouteServer() {
+export async function startRouteServer(start = startTestServer) {
   const served = new Map<string, any>();
-  const server = await startTestServer({
-    extend: app =>
-      void app.addHook('onRoute', route => {
+  const server = await start({
+    extend(app) {
+      app.addHook('onRoute', route => {
         for (const method of [route.method].flat()) {
           if (
             method !== 'HEAD' &&
@@ -100,7 +100,8 @@ export async function startRouteServer() {
             served.set(`${method} ${route.url}`, route);
           }
         }
-      }),
+      });
+    },
   });
 
   async function send(route: Route, call: Call) {
