@@ -2,10 +2,29 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectCache } from '../redux/slices/catalogue';
 import { selectAnswers, selectEdits } from '../redux/slices/editQueue';
 import type { RootState } from '../redux/types';
+import { changesBetween } from './changesBetween';
 import { applyEdit, type SellerItem } from './edits';
 
 // The same item comes back each time, so its row is not drawn again.
 const applyEditOnce = weakMapMemoize(applyEdit);
+
+function looksLike(item: SellerItem, other?: SellerItem): boolean {
+  return (
+    item === other ||
+    (item.id === other?.id &&
+      item.syncState === other.syncState &&
+      item.syncNote === other.syncNote &&
+      Object.keys(changesBetween(item, other)).length === 0)
+  );
+}
+
+/** An accepted edit was already showing, so a long replay need redraw nothing. */
+function lookAlike(items?: SellerItem[], others?: SellerItem[]): boolean {
+  return (
+    items?.length === others?.length &&
+    (items ?? []).every((item, at) => looksLike(item, others?.[at]))
+  );
+}
 
 /**
  * The seller's items, newest first, with unsent edits made. Undefined until the
@@ -28,6 +47,7 @@ export const selectItems = createSelector(
     ].filter(item => item !== null);
     return cache || items.length > 0 ? items : undefined;
   },
+  { memoizeOptions: { resultEqualityCheck: lookAlike } },
 );
 
 export function selectItem(

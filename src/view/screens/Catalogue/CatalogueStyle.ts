@@ -18,6 +18,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
   },
   price: {
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: radii.control,

@@ -1,21 +1,10 @@
-import type { ItemType } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { SellerItem } from '../../../shared/catalogue';
-import {
-  Card,
-  MoneyField,
-  SegmentedField,
-  TextField,
-  type Option,
-} from '../../elements';
+import { Card, MoneyField, SegmentedField, TextField } from '../../elements';
 import type { ItemForm } from './itemForm';
+import { itemTypes } from './itemTypes';
 import { PriceAndStock } from './PriceAndStock';
-
-const types: Option<ItemType>[] = [
-  { value: 'product', label: 'Product', icon: 'box' },
-  { value: 'service', label: 'Service', icon: 'calendar' },
-];
 
 export function DetailsCard({
   form: { control },
@@ -32,7 +21,7 @@ export function DetailsCard({
         control={control}
         name="type"
         label="Type"
-        options={types}
+        options={itemTypes}
       />
       {type === 'service' && (
         <MoneyField control={control} name="priceKobo" label="Price" />
