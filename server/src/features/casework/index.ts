@@ -5,5 +5,4 @@ export {
   type StaffTask,
   type StaffTaskKind,
   type TaskCount,
-  type TaskQuery,
 } from './tasks';

@@ -49,7 +49,7 @@ export function waitingForStaff(now: Date): RawBuilder<unknown> {
       'Transfer ' || provider_ref || case problem
         when 'low_balance' then ' waits for the processor balance to be topped up'
         when 'needs_approval' then ' waits for approval at the processor'
-        when 'with_staff' then ' will not be sent by the processor'
+        when 'with_staff' then null
         else ' has had no outcome'
       end,
       created_at, null

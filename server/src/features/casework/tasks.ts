@@ -126,7 +126,7 @@ export interface StaffTask extends Guidance {
   dueAt: Date | null;
 }
 
-export interface TaskQuery {
+interface TaskQuery {
   storeId?: string;
   orderId?: string;
   kind?: StaffTaskKind;

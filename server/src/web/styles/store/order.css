@@ -68,6 +68,12 @@
     border: 0;
     box-shadow: none;
     print-color-adjust: exact;
+    padding-block: 12mm;
+    box-decoration-break: clone;
+  }
+
+  .receipt li {
+    break-inside: avoid;
   }
 
   /* Leaves no room for the browser to print the order's secret address. */
