@@ -23,18 +23,35 @@ export function searchTextOf(
   };
 }
 
+/** Null patterns match nothing, as when only punctuation was typed. */
+export interface SearchPatterns {
+  inTitle: string[] | null;
+  inWords: string[] | null;
+}
+
 /**
- * Whether an item has every typed word. A word may stand anywhere in a name
+ * An item must have every typed word. A word may stand anywhere in a name
  * ("bag" finds "Handbag") but must start a word of the description, or "rice"
  * would find each one that mentions a price.
  */
-export function matchesSearch(typed: string | undefined): RawBuilder<boolean> {
-  const words = wordsOf(typed ?? '').map(word => word.replace(/[%_]/g, '\\$&'));
-  if (words.length === 0) {
-    return sql.lit(!typed);
+export function searchPatternsOf(typed = ''): SearchPatterns {
+  const words = wordsOf(typed).map(word => word.replace(/[%_]/g, '\\$&'));
+  if (typed && words.length === 0) {
+    return { inTitle: null, inWords: null };
   }
+  return {
+    inTitle: words.map(word => `%${word}%`),
+    inWords: words.map(word => `% ${word}%`),
+  };
+}
+
+/** The patterns may be values or SQL. */
+export function matchesSearch({
+  inTitle,
+  inWords,
+}: Record<keyof SearchPatterns, unknown>): RawBuilder<boolean> {
   return sql`(
-    items.search_title like all(${words.map(word => `%${word}%`)})
-    or items.search_words like all(${words.map(word => `% ${word}%`)})
+    items.search_title like all(${inTitle})
+    or items.search_words like all(${inWords})
   )`;
 }

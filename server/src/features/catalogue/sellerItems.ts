@@ -4,7 +4,7 @@ import { pageOf, seqBefore } from '../../db/paging';
 import { notFound } from '../../http/refusal';
 import { presentItem } from './present';
 import { findItems, selectItems } from './records';
-import { matchesSearch } from './search';
+import { matchesSearch, searchPatternsOf } from './search';
 
 export async function listItems(
   ctx: Context,
@@ -14,7 +14,7 @@ export async function listItems(
   const items = await selectItems(ctx, storeId)
     .where('deletedAt', 'is', null)
     .where('seq', '<', seqBefore(query))
-    .where(matchesSearch(query.q))
+    .where(matchesSearch(searchPatternsOf(query.q)))
     .$if(query.stocked !== undefined, listed =>
       listed.where('type', '=', query.stocked ? 'product' : 'service'),
     )

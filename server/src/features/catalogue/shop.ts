@@ -2,15 +2,15 @@ import type { Page, SearchQuery, ShopItem } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { pageOf, seqBefore } from '../../db/paging';
+import { sharedRead } from '../../db/sharedReads';
 import { notFound } from '../../http/refusal';
 import { storeIdByHandle } from '../stores';
 import { presentShopItem, type ShopRow } from './present';
 import { optionsOfItem } from './records';
-import { matchesSearch } from './search';
+import { matchesSearch, searchPatternsOf, type SearchPatterns } from './search';
 
 type ListedRow = ShopRow & { seq: number };
 
-// The busiest queries give one JSON value, which Node reads faster than rows.
 const itemsOnSale = sql`
   select items.id, items.seq, items.name, type, price_kobo as "priceKobo",
     stock, description, photo_ids as "photoIds",
@@ -19,27 +19,59 @@ const itemsOnSale = sql`
   from items
   where store_id = stores.id and active and deleted_at is null`;
 
+const askedStore = sql`stores where id = ${storeIdByHandle(sql`asked.store`)}`;
+
+const matchesAsked = matchesSearch({
+  inTitle: sql`asked."inTitle"`,
+  inWords: sql`asked."inWords"`,
+});
+
+const readPage = sharedRead<
+  SearchPatterns & { store: string; before: number; size: number },
+  ListedRow[]
+>(
+  {
+    store: 'text',
+    before: 'bigint',
+    size: 'integer',
+    inTitle: 'text[]',
+    inWords: 'text[]',
+  },
+  sql`
+    select (
+      select coalesce(json_agg(page), '[]') from (
+        ${itemsOnSale} and seq < asked.before and ${matchesAsked}
+        order by seq desc limit asked.size
+      ) page
+    ) from ${askedStore}`,
+);
+
+const readItem = sharedRead<
+  { store: string; item: string },
+  { item: ShopRow | null }
+>(
+  { store: 'text', item: 'uuid' },
+  sql`
+    select json_build_object('item', (
+      select found from (${itemsOnSale} and id = asked.item) found
+    )) from ${askedStore}`,
+);
+
 export async function listShopItems(
   ctx: Context,
   handle: string,
   query: SearchQuery,
 ): Promise<Page<ShopItem>> {
-  const {
-    rows: [shop],
-  } = await sql<{ items: ListedRow[] | null }>`
-    select (
-      select json_agg(page) from (
-        ${itemsOnSale} and seq < ${seqBefore(query)}
-          and ${matchesSearch(query.q)}
-        order by seq desc limit ${query.limit + 1}
-      ) page
-    ) as items
-    from stores where id = ${storeIdByHandle(handle)}
-  `.execute(ctx.db);
-  if (!shop) {
+  const rows = await readPage(ctx.db, {
+    store: handle,
+    before: seqBefore(query),
+    size: query.limit + 1,
+    ...searchPatternsOf(query.q),
+  });
+  if (!rows) {
     throw notFound('store');
   }
-  return pageOf(shop.items ?? [], query, row => presentShopItem(ctx, row));
+  return pageOf(rows, query, row => presentShopItem(ctx, row));
 }
 
 export async function getShopItem(
@@ -47,14 +79,7 @@ export async function getShopItem(
   handle: string,
   itemId: string,
 ): Promise<ShopItem> {
-  const {
-    rows: [shop],
-  } = await sql<{ item: ShopRow | null }>`
-    select (
-      select to_json(found) from (${itemsOnSale} and id = ${itemId}) found
-    ) as item
-    from stores where id = ${storeIdByHandle(handle)}
-  `.execute(ctx.db);
+  const shop = await readItem(ctx.db, { store: handle, item: itemId });
   if (!shop?.item) {
     throw notFound(shop ? 'item' : 'store');
   }

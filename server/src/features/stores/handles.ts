@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { violates } from '../../db/connection';
@@ -7,12 +6,14 @@ import { conflict, type Refusal } from '../../http/refusal';
 // Each stays reserved for ever, so one store may not collect them freely.
 const MAX_HANDLES_PER_STORE = 10;
 
-function digestOf(handle: string): Buffer {
-  return createHash('sha256').update(handle.toLowerCase()).digest();
+type Handle = string | RawBuilder<string>;
+
+function digestOf(handle: Handle): RawBuilder<Buffer> {
+  return sql`sha256(convert_to(lower(${handle} collate "C"), 'UTF8'))`;
 }
 
 /** A subquery for the store that has, or once had, this handle. */
-export function storeIdByHandle(handle: string): RawBuilder<string> {
+export function storeIdByHandle(handle: Handle): RawBuilder<string> {
   const digest = digestOf(handle);
   return sql`(select store_id from store_handles where digest = ${digest})`;
 }
