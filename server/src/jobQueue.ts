@@ -22,8 +22,15 @@ function startRunner(
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
     parsedCronItems: [],
-    // Unbatched, a failure to record a job's end would crash the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    preset: {
+      worker: {
+        // Unbatched, a failure to record a job's end would crash the process.
+        completeJobBatchDelay: 0,
+        failJobBatchDelay: 0,
+        // One query fetches for all workers. It lets go before a lock looks abandoned.
+        localQueue: { size: 2 * JOBS_AT_ONCE, ttl: 10_000 },
+      },
+    },
     // Its log details hold job payloads, and those hold order links.
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') {

@@ -44,13 +44,19 @@ export function neverConnected({
 
 /** Gives any reply, and throws a GatewayError when none comes. */
 export async function sendHttpCall(call: HttpCall): Promise<HttpReply> {
+  // `AbortSignal.timeout` would keep each finished call in memory until its time.
+  const patience = new AbortController();
+  const timer = setTimeout(
+    () => patience.abort(new Error('it timed out')),
+    call.timeoutMs ?? TIMEOUT_MS,
+  );
   try {
     const { statusCode, headers, body } = await request(call.url, {
       dispatcher: connections,
       method: call.method,
       headers: { 'user-agent': 'Rumfa/1', ...call.headers },
       body: call.body,
-      signal: AbortSignal.timeout(call.timeoutMs ?? TIMEOUT_MS),
+      signal: patience.signal,
     });
     const bytes = Buffer.from(await body.arrayBuffer());
     return { status: statusCode, headers, bytes };
@@ -60,6 +66,8 @@ export async function sendHttpCall(call: HttpCall): Promise<HttpReply> {
       neverConnected(error) ? 'unavailable' : doubtAbout(call),
       `${call.name} got no reply: ${error.message || error.code}`,
     );
+  } finally {
+    clearTimeout(timer);
   }
 }
 

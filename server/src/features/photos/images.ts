@@ -6,6 +6,9 @@ const MAX_MEGAPIXELS = 65;
 const JPEG_PNG_OR_WEBP = /^(?:\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(?:hei[cxms]|hev[cxms]|m[is]f1)/s;
 
+// Each photo is worked on once, so libvips would cache only to fill memory.
+sharp.cache(false);
+
 export const jpegFrames = {
   preview: { width: 1200, height: 630 },
   square: { width: 1024, height: 1024 },
