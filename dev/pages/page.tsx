@@ -9,7 +9,7 @@ import { fontFaces } from './fonts';
 const styles =
   fontFaces +
   tokenStyles() +
-  readFileSync(new URL('styles.css', import.meta.url), 'utf8');
+  readFileSync(new URL('../../dev/pages/styles.css', import.meta.url), 'utf8');
 
 const POLICY = "default-src 'self'; style-src 'unsafe-inline'; img-src data:";
 

@@ -9,7 +9,7 @@ interface HeldAddress {
 }
 
 /** A server on every interface is linked to by one that a phone can reach. */
-function urlFor(host: string, port: number): string {
+export function urlFor(host: string, port: number): string {
   if (host !== '0.0.0.0' && host !== '::') {
     return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
   }

@@ -27,7 +27,7 @@ function quotedName(databaseUrl: string): string {
   return pg.escapeIdentifier(nameIn(databaseUrl));
 }
 
-async function runOnce<Row extends pg.QueryResultRow>(
+export async function runOnce<Row extends pg.QueryResultRow>(
   connectionString: string,
   statement: string,
 ): Promise<Row[]> {

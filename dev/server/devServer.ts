@@ -26,6 +26,8 @@ export interface DevServerOptions {
   /** 0 takes any free one. */
   port: number;
   host?: string;
+  /** Where its links lead, if not to itself. */
+  publicUrl?: string;
   rateLimits?: RateLimits;
   logLevel?: string;
   feeBasisPoints?: number;
@@ -86,11 +88,12 @@ async function assemble(
     clock.set(new Date(options.startAt));
   }
   const { url, port, release } = await holdAddress(host, options.port);
+  const publicUrl = options.publicUrl ?? url;
   const standIns = await startStandIns({
     clock,
     openTable: data.openTable,
     // A stand-in's own port changes at each start, and a phone cannot reach it.
-    pagesUrl: keepData ? url : undefined,
+    pagesUrl: keepData ? publicUrl : undefined,
     timeoutMs: options.gatewayTimeoutMs ?? 4000,
   });
   onClose(standIns.paystack.close, standIns.crypto.close);
@@ -106,7 +109,7 @@ async function assemble(
   };
   const files = createDiskStorage(data.photoFolder);
   const server: RumfaServer = await buildServer({
-    settings: settingsFrom(options, url),
+    settings: settingsFrom(options, publicUrl),
     gateways: { ...standIns.gateways, files, ...options.gateways },
     clock,
     assets: await bundleAssets(),

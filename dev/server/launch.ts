@@ -1,3 +1,4 @@
+import { stop as stopBundler } from 'esbuild';
 import { z } from 'zod';
 import {
   StartError,
@@ -7,9 +8,11 @@ import {
   urlSetting,
 } from '../../server/src/settingKinds';
 import { cannotUseDatabase } from '../../server/src/startErrors';
+import { urlFor } from './address';
 import { devDatabaseUrl, ensureDatabase } from './database';
 import { holdVisitors, seedDemo } from './demo';
 import { startDevServer, type DevServer } from './devServer';
+import { seedApart } from './seedApart';
 
 const switchSetting = z.stringbool('must be on or off').default(true);
 
@@ -18,7 +21,7 @@ const devGroup = z.object({
     /^postgres(ql)?$/,
     'postgres://localhost:5432/rumfa_dev',
   ).optional(),
-  HOST: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
   PLATFORM_FEE_PERCENT: feeSetting,
   DEV_RATE_LIMITS: switchSetting,
@@ -36,20 +39,31 @@ export async function launchDevServer(): Promise<DevServer> {
   const { env } = readEnvironment(process.env, {
     env: given => devGroup.parse(given),
   });
-  const visitors = holdVisitors();
-  const server = await startDevServer({
+  const options = {
     databaseUrl: await reachDatabase(),
-    host: env.HOST,
-    port: env.PORT,
     feeBasisPoints: env.PLATFORM_FEE_PERCENT,
     rateLimits: env.DEV_RATE_LIMITS ? undefined : {},
     keepData: true,
+  };
+  if (env.DEV_DEMO_DATA && env.PORT !== 0) {
+    await seedApart({
+      ...options,
+      port: 0,
+      publicUrl: urlFor(env.HOST, env.PORT),
+    });
+  }
+  const visitors = holdVisitors();
+  const server = await startDevServer({
+    ...options,
+    host: env.HOST,
+    port: env.PORT,
     extend: visitors.extend,
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
       ? new StartError(`Port ${env.PORT} is in use. Set PORT to another.`)
       : error;
   });
+  await stopBundler();
   if (env.DEV_DEMO_DATA) {
     await seedDemo(server).catch(err =>
       server.app.log.error({ err }, 'the demo stores are incomplete'),

@@ -5,7 +5,7 @@ import { productFeatures } from '../../server/src/features';
 import type { RumfaServer } from '../../server/src/server';
 import type { StandIns } from '../standIns';
 
-const POLL_MS = 8;
+const POLL_MS = 3;
 const PATIENCE_MS = 120_000;
 
 const jobNames = productFeatures

@@ -22,6 +22,9 @@ export function tablesInFile(path: string): { open: OpenTable; close(): void } {
 
   function catchUp(): void {
     const unread = Buffer.alloc(fstatSync(file).size - position);
+    if (unread.length === 0) {
+      return;
+    }
     readSync(file, unread, { position });
     position += unread.lastIndexOf('\n') + 1;
     for (const line of unread.toString().split('\n').slice(0, -1)) {

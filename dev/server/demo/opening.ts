@@ -30,7 +30,7 @@ async function upload(asSeller: Call, drawing: string): Promise<string> {
   return (await asSeller<UploadedPhoto>('POST', '/api/photos', photo)).url;
 }
 
-function listingOf(item: DemoItem, photo: string | undefined): object {
+function listingOf(item: DemoItem, photo: string): object {
   const {
     name,
     description,
@@ -67,11 +67,7 @@ export async function openStall(
   plan: DemoStore,
 ): Promise<Stall> {
   const asSeller = await signIn(server, plan.phone);
-  const [logoUrl, ...photos] = await Promise.all(
-    [plan.logo, ...plan.items.map(item => item.picture)].map(drawing =>
-      upload(asSeller, drawing),
-    ),
-  );
+  const logoUrl = await upload(asSeller, plan.logo);
   await asSeller('POST', '/api/store', { ...plan.setup, logoUrl });
   // Its hours are set once its history is made, so no past order is turned away.
   const store = await asSeller<Store>('PATCH', '/api/store', {
@@ -79,9 +75,9 @@ export async function openStall(
     openingHours: null,
   });
 
-  const listings = plan.items.map((item, n) => listingOf(item, photos[n]));
   const items: Item[] = [];
-  for (const listing of listings.toReversed()) {
+  for (const item of plan.items.toReversed()) {
+    const listing = listingOf(item, await upload(asSeller, item.picture));
     items.unshift(await asSeller<Item>('POST', '/api/items', listing));
   }
   return { plan, store, items, asSeller, asBuyer: callerOf(server.app) };
