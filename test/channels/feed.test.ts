@@ -83,7 +83,7 @@ test('keeps whatever was typed as text, and never as a formula', async () => {
       });
       const [row, ...others] = await feedOf(seller);
       expect(others).toEqual([]);
-      expect(row.description).toBe(description.replace(/^[=+\-@]/, "'$&"));
+      expect(row.description).toBe(description.replace(/^[=+\-@]/, '\u2060$&'));
     }),
     { numRuns: 30, examples: [['=SUM(1,\n2)']] },
   );

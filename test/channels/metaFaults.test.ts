@@ -62,6 +62,39 @@ test.each(['server_error', 'html', 'drop'] as const)(
   },
 );
 
+test('a failed status call lets no later batch overtake the one running', async () => {
+  meta.state.batchEnding = 'started';
+  const { seller, item } = await linkedProduct();
+  const batches = callCounter(meta, 'POST items_batch');
+  meta.faults.failNext('GET check_batch_request_status', 'server_error');
+  await seller.edit(item, { priceKobo: 700_00 });
+  await sync();
+  await advance(2 * MINUTES);
+  expect(batches()).toBe(0);
+
+  meta.reset();
+  await advance(1 * MINUTES);
+  await sync();
+  expect((await seller.reread(item)).syncState).toBe('synced');
+  expect(seller.atMeta()[0].price).toBe('700.00 NGN');
+});
+
+test.each([
+  ['refuse', 0],
+  ['server_error', 1 * HOURS],
+] as const)(
+  'a batch whose status cannot be read is given up: %s',
+  async (fault, wait) => {
+    meta.faults.failNext('GET check_batch_request_status', fault, Infinity);
+    const { seller } = await linkedProduct();
+    await advance(wait);
+    const batches = callCounter(meta, 'POST items_batch');
+    await seller.post('/api/channels/meta/retry');
+    await sync();
+    expect(batches()).toBe(1);
+  },
+);
+
 test('a refused batch waits for the seller to retry it', async () => {
   meta.faults.failNext('POST items_batch', 'refuse');
   const { seller, item } = await linkedProduct();

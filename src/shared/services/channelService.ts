@@ -90,7 +90,8 @@ export const {
 });
 
 function isBusy({ meta, google }: Channels): boolean {
-  return meta.working || google.working || meta.items.waiting > 0;
+  const isSending = meta.items.waiting > 0 && !meta.needsBusiness;
+  return meta.working || google.working || isSending;
 }
 
 /** Polled while its screen is in front, since syncing happens on the server. */

@@ -26,6 +26,10 @@ export function codeOf(error: unknown): string | undefined {
   return error instanceof GatewayError ? error.code : undefined;
 }
 
+export function isRefusal(error: unknown): boolean {
+  return error instanceof GatewayError && error.fault === 'refused';
+}
+
 /** Logs a channel's fault and puts it in words for the seller who is waiting. */
 export function noAnswerFrom(
   ctx: Context,

@@ -8,6 +8,7 @@ import { addActionRoutes, addLinkRoutes } from './sellerRoutes';
 import { wakeLinks } from './turn';
 
 export { eraseChannels } from './links/linking';
+export { isStillListed } from './listings';
 
 export const channelsFeature: Feature = {
   routes: addPublicRoutes,

@@ -48,3 +48,14 @@ export async function noteRemoved(
     .where(sql<boolean>`id = any(${ids})`)
     .execute();
 }
+
+/** True while a linked channel may still hold some of the store's items. */
+export async function isStillListed(
+  ctx: Context,
+  storeId: string,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 from channel_links join channel_listings using (store_id, channel)
+    where store_id = ${storeId} and state = 'linked' limit 1`.execute(ctx.db);
+  return rows.length > 0;
+}

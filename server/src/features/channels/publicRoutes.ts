@@ -2,7 +2,6 @@ import { channelSchema, handleSchema } from '@rumfa/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/app';
-import { getStorefront } from '../stores';
 import { receiveConsent } from './links/consent';
 import { sendReturnPage } from './links/returnPage';
 import { feedOf } from './meta/feed';
@@ -30,7 +29,7 @@ export function addPublicRoutes(app: Routes, ctx: Context): void {
     '/s/:handle/feed.csv',
     { schema: { params: z.object({ handle: handleSchema }) } },
     async ({ params, headers }, reply) => {
-      const feed = await feedOf(ctx, await getStorefront(ctx, params.handle));
+      const feed = await feedOf(ctx, params.handle);
       const etag = `W/"${feed.mark}"`;
       const caching = { etag, 'cache-control': 'no-cache' };
       if (headers['if-none-match'] === etag) {

@@ -8,8 +8,8 @@ import {
 } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
-import { links } from '../../links';
 import { findProfile, type Profile } from './google/profiles';
+import { getListedStore } from './listedStore';
 
 interface Link {
   link: LinkState;
@@ -101,12 +101,12 @@ export async function getChannels(
   storeId: string,
 ): Promise<Channels> {
   const { meta, google } = await readLinks(ctx, storeId);
-  const store = await ctx.db
-    .selectFrom('stores')
-    .leftJoin('metaCatalogs', 'metaCatalogs.storeId', 'stores.id')
-    .select(['handle', 'storeId as lookedFor', 'catalog', 'storeMark'])
-    .where('stores.id', '=', storeId)
-    .executeTakeFirstOrThrow();
+  const store = await getListedStore(ctx, storeId);
+  const found = await ctx.db
+    .selectFrom('metaCatalogs')
+    .select(['catalog', 'storeMark'])
+    .where('storeId', '=', storeId)
+    .executeTakeFirst();
   const { products, withoutPhoto, ...items } = await countItems(ctx, storeId);
   return {
     meta: {
@@ -114,15 +114,15 @@ export async function getChannels(
       working: meta.working,
       failure: meta.failure,
       expiresAt: meta.expiresAt?.toISOString() ?? null,
-      needsBusiness: store.lookedFor !== null && store.catalog === null,
+      needsBusiness: found?.catalog === null,
       // Named only once its items are queued, so it never looks done too soon.
-      catalogName: store.storeMark && (store.catalog?.name ?? null),
+      catalogName: (found?.storeMark && found.catalog?.name) ?? null,
       items,
     },
     google: presentGoogle(google, await findProfile(ctx, storeId)),
     feed: {
-      url: `${links.store(ctx, store.handle)}/feed.csv`,
-      products,
+      url: `${store.url}/feed.csv`,
+      products: store.withdrawn ? 0 : products,
       withoutPhoto,
     },
   };

@@ -1,7 +1,8 @@
-import { MINUTE_MS, later } from '@rumfa/contract';
+import { HOUR_MS, MINUTE_MS, later } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
+import { isStillListed } from '../channels';
 import { eraseDecisionWords } from '../desk';
 import { payOutClosingStore } from '../payouts';
 import { eraseStore } from './eraseStore';
@@ -10,6 +11,8 @@ import { unfinishedBusiness } from './waiting';
 
 // Lets a checkout that began just before the store closed finish first.
 const SETTLING_MS = MINUTE_MS;
+// Erasure revokes the tokens that take the store's items off Meta and Google.
+const CHANNEL_WAIT_MS = HOUR_MS;
 
 function isClosing(ctx: Context): RawBuilder<boolean> {
   const askedBy = later(ctx.clock.now(), -SETTLING_MS);
@@ -22,6 +25,11 @@ async function advanceDeletion(tx: Tx, sellerId: string): Promise<boolean> {
   const store = await tx.db
     .selectFrom('stores')
     .select(['id', 'erasedAt'])
+    .select(eb =>
+      eb('deletionRequestedAt', '>', later(tx.now, -CHANNEL_WAIT_MS)).as(
+        'mayWait',
+      ),
+    )
     .where('sellerId', '=', sellerId)
     .where(isClosing(tx))
     .executeTakeFirst();
@@ -30,6 +38,9 @@ async function advanceDeletion(tx: Tx, sellerId: string): Promise<boolean> {
   }
   const balance = await payOutClosingStore(tx, store.id);
   if (balance === 'under_way') {
+    return false;
+  }
+  if (store.mayWait && (await isStillListed(tx, store.id))) {
     return false;
   }
   if (!store.erasedAt) {

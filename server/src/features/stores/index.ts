@@ -3,7 +3,7 @@ import { accountRoutes, signInRoutes } from './accountRoutes';
 import { bankRoutes, storeRoutes } from './routes';
 
 export { listBanks, resolveAccountName } from './banks';
-export { storeIdByHandle } from './handles';
+export { standingOf, storeIdByHandle } from './handles';
 export { announceChange, payoutAccountChanged, storeChanged } from './jobs';
 export { getStore, getStorefront, getStorefrontById } from './reading';
 

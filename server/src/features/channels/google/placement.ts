@@ -1,9 +1,4 @@
-import {
-  foldText,
-  parsePhone,
-  type ListingMatch,
-  type Storefront,
-} from '@rumfa/contract';
+import { foldText, parsePhone, type ListingMatch } from '@rumfa/contract';
 import {
   channelCodes,
   type Business,
@@ -11,6 +6,7 @@ import {
   type GoogleListing,
 } from '../../../gateways/channels';
 import { GatewayError } from '../../../gateways/gatewayError';
+import type { ListedStore } from '../listedStore';
 import type { Profile, ProfileChanges } from './profiles';
 
 function matchOf(
@@ -65,7 +61,7 @@ async function adoptOrCreate(
  */
 export async function placeListing(
   account: GoogleAccount,
-  store: Storefront,
+  store: ListedStore,
   profile: Profile,
 ): Promise<ProfileChanges> {
   const business = {

@@ -1,11 +1,11 @@
-import { DAY_MS, HOUR_MS, later, type Storefront } from '@rumfa/contract';
+import { DAY_MS, HOUR_MS, later } from '@rumfa/contract';
 import {
   channelCodes,
   type GoogleAccount,
   type GoogleListing,
 } from '../../../gateways/channels';
-import { getStorefrontById } from '../../stores';
 import { codeOf, gatewayOf } from '../gateways';
+import { getListedStore, type ListedStore } from '../listedStore';
 import { markOf } from '../listings';
 import { PUSH_GAP_MS, duringTurn, type Turn, type TurnEnd } from '../turn';
 import { placeListing } from './placement';
@@ -20,7 +20,7 @@ import { pushServices, pushWebsite, servicesOf } from './pushing';
 
 interface ProfileTurn extends Turn {
   account: GoogleAccount;
-  store: Storefront;
+  store: ListedStore;
 }
 
 async function save(
@@ -56,7 +56,7 @@ async function tendListing(
   listingId: string,
 ): Promise<TurnEnd> {
   const { ctx, account, store } = turn;
-  const services = await servicesOf(ctx, store.id);
+  const services = store.withdrawn ? [] : await servicesOf(ctx, store.id);
   const syncedMark = markOf([store.url, services]);
   const isCheckDue = saved.checkAt <= ctx.clock.now();
   if (!isCheckDue && syncedMark === saved.syncedMark) {
@@ -96,7 +96,7 @@ export async function tendProfile(turn: Turn, token: string): Promise<TurnEnd> {
     return { dueAt: null };
   }
   const account = gatewayOf(ctx, 'google').account(token);
-  const store = await getStorefrontById(ctx, storeId);
+  const store = await getListedStore(ctx, storeId);
   if (!profile.listingId) {
     await save(turn, profile, await placeListing(account, store, profile));
     return { dueAt: ctx.clock.now() };

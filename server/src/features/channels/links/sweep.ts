@@ -11,7 +11,7 @@ import { channelCodes } from '../../../gateways/channels';
 import { GatewayError } from '../../../gateways/gatewayError';
 import { channelWork } from '../channelWork';
 import { outageNote, refusalNote } from '../failureNotes';
-import { codeOf, gatewayOf } from '../gateways';
+import { codeOf, gatewayOf, isRefusal } from '../gateways';
 import { LeaseLost, claimTurn, duringTurn, endTurn, type Turn } from '../turn';
 import { recordLapse } from './linking';
 import { unseal } from './sealing';
@@ -20,10 +20,6 @@ const STORES_AT_ONCE = 6;
 const TURNS_PER_RUN = 12;
 /** A throttle is shown as a failure, and revoking is given up, after this many. */
 const PATIENCE = 5;
-
-function isRefusal(error: unknown): boolean {
-  return error instanceof GatewayError && error.fault === 'refused';
-}
 
 function lapse(turn: Turn, state: 'expired' | 'revoked'): Promise<void> {
   return duringTurn(turn, tx =>

@@ -1,9 +1,10 @@
-import { MINUTE_MS, later, type Storefront } from '@rumfa/contract';
+import { MINUTE_MS, later } from '@rumfa/contract';
 import type { SentBatch, SentItem } from '../../../db/tables/channels';
 import type { Tx } from '../../../db/transaction';
 import type { MetaProduct, Rejections } from '../../../gateways/channels';
 import { findItems, lockItems, type ItemRecord } from '../../catalogue';
-import { gatewayOf } from '../gateways';
+import { gatewayOf, isRefusal } from '../gateways';
+import type { ListedStore } from '../listedStore';
 import { listedIds, markOf, noteListed, noteRemoved } from '../listings';
 import {
   PUSH_GAP_MS,
@@ -23,7 +24,7 @@ const BATCH_DEADLINE_MS = 30 * MINUTE_MS;
 export interface CatalogTurn extends Turn {
   token: string;
   catalogId: string;
-  store: Storefront;
+  store: ListedStore;
 }
 
 interface Plan {
@@ -57,6 +58,7 @@ async function planBatch(turn: CatalogTurn, itemIds: string[]): Promise<Plan> {
 
 /** Null `rejections` stand for a batch that Meta never finished. */
 function stateOf(
+  store: ListedStore,
   item: ItemRecord,
   products: MetaProduct[],
   rejections: Rejections | null,
@@ -72,11 +74,11 @@ function stateOf(
       note: reason ? `Meta says: ${reason}` : 'Meta did not accept this item',
     };
   }
-  const note = reasonToSkip(item);
+  const note = reasonToSkip(store, item);
   return { state: note ? 'skipped' : 'synced', note };
 }
 
-export async function saveBatch(
+async function saveBatch(
   tx: Tx,
   storeId: string,
   batch: SentBatch | null,
@@ -104,7 +106,7 @@ function settle(
     const states = items.flatMap(item => {
       const products = productsOf(tx, turn.store, item);
       return markOf(products) === marks.get(item.id)
-        ? [{ id: item.id, ...stateOf(item, products, rejections) }]
+        ? [{ id: item.id, ...stateOf(turn.store, item, products, rejections) }]
         : [];
     });
     await saveItemStates(tx, states);
@@ -117,10 +119,8 @@ export async function sendBatch(
 ): Promise<TurnEnd> {
   const { ctx, storeId, token, catalogId } = turn;
   const { items, products } = await planBatch(turn, itemIds);
-  const removals = items
-    .flatMap(item => item.removedIds)
-    .map(removeId => ({ removeId }));
-  if (products.length + removals.length === 0) {
+  const removedIds = items.flatMap(item => item.removedIds);
+  if (products.length + removedIds.length === 0) {
     await settle(turn, items, {});
     return { dueAt: ctx.clock.now() };
   }
@@ -129,11 +129,10 @@ export async function sendBatch(
   await duringTurn(turn, tx => noteListed(tx, turn, ids));
   const { handle, rejections } = await gatewayOf(ctx, 'meta')
     .catalog(token, catalogId)
-    .push(...removals, ...products);
+    .push(...removedIds.map(removeId => ({ removeId })), ...products);
   const now = ctx.clock.now();
   if (!handle) {
-    const isExplained =
-      removals.length === 0 && ids.every(id => id in rejections);
+    const isExplained = [...ids, ...removedIds].every(id => id in rejections);
     await settle(turn, items, isExplained ? rejections : null);
     return restUntil(later(now, PUSH_GAP_MS));
   }
@@ -147,12 +146,19 @@ export async function followBatch(
   batch: SentBatch,
 ): Promise<TurnEnd> {
   const { ctx, token, catalogId } = turn;
-  const meta = gatewayOf(ctx, 'meta');
-  const outcome = await meta.batchOutcome(token, catalogId, batch.handle);
-  const now = ctx.clock.now();
-  const age = now.getTime() - batch.sentAt;
-  if (outcome.status === 'running' && age < BATCH_DEADLINE_MS) {
-    return restUntil(later(now, Math.max(FIRST_POLL_MS, age / 5)));
+  const age = ctx.clock.now().getTime() - batch.sentAt;
+  const isOverdue = age >= BATCH_DEADLINE_MS;
+  const outcome = await gatewayOf(ctx, 'meta')
+    .batchOutcome(token, catalogId, batch.handle)
+    .catch(async error => {
+      // Kept through a passing fault, as it could finish after a newer batch.
+      if (isOverdue || isRefusal(error)) {
+        await duringTurn(turn, tx => saveBatch(tx, turn.storeId, null));
+      }
+      throw error;
+    });
+  if (outcome.status === 'running' && !isOverdue) {
+    return restUntil(later(ctx.clock.now(), Math.max(FIRST_POLL_MS, age / 5)));
   }
   await settle(
     turn,

@@ -1,14 +1,22 @@
-import type { Storefront } from '@rumfa/contract';
 import { LRUCache } from 'lru-cache';
 import Papa from 'papaparse';
 import type { Context } from '../../../context';
 import type { MetaProduct } from '../../../gateways/channels';
+import { notFound } from '../../../http/refusal';
 import { catalogueVersion, findItems } from '../../catalogue';
+import { standingOf, storeIdByHandle } from '../../stores';
+import { findListedStore, type ListedStore } from '../listedStore';
 import { markOf } from '../listings';
 import { productsOf } from './products';
 
 const ITEMS_PER_READ = 500;
 const MOST_CHARACTERS_HELD = 20_000_000;
+
+interface Feed {
+  /** Changes whenever the text may have. */
+  mark: string;
+  text(): Promise<string>;
+}
 
 const COLUMNS: (keyof MetaProduct)[] = [
   'id',
@@ -28,16 +36,25 @@ const COLUMNS: (keyof MetaProduct)[] = [
   'additional_variant_attribute',
 ];
 
+const EMPTY_FEED: Feed = {
+  mark: 'empty',
+  text: async () => `${COLUMNS.join(',')}\r\n`,
+};
+
+/** A word joiner stops a formula and, unlike an apostrophe, is unseen in an ad. */
+function asText(cell: string): string {
+  return cell.replace(/^[=+\-@]/, '\u2060$&');
+}
+
 function linesOf(products: MetaProduct[]): string {
   const rows = products.map(product =>
-    COLUMNS.map(column => String(product[column] ?? '')),
+    COLUMNS.map(column => asText(String(product[column] ?? ''))),
   );
-  // Papa's own pattern misses a formula that runs over several lines.
-  return Papa.unparse(rows, { quotes: true, escapeFormulae: /^[=+\-@]/ });
+  return Papa.unparse(rows, { quotes: true });
 }
 
 /** Built whole before it is sent, since Meta deletes what a short file lacks. */
-async function writeFeed(ctx: Context, store: Storefront): Promise<string> {
+async function writeFeed(ctx: Context, store: ListedStore): Promise<string> {
   const onSale = await ctx.db
     .selectFrom('items')
     .select('id')
@@ -64,11 +81,15 @@ const feeds = new LRUCache<string, string, () => Promise<string>>({
   fetchMethod: (_mark, _stale, { context: write }) => write(),
 });
 
-/** The `mark` changes whenever the text may have. */
-export async function feedOf(
-  ctx: Context,
-  store: Storefront,
-): Promise<{ mark: string; text(): Promise<string> }> {
+export async function feedOf(ctx: Context, handle: string): Promise<Feed> {
+  const store = await findListedStore(ctx, storeIdByHandle(handle));
+  if (!store && (await standingOf(ctx, handle, null)) === 'unused') {
+    throw notFound('store');
+  }
+  // An erased store's feed is empty too, since a failed fetch removes nothing.
+  if (!store || store.withdrawn) {
+    return EMPTY_FEED;
+  }
   const version = await catalogueVersion(ctx, store.id);
   const mark = markOf([store.id, store.name, store.url, version]);
   return {

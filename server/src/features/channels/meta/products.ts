@@ -1,14 +1,10 @@
-import {
-  foldText,
-  nairaDigits,
-  nameWithOption,
-  type Storefront,
-} from '@rumfa/contract';
+import { foldText, nairaDigits, nameWithOption } from '@rumfa/contract';
 import type { Context } from '../../../context';
 import type { MetaProduct } from '../../../gateways/channels';
 import { links } from '../../../links';
 import type { ItemRecord } from '../../catalogue';
 import { feedPhotoUrl } from '../../photos';
+import type { ListedStore } from '../listedStore';
 
 const ITEM_ID_LENGTH = 36;
 
@@ -16,7 +12,13 @@ export function itemIdOf(productId: string): string {
   return productId.slice(0, ITEM_ID_LENGTH);
 }
 
-export function reasonToSkip(item: ItemRecord): string | null {
+export function reasonToSkip(
+  store: ListedStore,
+  item: ItemRecord,
+): string | null {
+  if (store.withdrawn) {
+    return `Kept off Meta while your store is ${store.withdrawn}`;
+  }
   if (item.type === 'service') {
     return 'Meta catalogues take products, not services';
   }
@@ -58,10 +60,10 @@ function variantField(label: string, value: string): Partial<MetaProduct> {
 /** An item as Meta should hold it: one product, one per option, or none. */
 export function productsOf(
   ctx: Context,
-  store: Storefront,
+  store: ListedStore,
   item: ItemRecord,
 ): MetaProduct[] {
-  if (reasonToSkip(item)) {
+  if (reasonToSkip(store, item)) {
     return [];
   }
   const [cover = '', ...others] = item.photoIds.map(id =>

@@ -1,13 +1,13 @@
-import { DAY_MS, later, type Storefront } from '@rumfa/contract';
+import { DAY_MS, later } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { SentBatch } from '../../../db/tables/channels';
 import type { Tx } from '../../../db/transaction';
 import { channelCodes } from '../../../gateways/channels';
-import { getStorefrontById } from '../../stores';
 import { codeOf, gatewayOf } from '../gateways';
+import { getListedStore, type ListedStore } from '../listedStore';
 import { listedIds, markOf } from '../listings';
 import { duringTurn, hurryLink, type Turn, type TurnEnd } from '../turn';
-import { followBatch, saveBatch, sendBatch, type CatalogTurn } from './batches';
+import { followBatch, sendBatch, type CatalogTurn } from './batches';
 import { isUnsent, markItems, unsentItemIds } from './itemStates';
 import { itemIdOf } from './products';
 
@@ -42,13 +42,11 @@ export async function stopMetaSync(tx: Tx, storeId: string): Promise<void> {
   await markItems(tx, storeId, sql`true`, null);
 }
 
-/** Drops any batch under way: sending its items again does no harm. */
 export async function recordMetaFailure(
   tx: Tx,
   storeId: string,
   note: string,
 ): Promise<void> {
-  await saveBatch(tx, storeId, null);
   await markItems(tx, storeId, isUnsent, 'failed', note);
 }
 
@@ -76,7 +74,7 @@ function idle({ ctx, expiresAt }: Turn): TurnEnd {
 async function openCatalog(
   turn: Turn,
   token: string,
-  store: Storefront,
+  store: ListedStore,
 ): Promise<TurnEnd> {
   const tag = `Rumfa ${store.id.slice(0, 8)}`;
   const catalog = await gatewayOf(turn.ctx, 'meta').findOrCreateCatalog(token, {
@@ -114,8 +112,8 @@ async function updateCatalog(
   if (saved.batch) {
     return followBatch(turn, saved.batch);
   }
-  // Every product carries the store's name and address.
-  const storeMark = markOf([store.name, store.url]);
+  // Every product depends on these.
+  const storeMark = markOf([store.name, store.url, store.withdrawn]);
   if (saved.storeMark !== storeMark) {
     await resendAll(turn, storeMark);
   }
@@ -132,7 +130,7 @@ export async function syncCatalogue(
   token: string,
 ): Promise<TurnEnd> {
   const { ctx, storeId } = turn;
-  const store = await getStorefrontById(ctx, storeId);
+  const store = await getListedStore(ctx, storeId);
   const saved = await ctx.db
     .selectFrom('metaCatalogs')
     .selectAll()
