@@ -3,8 +3,10 @@ import type { Clock } from '../../../server/src/context';
 import type { ChannelGateways } from '../../../server/src/gateways/channels';
 import { createGoogleGateway } from '../../../server/src/gateways/channels/google';
 import { createMetaGateway } from '../../../server/src/gateways/channels/meta';
+import type { OpenTable } from '../tables';
 import { channelControls } from './controls';
 import { startGoogleStandIn, type GoogleStandIn } from './google';
+import { keepFields } from './keeping';
 import { startMetaStandIn, type MetaStandIn } from './meta';
 
 export { returnToBrowserApp } from './browserReturn';
@@ -20,12 +22,25 @@ interface ChannelStandIns {
 
 export async function startChannelStandIns(options: {
   clock: Clock;
+  openTable: OpenTable;
   pagesUrl?: string;
   timeoutMs?: number;
 }): Promise<ChannelStandIns> {
-  const { clock, pagesUrl, timeoutMs } = options;
+  const { clock, openTable, pagesUrl, timeoutMs } = options;
   const meta = await startMetaStandIn(clock, pagesUrl);
   const google = await startGoogleStandIn(clock, pagesUrl);
+  const keepers = [
+    keepFields(openTable('meta'), meta.state, [
+      'tokens',
+      'businesses',
+      'catalogs',
+      'batches',
+    ]),
+    keepFields(openTable('google'), google.state, [
+      'refreshTokens',
+      'locations',
+    ]),
+  ];
   return {
     meta,
     google,
@@ -39,6 +54,7 @@ export async function startChannelStandIns(options: {
       await scope.register(channelControls({ meta, google }));
     },
     async close() {
+      keepers.forEach(keeper => keeper.stop());
       await Promise.all([meta.close(), google.close()]);
     },
   };

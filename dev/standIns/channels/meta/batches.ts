@@ -69,8 +69,6 @@ const statusQuery = z.object({
 });
 
 export function addBatches(app: FastifyInstance, state: MetaState): void {
-  const batches = new Map<string, { invalidIds: string[]; polls: number }>();
-
   function catalogOf(request: FastifyRequest): Catalog {
     const { account } = callerOf(state, request, 'catalog_management');
     const { id } = request.params as { id: string };
@@ -119,7 +117,7 @@ export function addBatches(app: FastifyInstance, state: MetaState): void {
       .filter(({ entry }) => !applies(catalog, entry))
       .map(({ entry }) => entry.data.id);
     const handle = newToken();
-    batches.set(handle, { invalidIds, polls: 0 });
+    state.batches.set(handle, { invalidIds, polls: 0 });
     return {
       handles: taken.length > 0 ? [handle] : [],
       validation_status: checked
@@ -131,7 +129,7 @@ export function addBatches(app: FastifyInstance, state: MetaState): void {
   app.get('/:id/check_batch_request_status', request => {
     catalogOf(request);
     const query = statusQuery.parse(request.query);
-    const batch = batches.get(query.handle);
+    const batch = state.batches.get(query.handle);
     if (!batch) {
       throw graphError(100, 'Invalid handle');
     }

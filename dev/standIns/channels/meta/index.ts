@@ -32,6 +32,7 @@ export async function startMetaStandIn(
     tokens: new Map(),
     businesses: [],
     catalogs: [],
+    batches: new Map(),
     ...WORKING,
   };
   const dialog = newDialog();

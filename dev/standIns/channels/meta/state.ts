@@ -33,6 +33,7 @@ export interface MetaState {
   tokens: Map<string, Token>;
   businesses: { id: string; account: string; employee?: boolean }[];
   catalogs: Catalog[];
+  batches: Map<string, { invalidIds: string[]; polls: number }>;
   /** Products whose title matches are refused: at once, or in the background. */
   rejects: { atOnce?: RegExp; later?: RegExp };
   /** The status that a batch reaches the second time it is asked about. */
