@@ -29,6 +29,7 @@ export async function bundleCode(
     format: 'esm',
     bundle: true,
     sourcemap: true,
+    sourcesContent: false,
   });
 }
 

@@ -31,8 +31,8 @@ export function marketAt(url: string) {
     return { ...clientFor(url, token), phone, token: token as string };
   }
 
-  async function newSeller(storeFields = {}) {
-    const seller = await signIn();
+  async function newSeller(storeFields = {}, phone?: string) {
+    const seller = await signIn(phone);
     const store = await seller.post('/api/store', {
       name: 'Test Stall',
       handle: `stall-${randomUUID().slice(0, 8)}`,

@@ -246,7 +246,7 @@ const routeTable = {
 
 export const routes = Object.entries(routeTable).flatMap(([takes, uses]) =>
   Object.entries<Use>(uses).map(([name, use]) => {
-    const [method, url] = name.split(' ');
+    const [method = '', url = ''] = name.split(' ');
     return {
       ...use,
       name,
