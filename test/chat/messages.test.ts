@@ -48,6 +48,20 @@ describe('sending', () => {
     }
   });
 
+  test('a card sent again is given back, though its item has gone since', async () => {
+    const chat = await openChat(server, seller);
+    const shortLived = await seller.addItem();
+    const card = { id: message('').id, itemId: shortLived.id };
+    const sent = await chat.sellerSays('See', card);
+
+    await seller.send('DELETE', `/api/items/${shortLived.id}`);
+
+    expect(await chat.sellerSays('See', card)).toEqual(sent);
+    await expect(
+      chat.sellerSays('See', { itemId: shortLived.id }),
+    ).rejects.toThrow('404');
+  });
+
   test.each([
     [' \n ', 'Type a message'],
     ['a'.repeat(1001), 'Use at most 1000 characters'],

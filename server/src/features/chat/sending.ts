@@ -8,6 +8,7 @@ import {
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { countUse } from '../../http/rateLimits';
+import { hideOrderLinks } from '../../links';
 import { freshMemory, replyTo, type Memory, type Reply } from '../assistant';
 import { getShopItem } from '../catalogue';
 import { alertSeller, markAlertsSeen } from '../notices';
@@ -68,7 +69,12 @@ export async function sendAsBuyer(
   const { storeId, assistantEnabled } = await findChat(ctx, { chatToken });
   await countUse(ctx, 'messagesPerChat', chatToken);
   const knowledge = assistantEnabled && (await knowledgeOf(ctx, storeId));
-  const question: Draft = { id, author: 'buyer', body, items: [] };
+  const question: Draft = {
+    id,
+    author: 'buyer',
+    body: hideOrderLinks(body),
+    items: [],
+  };
   return inTransaction(ctx, async tx => {
     const chat = await lockChat(tx, { chatToken });
     const sent = await findSent(tx, chat, question);
@@ -76,7 +82,7 @@ export async function sendAsBuyer(
       return sent;
     }
     const reply =
-      knowledge && modeNow(tx, chat) === 'assistant'
+      knowledge && chat.assistantEnabled && modeNow(tx, chat) === 'assistant'
         ? replyTo({
             ...knowledge,
             memory: chat.assistantMemory as Memory,
@@ -93,17 +99,18 @@ export async function sendAsSeller(
   key: SellerKey,
   { id, body, itemId }: NewMessage,
 ): Promise<Message[]> {
-  const { storeHandle } = await findChat(ctx, key);
-  await countUse(ctx, 'messagesPerChat', key.id);
-  const items = itemId ? [await getShopItem(ctx, storeHandle, itemId)] : [];
-  const draft: Draft = { id, author: 'seller', body, items };
+  await countUse(ctx, 'messagesPerChat', `${key.storeId}:${key.id}`);
+  const draft: Draft = { id, author: 'seller', body, items: [] };
   return inTransaction(ctx, async tx => {
     const chat = await lockChat(tx, key);
     const sent = await findSent(tx, chat, draft);
     if (sent.length > 0) {
       return sent;
     }
-    const messages = await appendMessages(tx, chat, [draft], {
+    const items = itemId
+      ? [await getShopItem(tx, chat.storeHandle, itemId)]
+      : [];
+    const messages = await appendMessages(tx, chat, [{ ...draft, items }], {
       mode: 'seller',
       lastSellerMessageAt: tx.now,
       unread: 0,
