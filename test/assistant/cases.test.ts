@@ -16,6 +16,6 @@ describe.each(caseFiles)('the chats in %s', file => {
 
   test('are answered at least 95% of the time when they can', () => {
     const missed = answerable.filter(chat => chat.verdict !== 'right');
-    expect(missed.length / answerable.length).toBeLessThanOrEqual(0.05);
+    expect(missed.length).toBeLessThanOrEqual(answerable.length * 0.05);
   });
 });

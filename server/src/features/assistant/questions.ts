@@ -1,10 +1,12 @@
 import type { Catalogue } from './matching/catalogue';
 import { MOST_LISTED, mentionsOf, type Mention } from './matching/mentions';
 import type { Search } from './matching/search';
+import { isBackground, withoutPurpose } from './reading/background';
 import { contentOf, type Clause, type Token } from './reading/clauses';
+import { factWordsOf, withoutCompanions } from './reading/companions';
 import { isAboutItems, isAspect, type Topic } from './reading/lexicon';
-import { lightened } from './reading/lightWords';
 import { holds, patternOf } from './reading/phrases';
+import { companions } from './vocabulary/companions';
 import { afterthoughts, questionStarts } from './vocabulary/grammar';
 
 export interface Question {
@@ -37,7 +39,7 @@ function wantsOf(clause: Clause): Search['wants'] {
   if (asksForRange(clause)) {
     return 'range';
   }
-  if (asks(clause, 'feature') && clause.tokens[0]?.text === 'does') {
+  if (asks(clause, 'feature') && /^(do|does|is|are) /.test(clause.line)) {
     return 'facts';
   }
   if (asks(clause, 'price', 'total', 'buy')) {
@@ -57,6 +59,32 @@ function withoutVagueness(topics: Topic[]): Topic[] {
   return exact.some(isAspect) ? exact : topics;
 }
 
+function companionsOf(clause: Clause): Set<string>[] {
+  return [
+    asks(clause, 'price', 'total') && companions.price,
+    asks(clause, 'stock', 'buy') && companions.stock,
+    asksForRange(clause) && companions.range,
+  ].filter(words => words !== false);
+}
+
+/** A service named by one word keeps its purpose: "registration for my NGO". */
+function mentionsIn(tokens: Token[], search: Search): Mention[] {
+  const mentions = mentionsOf(tokens, search);
+  const fewer = withoutPurpose(tokens, search.catalogue);
+  if (
+    mentions.length > 0 ||
+    search.wants === 'facts' ||
+    fewer.length === tokens.length
+  ) {
+    return mentions;
+  }
+  const loose = mentionsOf(fewer, search);
+  const isVague =
+    contentOf(fewer).length < 2 &&
+    loose.flat().some(({ entry }) => entry.item.type === 'service');
+  return isVague ? [] : loose;
+}
+
 function questionOf(
   clause: Clause,
   catalogue: Catalogue,
@@ -67,21 +95,25 @@ function questionOf(
     wants === 'range' && token.kobo !== undefined;
   const tokens =
     wants === 'facts'
-      ? lightened(clause, catalogue)
-      : clause.tokens.filter(token => !isBudget(token));
+      ? factWordsOf(clause, catalogue)
+      : withoutCompanions(
+          clause.tokens.filter(token => !isBudget(token)),
+          companionsOf(clause),
+          catalogue,
+        );
   const hasContent = contentOf(tokens).length > 0;
-  const mentions = hasContent
-    ? mentionsOf(tokens, {
-        catalogue,
-        wants,
-        subject:
-          wants === 'range'
-            ? []
-            : subject.flatMap(fits => fits.slice(0, MOST_LISTED)),
-      })
-    : [];
+  const search = {
+    catalogue,
+    wants,
+    subject:
+      wants === 'range'
+        ? []
+        : subject.flatMap(fits => fits.slice(0, MOST_LISTED)),
+  };
+  const mentions = hasContent ? mentionsIn(tokens, search) : [];
   const isEmptyQuestion =
-    clause.topics.length === 0 && holds(clause.line, QUESTION_START);
+    clause.topics.every(topic => topic === 'now') &&
+    holds(clause.line, QUESTION_START);
   return {
     topics: withoutVagueness(clause.topics),
     mentions,
@@ -138,10 +170,20 @@ export function questionsOf(
   subject: Mention[],
 ): Question[] {
   const questions: Question[] = [];
-  for (const clause of clauses) {
+  const standsAlone = (clause: Clause): boolean =>
+    asksForRange(clause) ||
+    contentOf(clause.tokens).some(({ key }) => catalogue.byKey.has(key));
+  for (const [index, clause] of clauses.entries()) {
     const named = questions.findLast(({ mentions }) => mentions.length > 0);
     const next = questionOf(clause, catalogue, named?.mentions ?? subject);
     const earlier = questions.at(-1);
+    if (
+      !next.understood &&
+      isBackground(clause) &&
+      clauses.slice(index + 1).some(standsAlone)
+    ) {
+      continue;
+    }
     if (earlier && completes(earlier, next)) {
       questions.splice(-1, 1, joined(earlier, next));
     } else if (!next.understood && holds(clause.line, AFTERTHOUGHT)) {

@@ -99,16 +99,23 @@ export function answerInTurn(
   knowledge: Knowledge,
 ): { answers: Answer[]; thread: Thread } {
   const isAllUnderstood = questions.every(({ understood }) => understood);
+  // An amount that was not understood may be a budget for the range.
+  const hasUnreadAmount = questions.some(
+    ({ understood, amounts, tokens }) =>
+      !understood && (amounts.length > 0 || tokens.some(({ kobo }) => kobo)),
+  );
   let thread = questions.some(namesUnknownThing)
     ? { ...start, subject: [] }
     : start;
   const answers = questions.flatMap(question => {
     const answer = answerOne(question, thread, knowledge);
     thread = after(thread, question, answer);
-    const isPreamble = !isAllUnderstood && isOnlyNaming(question);
+    const dependsOnUnread = asksForRange(question)
+      ? hasUnreadAmount
+      : !isAllUnderstood && isOnlyNaming(question);
     const asked = question.understood ? question.topics : [];
     return [
-      isPreamble ? NO_ANSWER : answer,
+      dependsOnUnread ? NO_ANSWER : answer,
       answerAboutStore(asked, knowledge.store),
     ];
   });

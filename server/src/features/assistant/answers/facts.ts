@@ -11,6 +11,7 @@ import { isAspect, type Aspect } from '../reading/lexicon';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { wordsOf } from '../reading/words';
 import { aspects } from '../vocabulary/aspects';
+import { describing } from '../vocabulary/promises';
 import { units } from '../vocabulary/units';
 import { optionLines } from './wording';
 
@@ -26,6 +27,15 @@ const SHOWN_IN_NAMES: Aspect[] = [
   'servings',
 ];
 
+const OPEN_QUESTIONS: Aspect[] = ['contents', 'details'];
+const SHORT_SENTENCE = 4;
+const DESCRIBING = patternOf([
+  ...describing,
+  ...[...SHOWN_IN_NAMES, 'needs' as const].flatMap(
+    aspect => aspects[aspect].shownBy,
+  ),
+]);
+
 const evidence = new Map(
   Object.entries(aspects).map(([name, { shownBy }]) => [
     name,
@@ -40,15 +50,24 @@ function shows(aspect: Aspect, line: string): boolean {
   return pattern !== undefined && holds(line, pattern);
 }
 
+function readsAsDescription({ words, line }: Sentence): boolean {
+  return words.length <= SHORT_SENTENCE || holds(line, DESCRIBING);
+}
+
 /** "How many slides" is answered by a sentence with a number of slides. */
-function countTest({ tokens }: Question): Test {
+function countTest({ entry }: Fit, { tokens }: Question): Test {
   const counted = tokens[tokens.findIndex(({ text }) => text === 'many') + 1];
   const unit = units.get(counted?.text ?? '');
+  // "How many roses in the bouquet?" may be answered in stems.
+  const countsOwnParts =
+    entry.words.some(({ key }) => key === counted?.key) &&
+    tokens.some(({ text }) => ['in', 'inside', 'per'].includes(text));
   return ({ words }) =>
     words.some(
       (word, index) =>
         (word.value !== undefined || word.text === 'one') &&
         (counted?.role !== 'content' ||
+          (countsOwnParts && (word.unit ?? 'piece') === 'piece') ||
           (unit !== undefined && (word.unit ?? 'piece') === unit) ||
           words
             .slice(index + 1, index + 5)
@@ -89,7 +108,11 @@ function isAboutOptions({ entry: { item } }: Fit, asked: Aspect[]): boolean {
 
 function describedLines(fit: Fit, question: Question): string[] {
   const { item, words } = fit.entry;
-  const facts = factsOf(item);
+  const isOpen =
+    asks(question, ...OPEN_QUESTIONS) && fit.described.length === 0;
+  const facts = factsOf(item).filter(
+    (fact, index) => !isOpen || index === 0 || readsAsDescription(fact),
+  );
   const name = { text: item.name, words, line: lineOf(words) };
   const tests: Test[] = [
     ...question.topics.filter(isAspect).map(
@@ -103,7 +126,7 @@ function describedLines(fit: Fit, question: Question): string[] {
         sentence =>
           mentions(sentence, token),
     ),
-    ...(asksForCount(question) ? [countTest(question)] : []),
+    ...(asksForCount(question) ? [countTest(fit, question)] : []),
   ];
   if (!tests.every(test => [name, ...facts].some(test))) {
     return [];

@@ -1,121 +1,46 @@
 import type { ShopItem } from '@rumfa/contract';
-import { keyOf, keysOf, wordsOf, type Word } from '../reading/words';
-import {
-  accessories,
-  brands,
-  descriptors,
-  kinds,
-  localWords,
-  nameTails,
-  things,
-} from '../vocabulary/goods';
-import { nameLinks } from '../vocabulary/grammar';
-import { beforeLabel, units } from '../vocabulary/units';
-
-export interface Entry {
-  item: ShopItem;
-  /** The words of its name. */
-  words: Word[];
-  /** The word that says what it is: "stand" in "Laptop Stand (Black)". */
-  head: Word | undefined;
-  /** A broader word for it, such as "drink". */
-  kindKey: string | undefined;
-}
+import { entryOf, type Entry } from './names';
 
 /** A store's active items, indexed by the words of their names. */
 export interface Catalogue {
   byId: Map<string, Entry>;
   byKey: Map<string, Entry[]>;
-  /** Keys that stand side by side in some name. */
-  pairs: Set<string>;
+  /** The keys that come straight after a key in some name. */
+  followers: Map<string, Set<string>>;
   spellings: Set<string>;
 }
 
-const descriptorKeys = keysOf(descriptors);
-const accessoryKeys = keysOf(accessories);
-const thingKeys = keysOf(things);
-const kindKeys = new Map(
-  [...kinds].map(([member, kind]) => [keyOf(member), keyOf(kind)]),
-);
-
-const CODE_OR_PARTICIPLE = /\d|^..?$|..[^e]ed$/;
-const AFTER_MAIN_PART = /(?<=\S)(?: ?[(,:/|+&]| [-–] | (?:for|with|and) ).*/i;
-
-export function isDescriptor({ key, text }: Word): boolean {
-  return (
-    descriptorKeys.has(key) ||
-    /^\d/.test(text) ||
-    (units.has(text) && !thingKeys.has(key))
-  );
+function fileUnder({ byKey }: Catalogue, key: string, entry: Entry): void {
+  const entries = byKey.get(key);
+  if (!entries) {
+    byKey.set(key, [entry]);
+  } else if (entries.at(-1) !== entry) {
+    entries.push(entry);
+  }
 }
 
-export function isAccessory({ key }: Word): boolean {
-  return accessoryKeys.has(key);
+function addEntry(catalogue: Catalogue, entry: Entry): void {
+  const { byId, followers, spellings } = catalogue;
+  byId.set(entry.item.id, entry);
+  let before: Set<string> | undefined;
+  for (const { key, text } of entry.words) {
+    fileUnder(catalogue, key, entry);
+    spellings.add(text);
+    before?.add(key);
+    before = followers.get(key) ?? followers.set(key, new Set()).get(key);
+  }
+  if (entry.kindKey) {
+    fileUnder(catalogue, entry.kindKey, entry);
+  }
 }
 
-export function isThing({ key }: Word): boolean {
-  return thingKeys.has(key);
-}
-
-/** As in "Crate of Eggs", "Sunscreen SPF 50" and "Exercise Book 60 Leaves". */
-function isMeasure(word: Word, index: number, words: Word[]): boolean {
-  const endsOnCount =
-    index > 1 &&
-    index === words.length - 1 &&
-    words[index - 1]?.value !== undefined;
-  return (
-    words[index + 1]?.text === 'of' ||
-    (beforeLabel.has(word.text) && !isThing(word)) ||
-    (endsOnCount && !isThing(word) && !isAccessory(word)) ||
-    (units.has(word.text) &&
-      words
-        .slice(0, index)
-        .slice(-2)
-        .some(({ unit }) => unit))
-  );
-}
-
-/** The words before any bracket, "for" or "with" that could name a thing. */
-function nounsOf(name: string, written: Word[]): Word[] {
-  const [first, second] = written;
-  // "Tick and Flea Shampoo" is a shampoo, but "Rice and Fried Fish" is rice.
-  const startsWithPair =
-    first &&
-    second?.text === 'and' &&
-    written.length > 3 &&
-    !isThing(first) &&
-    !localWords.has(first.text);
-  const mainPart = (
-    startsWithPair ? name.replace(/ (and|&) /i, ' ') : name
-  ).replace(AFTER_MAIN_PART, '');
-  return (mainPart === name ? written : wordsOf(mainPart)).filter(
-    (word, index, words) =>
-      !isDescriptor(word) &&
-      !isMeasure(word, index, words) &&
-      !nameTails.has(word.text) &&
-      !nameLinks.has(word.text),
-  );
-}
-
-function entryOf(item: ShopItem): Entry {
-  const written = wordsOf(item.name);
-  const nouns = nounsOf(item.name, written);
-  const known = nouns.findLast(word => isThing(word) || kindKeys.has(word.key));
-  const head =
-    nouns.findLast(
-      word =>
-        !brands.has(word.text) &&
-        (isThing(word) || !CODE_OR_PARTICIPLE.test(word.text)),
-    ) ??
-    known ??
-    nouns.at(-1);
-  const isOfKind = known && (known === head || !isThing(known));
-  return {
-    item,
-    words: written.filter(({ text }) => !nameLinks.has(text)),
-    head,
-    kindKey: isOfKind ? kindKeys.get(known.key) : undefined,
-  };
+/** Whether two keys stand side by side in some name. */
+export function isPair(
+  { followers }: Catalogue,
+  first = '',
+  second = '',
+): boolean {
+  return followers.get(first)?.has(second) ?? false;
 }
 
 /** Each sale changes a catalogue, so names already read in `earlier` are reused. */
@@ -126,24 +51,15 @@ export function indexCatalogue(
   const catalogue: Catalogue = {
     byId: new Map(),
     byKey: new Map(),
-    pairs: new Set(),
+    followers: new Map(),
     spellings: new Set(),
   };
   for (const item of items) {
     const known = earlier?.byId.get(item.id);
-    const entry =
-      known?.item.name === item.name ? { ...known, item } : entryOf(item);
-    const keys = entry.words.map(({ key }) => key);
-    catalogue.byId.set(item.id, entry);
-    entry.words.forEach(({ key, text }, index) => {
-      catalogue.spellings.add(text);
-      catalogue.pairs.add(`${keys[index - 1] ?? ''} ${key}`);
-    });
-    for (const key of new Set(keys.concat(entry.kindKey ?? []))) {
-      const entries = catalogue.byKey.get(key) ?? [];
-      entries.push(entry);
-      catalogue.byKey.set(key, entries);
-    }
+    addEntry(
+      catalogue,
+      known?.item.name === item.name ? { ...known, item } : entryOf(item),
+    );
   }
   return catalogue;
 }

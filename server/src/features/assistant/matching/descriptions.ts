@@ -1,7 +1,14 @@
 import type { ShopItem } from '@rumfa/contract';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { keyOf, wordsOf, type Word } from '../reading/words';
-import { lastingWords, promises, timeSpans } from '../vocabulary/promises';
+import {
+  arrangements,
+  deadlines,
+  lastingWords,
+  longSpans,
+  parties,
+  saleTalk,
+} from '../vocabulary/promises';
 import { letterSizes } from '../vocabulary/units';
 
 export interface Sentence {
@@ -11,8 +18,10 @@ export interface Sentence {
 }
 
 const SENTENCE_END = /(?<=[.!?])\s+|\s*\n\s*/;
-const PROMISE = patternOf(promises);
-const TIME_SPAN = patternOf(timeSpans);
+const PROMISE = patternOf([...saleTalk, ...deadlines]);
+const PARTY = patternOf(parties);
+const ARRANGEMENT = patternOf(arrangements);
+const LONG_SPAN = patternOf(longSpans);
 const LASTING = patternOf(lastingWords);
 const RANGED = patternOf(['sizes?|ages?|aged|fits?|years|months']);
 const DENIAL = patternOf(['no|not|without|separately|excluded|excludes']);
@@ -22,11 +31,12 @@ function isRepeatable({ text, line }: Sentence): boolean {
   return (
     !/\p{Sc}/u.test(text) &&
     !holds(line, PROMISE) &&
-    (!holds(line, TIME_SPAN) || holds(line, LASTING))
+    !holds(line.replace(ARRANGEMENT, ''), PARTY) &&
+    (!holds(line, LONG_SPAN) || holds(line, LASTING))
   );
 }
 
-/** The sentences of a description that name no price, discount or delivery. */
+/** The sentences of a description that are about the item, and not about its sale. */
 export function factsOf({ description }: ShopItem): Sentence[] {
   return description
     .split(SENTENCE_END)

@@ -1,13 +1,14 @@
 import type { ItemOption } from '@rumfa/contract';
 import { contentOf, type Token } from '../reading/clauses';
 import { holds, lineOf, patternOf } from '../reading/phrases';
-import { agree, wordsOf, type Word } from '../reading/words';
+import { agree, keysOf, wordsOf, type Word } from '../reading/words';
 import { serviceVerbs } from '../vocabulary/grammar';
 import { beforeUnit, units } from '../vocabulary/units';
-import { isDescriptor, type Entry } from './catalogue';
+import { isDescriptor, type Entry } from './names';
 import { factsOf, mentions } from './descriptions';
 import { counts, isSoldBy } from './quantity';
 
+const serviceKeys = keysOf(serviceVerbs);
 const BEFORE_UNIT = patternOf(beforeUnit);
 
 /** An item that accounts for every content word of a mention. */
@@ -22,9 +23,11 @@ export interface Fit {
 /** In "2 egusi" the number counts bowls, though "Egusi 2L" has a 2 in it. */
 function looksCounted(token: Token, tokens: Token[]): boolean {
   const content = contentOf(tokens);
-  const leads = content[0] === token && !content.every(isDescriptor);
+  const isPartitive = tokens[tokens.indexOf(token) + 1]?.text === 'of';
+  const leads =
+    content[0] === token && (isPartitive || !content.every(isDescriptor));
   return (
-    token.value !== undefined &&
+    Number.isInteger(token.value) &&
     token.reads !== 'label' &&
     (token.reads === 'quantity' || leads)
   );
@@ -87,7 +90,7 @@ function quantityAmong(
   const couldBeASize =
     /\d/.test(name) || options.length > 0 || /size/i.test(description);
   const standsAlone = tokens.every(
-    token => token.role === 'filler' || token === rest[0],
+    token => token.role !== 'content' || token === rest[0],
   );
   return rest.find(
     token =>
@@ -131,7 +134,7 @@ export function fitOf(entry: Entry, tokens: Token[]): Fit | undefined {
   const open = rest.filter(
     token =>
       token !== quantity &&
-      !(entry.item.type === 'service' && serviceVerbs.has(token.text)) &&
+      !(entry.item.type === 'service' && serviceKeys.has(token.key)) &&
       (quantity || token.kobo !== (option ?? entry.item).priceKobo) &&
       !isOwnUnit(token, entry, tokens),
   );

@@ -3,7 +3,6 @@ import { englishWords } from '../reading/lexicon';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { keysOf, type Word } from '../reading/words';
 import {
-  brands,
   editions,
   knownByVariety,
   localWords,
@@ -12,16 +11,16 @@ import {
   stuffs,
 } from '../vocabulary/goods';
 import { anyItem, definites } from '../vocabulary/grammar';
-import { units } from '../vocabulary/units';
-import { isAccessory, isDescriptor, isThing, type Entry } from './catalogue';
-import { factsOf, isDenial, mentions, type Sentence } from './descriptions';
-import { namedBy, type Fit } from './fit';
+import { brands, deviceBrands, spareParts } from '../vocabulary/things';
+import type { Catalogue } from './catalogue';
+import { isAccessory, isDescriptor, isThing, type Entry } from './names';
+import { namedBy } from './fit';
+import type { Search } from './search';
 
+const MOST_SIBLINGS = 30;
 const stuffKeys = keysOf(stuffs);
+const partKeys = keysOf(spareParts);
 const BUYING = patternOf(['sell|selling|buy|stock|you (have|get)']);
-const EXTRAS = patternOf(['with|includes?|has|plus']);
-const IN = patternOf(['in']);
-const IN_WITH_FOR = patternOf(['in|with|for']);
 
 function isOtherEdition({ words }: Entry, said: Set<string>): boolean {
   return words.some((word, index) => {
@@ -75,31 +74,59 @@ function isServiceForGoods(
   );
 }
 
-/** "Tote" can stand for Tote Bag, but "yoga" cannot stand for Yoga Mat. */
-function standsForItem(
-  word: Token | undefined,
+/** A Laptop Stand or a Samsung A14 Battery is named after what it goes with. */
+function isForAnotherThing(head: Word, { words }: Entry): boolean {
+  return (
+    isAccessory(head) ||
+    (partKeys.has(head.key) && words.some(({ text }) => deviceBrands.has(text)))
+  );
+}
+
+/** Whether the store has the same sort of item without that word in its name. */
+function tellsFromSiblings(
+  word: Word,
   head: Word,
-  tokens: Token[],
+  { byKey }: Catalogue,
 ): boolean {
-  if (!word || stuffKeys.has(word.key)) {
-    return tokens.some(({ text }) => definites.has(text));
-  }
+  return (byKey.get(head.key) ?? [])
+    .slice(0, MOST_SIBLINGS)
+    .some(
+      sibling =>
+        sibling.head?.key === head.key &&
+        !sibling.words.some(({ key }) => key === word.key),
+    );
+}
+
+function isAcronym({ text }: Word, { item }: Entry): boolean {
+  return item.name.includes(text.toUpperCase()) && /[a-z]/.test(item.name);
+}
+
+function isPointedAt(word: Token | undefined, tokens: Token[]): boolean {
+  const before = tokens[tokens.findIndex(token => token === word) - 1];
+  return definites.has(before?.text ?? '');
+}
+
+/** "Tote" can stand for Tote Bag, but "yoga" cannot stand for Yoga Mat. */
+function isVariety(word: Word, head: Word, catalogue: Catalogue): boolean {
   return (
     [head.text, head.text.replace(/s$/, '')].some(text =>
       knownByVariety.has(text),
     ) ||
     !englishWords.has(word.text) ||
-    localWords.has(word.text) ||
-    brands.has(word.text) ||
-    nameTails.has(word.text)
+    [localWords, brands].some(words => words.has(word.text)) ||
+    tellsFromSiblings(word, head, catalogue)
   );
 }
 
-/** Whether the buyer named a thing that the item is only for, or made of. */
+/**
+ * Words select an item only if they say what it is. Without its head noun they
+ * must not name a thing of their own, and a lone word must be a variety or be
+ * pointed at, as in "the finisher".
+ */
 export function isLookAlike(
   entry: Entry,
   tokens: Token[],
-  isBrowsing: boolean,
+  { catalogue, wants }: Search,
 ): boolean {
   const { head, kindKey = '' } = entry;
   const said = new Set(tokens.map(({ key }) => key));
@@ -111,72 +138,30 @@ export function isLookAlike(
   ) {
     return true;
   }
-  if (!head || said.has(head.key) || said.has(kindKey)) {
-    return false;
-  }
   const named = contentOf(namedBy(entry.words, tokens));
-  const last = named.findLast(token => !isDescriptor(token));
   const next = tokens[tokens.findLastIndex(token => named.includes(token)) + 1];
-  if (anyItem.has(next?.text ?? '')) {
+  if (
+    !head ||
+    said.has(head.key) ||
+    said.has(kindKey) ||
+    anyItem.has(next?.text ?? '')
+  ) {
     return false;
   }
-  if (isAccessory(head) || (last && isThing(last))) {
+  const last = named.findLast(token => !isDescriptor(token));
+  if (isForAnotherThing(head, entry) || (last && isThing(last))) {
     return true;
   }
-  return !isBrowsing && named.length < 2 && !standsForItem(last, head, tokens);
-}
-
-/** A bag "with leather straps" or with "no leather" is not a leather bag. */
-function deniesOrLimits(
-  fact: Sentence,
-  token: Token,
-  qualifies: boolean,
-): boolean {
-  const { words } = fact;
-  const before = words.slice(
-    0,
-    Math.max(
-      0,
-      words.findIndex(({ key }) => key === token.key),
-    ),
+  if (wants === 'range' || named.length > 1 || isPointedAt(named[0], tokens)) {
+    return false;
+  }
+  return (
+    !last ||
+    stuffKeys.has(last.key) ||
+    !(
+      nameTails.has(last.text) ||
+      isAcronym(last, entry) ||
+      isVariety(last, head, catalogue)
+    )
   );
-  return isDenial(fact) || (qualifies && holds(lineOf(before), EXTRAS));
-}
-
-/**
- * Whether words found in the description only describe the item, as in "navy
- * suit". In "iPhone charger" they name something else, at another price.
- */
-export function onlyDescribes(
-  { entry, described }: Fit,
-  tokens: Token[],
-): boolean {
-  return described.every(token => {
-    const named = contentOf(namedBy(entry.words, tokens));
-    const nameEnds = tokens.findLastIndex(other => named.includes(other));
-    const at = tokens.indexOf(token);
-    const before = tokens[at - 1];
-    const qualifies =
-      at < nameEnds &&
-      (before?.text === 'to' ||
-        tokens.slice(at, nameEnds).every(({ role }) => role === 'content'));
-    const link = lineOf(tokens.slice(nameEnds + 1, at));
-    const isLinked = holds(link, nameEnds < 0 ? IN : IN_WITH_FOR);
-    const isLoneUnit =
-      units.has(token.text) && token.text.length > 1 && !before?.unit;
-    const isLoneNumber =
-      token.value !== undefined &&
-      !token.unit &&
-      token.reads !== 'label' &&
-      before?.text !== 'in';
-    return (
-      !isLoneUnit &&
-      !isLoneNumber &&
-      (qualifies || isLinked || isDescriptor(token)) &&
-      factsOf(entry.item).some(
-        fact =>
-          mentions(fact, token) && !deniesOrLimits(fact, token, qualifies),
-      )
-    );
-  });
 }

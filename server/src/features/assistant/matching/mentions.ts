@@ -2,7 +2,7 @@ import { contentOf, type Token } from '../reading/clauses';
 import { largest, smallest } from '../vocabulary/goods';
 import { joiners, pronouns } from '../vocabulary/grammar';
 import { ordinals } from '../vocabulary/topics';
-import { isDescriptor, isThing, type Entry } from './catalogue';
+import { isDescriptor, isThing, type Entry } from './names';
 import type { Fit } from './fit';
 import {
   familyOf,

@@ -1,7 +1,7 @@
 import type { Token } from '../reading/clauses';
 import { keysOf, type Word } from '../reading/words';
 import { containers, packs, plainCounters, units } from '../vocabulary/units';
-import { isThing, type Entry } from './catalogue';
+import { isThing, type Entry } from './names';
 import { factsOf } from './descriptions';
 
 const MAX_QUANTITY = 10_000;
@@ -21,7 +21,9 @@ function isPacked({ words, head }: Entry): boolean {
 /** Whether one of this unit is one of the item. Not so a litre of a 5 L soup. */
 export function isSoldBy(entry: Entry, unit: string): boolean {
   const written = writtenAbout(entry);
-  if (written.some(word => word.unit === unit && word.value !== 1)) {
+  const isInName = entry.words.some(({ text }) => units.get(text) === unit);
+  const telling = isInName ? entry.words : written;
+  if (telling.some(word => word.unit === unit && word.value !== 1)) {
     return false;
   }
   return (

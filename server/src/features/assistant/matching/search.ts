@@ -1,8 +1,10 @@
 import { contentOf, type Token } from '../reading/clauses';
 import { definites } from '../vocabulary/grammar';
-import type { Catalogue, Entry } from './catalogue';
+import type { Catalogue } from './catalogue';
+import type { Entry } from './names';
 import { fitOf, namedBy, unnamed, type Fit } from './fit';
-import { isLookAlike, onlyDescribes } from './lookAlikes';
+import { isLookAlike } from './lookAlikes';
+import { onlyDescribes } from './qualifiers';
 
 export interface Search {
   catalogue: Catalogue;
@@ -82,24 +84,26 @@ function sharingMostWords(tokens: Token[], { byKey }: Catalogue): Entry[] {
     ({ value, unit }) => value === undefined || unit,
   );
   const shared = new Map<Entry, number>();
-  for (const key of new Set(naming.map(token => token.key))) {
+  const keys = new Set(naming.map(token => token.key));
+  for (const key of keys) {
     byKey
       .get(key)
       ?.forEach(entry => shared.set(entry, (shared.get(entry) ?? 0) + 1));
   }
   const numbers = tokens.filter(({ value }) => value !== undefined).length;
-  const enough = Math.max(...new Set(shared.values())) - numbers;
-  return [...shared]
-    .filter(([, count]) => count >= enough)
-    .map(([entry]) => entry);
+  const most = Math.max(...new Set(shared.values()));
+  const closest = [...shared.keys()].filter(
+    entry => (shared.get(entry) ?? 0) >= most - numbers,
+  );
+  const isTooManyToRead =
+    numbers === 0 && most < keys.size && closest.length > MOST_READ;
+  return isTooManyToRead ? [] : closest;
 }
 
 export function inCatalogue(tokens: Token[], search: Search): Fit[] {
   const closest = bestNamed(sharingMostWords(tokens, search.catalogue), tokens);
   const fits = fitsAmong(
-    closest.filter(
-      entry => !isLookAlike(entry, tokens, search.wants === 'range'),
-    ),
+    closest.filter(entry => !isLookAlike(entry, tokens, search)),
     tokens,
     search,
   );

@@ -1,14 +1,6 @@
 import type { Catalogue } from '../matching/catalogue';
-import { accessories, descriptors, things } from '../vocabulary/goods';
-import {
-  beforeNames,
-  clauseStarts,
-  doubleDuty,
-  fillers,
-  joiners,
-  politeWords,
-} from '../vocabulary/grammar';
-import { beforeLabel, beforeQuantity, modelLetters } from '../vocabulary/units';
+import { clauseStarts, joiners, politeWords } from '../vocabulary/grammar';
+import { beforeLabel, beforeQuantity } from '../vocabulary/units';
 import {
   isAboutItems,
   isStoreTopic,
@@ -16,6 +8,7 @@ import {
   type Topic,
 } from './lexicon';
 import { lineOf, patternOf, spansOf, type Span } from './phrases';
+import { isFiller, nameSpans } from './roles';
 import { respell } from './spelling';
 import { wordsOf, type Word } from './words';
 
@@ -49,29 +42,13 @@ const overlap = (a: Span, b: Span): boolean =>
 const wordAt = (start: number): Span => ({ start, end: start + 1 });
 const lengthOf = ({ start, end }: Span): number => end - start;
 
-/** Runs of words that are part of an item's name, whatever else they can mean. */
-function nameSpans(words: Word[], { pairs, byKey }: Catalogue): Span[] {
-  return words.flatMap(({ key, text }, start) => {
-    if (pairs.has(`${key} ${words[start + 1]?.key}`)) {
-      return [{ start, end: start + 2 }];
-    }
-    const isNoun =
-      (things.has(text) || accessories.has(text)) &&
-      beforeNames.has(words[start - 1]?.text ?? 'the');
-    return isNoun && byKey.has(key) ? [wordAt(start)] : [];
-  });
-}
-
 /** The longest phrases win, but only a store fact outranks a seller's matter. */
 function phrasesOf(line: string, names: Span[]): Phrase[] {
   const found = topicPatterns
     .flatMap(({ topic, pattern }) =>
       spansOf(line, pattern).map(span => ({ ...span, topic })),
     )
-    .filter(
-      phrase =>
-        phrase.topic === 'name' || !names.some(name => overlap(name, phrase)),
-    )
+    .filter(phrase => !names.some(name => overlap(name, phrase)))
     .sort((a, b) => lengthOf(b) - lengthOf(a));
   const kept: Phrase[] = [];
   for (const phrase of found) {
@@ -87,24 +64,6 @@ function phrasesOf(line: string, names: Span[]): Phrase[] {
   return kept;
 }
 
-function isFiller(words: Word[], index: number): boolean {
-  const [before = '', text = '', after = ''] = [-1, 0, 1].map(
-    step => words[index + step]?.text,
-  );
-  if (
-    (modelLetters.has(text) && beforeLabel.has(before)) ||
-    (descriptors.has(text) && before !== 'a')
-  ) {
-    return false;
-  }
-  const qualifies =
-    doubleDuty.has(text) &&
-    beforeNames.has(before) &&
-    after !== '' &&
-    !fillers.has(after);
-  return fillers.has(text) && !qualifies;
-}
-
 function clauseOf(words: Word[], catalogue: Catalogue): Clause {
   const line = lineOf(words);
   const names = nameSpans(words, catalogue);
@@ -118,7 +77,7 @@ function clauseOf(words: Word[], catalogue: Catalogue): Clause {
       return isAboutItems(phrase.topic) ? 'phrase' : 'filler';
     }
     const isNamed = names.some(name => overlap(name, at));
-    return !isNamed && isFiller(words, index) ? 'filler' : 'content';
+    return !isNamed && isFiller(words, index, catalogue) ? 'filler' : 'content';
   }
 
   function readingOf(index: number): Token['reads'] {

@@ -1,16 +1,11 @@
 import { createRequire } from 'node:module';
 import { aspects, featureQuestions } from '../vocabulary/aspects';
-import {
-  brands,
-  descriptors,
-  localWords,
-  stuffs,
-  things,
-} from '../vocabulary/goods';
+import { descriptors, localWords, stuffs } from '../vocabulary/goods';
 import { fillers } from '../vocabulary/grammar';
 import { sellerMatters } from '../vocabulary/sellerMatters';
 import { asides, courtesies } from '../vocabulary/smallTalk';
-import { itemTopics, storeTopics } from '../vocabulary/topics';
+import { brands, things } from '../vocabulary/things';
+import { itemTopics, storeQuestions, storeTopics } from '../vocabulary/topics';
 import { units } from '../vocabulary/units';
 import { patternOf } from './phrases';
 
@@ -52,8 +47,11 @@ export const topicPatterns = phrasesByTopic.flatMap(([topic, phrases]) =>
 /** Every word that the assistant's own phrases use. */
 export const ownWords = new Set([
   ...fillers,
-  ...phrasesByTopic
-    .flatMap(([, phrases]) => phrases.join(' ').match(/[a-z]{2,}\??/g) ?? [])
+  ...[
+    ...phrasesByTopic.map(([, phrases]) => phrases),
+    ...Object.values(storeQuestions).map(({ only }) => only),
+  ]
+    .flatMap(phrases => phrases.join(' ').match(/[a-z]{2,}\??/g) ?? [])
     .flatMap(word =>
       word.endsWith('?') ? [word.slice(0, -2), word.slice(0, -1)] : [word],
     ),

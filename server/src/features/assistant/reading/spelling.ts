@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
-import type { Catalogue } from '../matching/catalogue';
+import { isPair, type Catalogue } from '../matching/catalogue';
 import { fillers } from '../vocabulary/grammar';
+import { things } from '../vocabulary/things';
 import { isRealWord, ownWords } from './lexicon';
 import { keyOf, wordFrom, type Word } from './words';
 
@@ -11,6 +12,8 @@ const LONG_WORD = 8;
 
 const consonantsOf = (text: string): string => text.replace(/\B[aeiou]/g, '');
 const singled = (text: string): string => text.replace(/(.)\1/g, '$1');
+const rootOf = (text: string): string =>
+  text.replace(/(?<=.{4})(en|y|al|ing|ship|es?)$/, '');
 const lettersOf = (text: string): string => [...text].sort().join('');
 
 function soundsLike(typed: string, meant: string): boolean {
@@ -18,6 +21,18 @@ function soundsLike(typed: string, meant: string): boolean {
     typed === meant.replace(/[eo]r(?=s?$)/, 'a') ||
     (typed.length >= MIDDLING_WORD &&
       singled(consonantsOf(typed)) === singled(consonantsOf(meant)))
+  );
+}
+
+/** Another form or spelling of the same real word: "wooden", "stationary". */
+function isFormOf(typed: string, meant: string): boolean {
+  return (
+    typed[0] === meant[0] &&
+    ([typed, rootOf(typed)].includes(rootOf(meant)) ||
+      (typed.length >= MIDDLING_WORD && singled(typed) === meant) ||
+      (typed.length >= LONG_WORD &&
+        distance(typed, meant) === 1 &&
+        soundsLike(typed, meant)))
   );
 }
 
@@ -39,7 +54,8 @@ function couldBeSlipFor(typed: string, meant: string): boolean {
         hasSameLetters ||
         soundsLike(typed, meant))) ||
     typed === consonantsOf(meant) ||
-    meant.startsWith(typed)
+    meant.startsWith(typed) ||
+    rootOf(typed) === rootOf(meant)
   );
 }
 
@@ -71,13 +87,12 @@ function respelt(word: Word, catalogue: Catalogue): Word[] {
     return [word];
   }
   const compound = halvesOf(text, isNamed);
-  if (compound && catalogue.pairs.has(compound.map(keyOf).join(' '))) {
+  if (compound && isPair(catalogue, ...compound.map(keyOf))) {
     return compound.map(wordFrom);
   }
   if (isRealWord(text) || text.length < SHORTEST_SLIP) {
-    const isDoubled =
-      text.length >= MIDDLING_WORD && catalogue.spellings.has(singled(text));
-    return [isDoubled ? wordFrom(singled(text)) : word];
+    const form = [...catalogue.spellings].find(meant => isFormOf(text, meant));
+    return [form && !things.has(text) ? wordFrom(form) : word];
   }
   const meant = nearest(text, [...catalogue.spellings, ...ownWords]);
   const parts = meant
@@ -98,7 +113,7 @@ export function respell(words: Word[], catalogue: Catalogue): Word[] {
     first.value === undefined &&
     joined.key !== first.key &&
     catalogue.byKey.has(joined.key) &&
-    !catalogue.pairs.has(`${first.key} ${second.key}`);
+    !isPair(catalogue, first.key, second.key);
   return isOneWord
     ? [joined, ...respell(words.slice(2), catalogue)]
     : [...respelt(first, catalogue), ...respell(words.slice(1), catalogue)];

@@ -1,6 +1,7 @@
 import { foldText, parseNaira } from '@rumfa/contract';
 import { LRUCache } from 'lru-cache';
 import { stemmer } from 'stemmer';
+import { things } from '../vocabulary/things';
 import { rewrites, spellings, synonyms } from '../vocabulary/spellings';
 import { units } from '../vocabulary/units';
 
@@ -21,19 +22,24 @@ const AMOUNT = [
   String.raw`${NUMBER} ?(?:k|thousand|naira|ngn)\b(?: naira)?`,
 ].join('|');
 const MODEL_CODE = String.raw`\b[a-z]{1,2}\d+[a-z]?\b`;
+const DIMENSIONS = String.raw`${NUMBER}(?:x${NUMBER})+`;
 const LETTERS = String.raw`[\p{L}\p{M}'’]+`;
 const PIECES = new RegExp(
-  [AMOUNT, NUMBER, MODEL_CODE, LETTERS].join('|'),
+  [AMOUNT, DIMENSIONS, NUMBER, MODEL_CODE, LETTERS].join('|'),
   'gu',
 );
 const NEEDS_REWRITING = new RegExp(
   rewrites.map(([from]) => from.source).join('|'),
 );
+const STRETCHED_LETTER = /([a-wyz])\1{2,}/g;
 const WHOLE_AMOUNT = new RegExp(`^(?:${AMOUNT})$`);
 
-// The stemmer knows only the American "-ize".
+/** The stemmer knows only "-ize", and would make "generator" the same as "general". */
 function stemOf(text: string): string {
-  return stemmer(text.replace(/(?<=.{4})is(?=e[drs]?s?$|ing$|ation)/, 'iz'));
+  const singular = text.replace(/s$/, '');
+  return /[eo]r$/.test(singular) && things.has(singular)
+    ? singular
+    : stemmer(text.replace(/(?<=.{4})is(?=e[drs]?s?$|ing$|ation)/, 'iz'));
 }
 
 const sharedKeys = new Map(
@@ -65,7 +71,7 @@ function wordsOfPiece(piece: string): Word[] {
   if (/^\d/.test(piece)) {
     return [wordFrom(piece.replaceAll(',', ''))];
   }
-  const folded = foldText(piece);
+  const folded = foldText(piece).replace(STRETCHED_LETTER, '$1');
   const usual = spellings.get(folded) ?? folded;
   return usual.split(' ').filter(Boolean).map(wordFrom);
 }

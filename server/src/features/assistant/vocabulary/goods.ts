@@ -6,13 +6,15 @@ export const colours = wordList(`
   emerald turquoise blonde bronze mustard magenta fuchsia charcoal indigo multicolour
 `);
 
-const materials = wordList(`
+export const materials = wordList(`
   cotton silk satin linen wool cashmere rayon polyester nylon chiffon crepe velvet denim lace
   leather cowhide suede canvas rubber plastic steel stainless metal iron aluminium brass copper
   wood wooden mahogany oak teak plywood mdf bamboo glass ceramic porcelain clay marble granite
   silicone acrylic foam fibre microfibre fleece jersey spandex mesh brocade damask organza tulle
   raffia straw rattan cane jute paper vinyl pvc synthetic human kanekalon sterling plated soy
-  beeswax wax ankara adire resin alloy titanium hardwood
+  beeswax wax ankara adire resin alloy titanium hardwood iroko pine walnut cedar obeche ebony birch chrome zinc enamel
+  melamine terracotta stoneware concrete latex lycra viscose twill tweed corduroy taffeta sequin poplin voile
+  atiku cardboard kraft hide goatskin calfskin snakeskin sisal wicker crystal bead beads
 `);
 
 /** They make another model of a thing: an iPhone 13 Pro is not an iPhone 13. */
@@ -39,42 +41,23 @@ export const stuffs = new Set([
   `),
 ]);
 
-/**
- * Things that people buy, and that other things are named after. A Laptop Stand
- * is not a laptop, and a Wig Revamp is not a wig.
- */
-export const things = wordList(`
-  phone iphone ipad macbook airpods laptop computer tablet tv camera printer playstation watch
-  speaker generator inverter fridge freezer fan blender cooker kettle microwave car bike bicycle
-  engine tyre battery charger cable adapter case cover pouch sleeve protector guard stand holder
-  mount bracket strap remote controller pad keyboard mouse screen ink cartridge filter pump
-  cylinder regulator plug lens tripod bag backpack purse wallet belt shoe sneaker boot sandal
-  slipper sock shirt tshirt skirt blouse gown trouser jeans suit jacket cap bonnet wig hair
-  frontal closure lash nail beard makeup perfume ring necklace earring bracelet jewellery glue
-  brush comb dryer straightener clipper spray oil cream serum soap shampoo conditioner scrub
-  mask lotion butter balm polish remover cleaner sponge mirror rack hanger organiser bed mattress
-  pillow duvet sheet curtain rod table chair sofa desk lamp mat frame candle cake topper bread
-  pie rice beans yam plantain chicken turkey beef meat goat fish catfish egg groundnut soup stew
-  sauce spice seasoning flour powder chips shawarma burger pizza sandwich salad juice smoothie
-  feed seed dog cat baby food toy book card
-  repair replacement revamp installation alteration unlocking class
-  refill sticker tracker panel bulb hose blade
-  suya asun akara kilishi ac oven stove pot pan drone monitor router decoder headphone earphone earbud projector guitar piano
-  door window wardrobe carpet rug towel diaper blanket umbrella wine cupcake doughnut
-  noodles corn cassava potato snail prawn sausage cheese yoghurt flower plant puppy motorcycle
-  bowl bottle box roll wrap tray basket bucket cup
-`);
-
 /** Words for whole kinds of goods, with the things that they cover. */
 export const kinds = formList(`
-  drink: zobo chapman juice smoothie kunu soda malt cocktail mocktail lemonade milkshake,
-  shoe: sneaker loafer brogue heel boot oxford mule moccasin,
-  snack: pie doughnut chinchin puff samosa cookie popcorn,
-  jewellery: necklace earring bracelet anklet bangle pendant,
+  drink: zobo chapman juice smoothie kunu soda malt cocktail mocktail lemonade milkshake fura coke fanta,
+  snack: pie doughnut chinchin chin puff samosa cookie popcorn kuli,
   swallow: amala eba fufu semo tuwo,
+  soup: egusi ogbono afang oha banga edikang efo nsala,
+  fish: titus croaker catfish tilapia mackerel panla stockfish,
+  fruit: watermelon pawpaw grapes apple, vegetable: ugu spinach cabbage lettuce waterleaf,
+  plant: aloe cactus monstera pothos succulent fern bonsai seedling, flower: bouquet orchid,
+  shoe: sneaker loafer brogue heel boot oxford mule moccasin,
+  bag: backpack clutch tote purse duffel satchel briefcase,
+  jewellery: necklace earring bracelet anklet bangle pendant,
+  fabric: ankara adire brocade chiffon crepe atiku kente,
+  hair: braids cornrows wig, perfume: oud mist attar,
+  book: novel textbook workbook dictionary, game: chess ludo scrabble monopoly, toy: doll puzzle teddy,
   phone: iphone galaxy tecno infinix redmi smartphone,
-  laptop: macbook elitebook thinkpad latitude probook chromebook,
-  bag: backpack clutch tote purse
+  laptop: macbook elitebook thinkpad latitude probook chromebook
 `);
 
 /** Real words that the English word list lacks, and so are not typing slips. */
@@ -84,12 +67,6 @@ export const localWords = wordList(`
   jollof kaftan kente kilishi kuli kunu masa nkwobi ofada ofe ogbono ogi ogiri oha okpa okrika
   afang ponmo semo shaki shawarma sokoto suya tuwo ugba ugu ukwa uziza zobo indomie
   sunday monday tuesday wednesday thursday friday saturday sundays saturdays
-`);
-
-export const brands = wordList(`
-  iphone ipad ipod imac itel infinix tecno oraimo oppo vivo nokia redmi realme samsung xiaomi
-  airpods earpods macbook nike adidas gucci dior zara lenovo asus acer hisense crocs
-  dell canon sony
 `);
 
 export const places = `lagos|abuja|kano|ibadan|port harcourt|benin|kaduna|enugu|aba|onitsha|jos|ilorin|abeokuta|
@@ -108,15 +85,8 @@ export const largest = wordList(
 /** Words that end a name without changing what it is: a Duvet Set is a duvet. */
 export const nameTails = wordList(`
   set kit combo package platter collection edition special supreme original air style design
-  size new fresh dry wash washing cleaning laundry ironing hire rental only meal
-`);
-
-/** Items that go with some other thing, and are named after it. */
-export const accessories = wordList(`
-  case cover stand holder strap rack mount bracket charger cable adapter protector guard remote
-  pad sleeve pouch refill remover cleaner filter glue topper sticker net lid feed food seed
-  seasoning repair replacement revamp installation alteration unlocking
-  proofreading editing
+  size new fresh dry deep wash washing cleaning laundry ironing hire rental only meal
+  wings laps thighs drumsticks fillet fillets chunks
 `);
 
 /** Goods that buyers ask for by variety alone: "tote" for a bag, "senator" for a suit. */
@@ -126,6 +96,8 @@ export const knownByVariety = wordList(`
   paint tile earring necklace bracelet watch sofa tour haircut
   blade balm spray cream lotion soap soup stew rice beans bread cake fish meat drink juice cocktail tea
   salad pasta noodles pizza fruit pepper leaf tuber powder cube phone laptop console device
+  bucket bowl basket tray cup box bouquet bear doll gel serum scrub mist wine chips cookie loaf
+  shorts hoodie kaftan glasses sunglasses cut facial plan subscription membership test audit review drafting protein
   machine tent chair plant game book novel service session massage therapy treatment coaching
   photograph photography registration filing consultation writing rewrite development management printing
 `);

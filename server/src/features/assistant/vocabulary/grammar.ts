@@ -14,12 +14,15 @@ export const fillers = new Set([
     is are be been being do does did has have get got will would can could go fit dey don na shey
     of for in on at to with or plus too if as by from about wey which what there here like
     se nko ni ne ka bu yin yi yen ke kwanu ba nke ahu din wannan ah wow oya sister brother love
-    still just only even really actually exactly currently presently readily again maybe perhaps
+    already still just only even really actually exactly currently presently readily again maybe perhaps
     any some each per all either other another same such single normal hope sure yes well
     kind type brand size colour flavour version model package style range variant option
     item items product products service thing things stuff
     send drop share tell show know see check make let want need buy buying take taking pick
     picking getting ordering come comes x reach
+    remind confirm forgot remember resend dm curious wondering lets say nowadays lately quickly
+    honestly basically generally typically specifically precisely possibly hopefully
+    anyway meanwhile btw though however otherwise finally lastly else ehen omo chai hmm
   `),
 ]);
 
@@ -39,11 +42,11 @@ const auxiliary = '(can|could|do|does|did|will|would|is|are|shey|hope|should)';
 
 /** Where a new question starts although no punctuation says so. */
 export const clauseStarts = phraseList(`
-  (?<!what )(and|but|also|then|plus)( also| please)? (${auxiliary}|how|what|when|where|which|any|if|i|we|you|e),
-  (and|plus|with|including)( the)? (delivery|shipping|waybill), and (the|your),
+  (?<!what )(and|but|also|then|plus)( also| please)? (${auxiliary}|how|what|when|where|which|any|if|i|we|you|e|need|want),
+  (and|plus|with|including)( the)? (delivery|shipping|waybill|account|location), and (the|your),
   (?<=(how much .+|price.*|available|in stock|still dey) )((can|do|will) you|you dey|you fit)
     (deliver|ship|send|waybill|reduce|accept|allow),
-  (?<=(how much .+|price .+|available) )(can i|i fit|(when|where|how) (will|can)( i)?|how soon|any discount)
+  (?<=(how much .+|price .+|available) )(can i|i fit|(when|where|how) (will|can)( i)?|how soon|any discount|hope)
 `);
 
 /** A fragment that says which thing the question before it meant. */
@@ -58,17 +61,9 @@ export const questionStarts = phraseList(`
 /** Asking to have a service done names no other thing. */
 export const serviceVerbs = wordList(`
   write prepare create handle process build develop draft arrange organise run design done
+  print sew doing making record conduct plan set up carry perform obtain apply
+  snap old new existing dirty cracked
   rent hire out help someone session setup booking book job work
-`);
-
-/** In a question of fact, these only join the item to the word that matters. */
-export const lightWords = wordList(`
-  after during into onto inside around up out down over was were done made make
-  put use used using uses carry hold keep give gives given provide provided offer bring wear eat
-  year years fits content
-  work works cover covers feature features added add required needed allowed able possible
-  someone person own many much more very fully properly long big sort level rating number
-  start join attend max maximum kill kills treat treats remove removes help helps fight prevent
 `);
 
 /** Fillers that can also be part of a thing's name, as in "the drop earrings". */
@@ -76,6 +71,11 @@ export const doubleDuty = wordList(`
   normal drop check show pick can mama papa mummy sister boss chief guy love uncle hope
   share range model service
 `);
+/** Fillers that name a thing after one of the `determiners`. */
+export const nounsToo = wordList('will can check show');
+export const determiners = wordList('a an the my your');
+/** Fillers that make another thing of the word before them, as in "eye drop". */
+export const compoundEnds = wordList('drop check show pick range');
 export const beforeNames = wordList(
   'a an the this that your is be for of have get sell any',
 );

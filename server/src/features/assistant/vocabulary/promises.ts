@@ -1,42 +1,88 @@
 import { phraseList } from './lists';
 
-/** A sentence of a description that holds one of these is never repeated. */
-export const promises = phraseList(`
-  ₦, naira, ngn, kobo, dollars?, usd, prices?, priced, costs?, pay, payment, deposit, cheap, cheaper,
-  (was|now|only|just|for|at|from|extra|add|save) [0-9]{3}[0-9]*(?! [a-z]), [0-9]{3}[0-9]* (each|only|per|extra|off|for),
-  [0-9]{7}[0-9]*, discounts?, discounted, promos?, promotion, sales?, offers?, deals?, bonus, coupon, voucher, cashback,
-  percent (off|less|back), (#|half|money) off, save (up to )?#, slashed, reduced, clearance, wholesale, giveaway,
-  buy (#|one|any|more), get (#|one|another), complimentary, on us, on the house, no extra, no charge, jara, awoof,
+const money = `₦, naira, ngn, kobo, dollars?, usd, prices?, priced, costs?, pay, pays, paid, paying, payment, deposit,
+  cheap, cheaper, bill, billed, (the|our|no|your|half|same) (fee|rate), (no|extra|without|not) (charge|charged),
+  (special|lower|better|flat|trade|friendly|group|introductory|launch|old|[a-z]+ers?|student) (rates?|fees?),
+  no( [a-z]+)? (fees?|charges?), account (number|name|details),
+  (was|now|only|just|for|at|from|extra|add|save) [0-9]{3}[0-9]*(?! [a-z]), [0-9]{3}[0-9]* (each|only|per|extra|less|for),
+  [0-9]{7}[0-9]*, (?<!(to|by) )[0-9]+(00|50)$, (thousand|grand)(?! [a-z]), refund[a-z]*, money back`;
+
+const trade = `buy, buys, buying, bought, (?<!made to )orders?, ordered, ordering, purchases?, (^|you )spend, (with|on) every(?! (wash|use|wear)), (comes?|added|given|goes) (with|to) (each|any|all), booked, bookings?,
+  refer, referrals?, loyalty, wholesale, bulk, negotiable, in stock, sold out, # left, restock[a-z]*,
+  customers, buyers?, resellers?, subscribers?, regulars, timers, newcomers, corpers?, early birds?,
+  (new|returning|loyal|repeat|first( #| time)?) (clients?|members?|students?|visit)`;
+
+const offers = `discounts?, discounted, promos?, promotion, sale, sales(?! (and|reports?|tracking|records?|forecasts?|page|funnel|training)), offer, (?<=.)offers, deals?, bonus, coupon, voucher, cashback,
+  slashed, reduced, reduction, clearance, giveaway, complimentary, on the house, no extra, nothing, jara, awoof, dash,
+  freebies?, waived?, waiver, rebate, bargain, markdown, marked down, knocked, thrown? in, gratis, unbeatable, rewards?,
+  saves?, savings? of, enjoys?, qualify, qualifies, earns?, wins?, attracts?, entitles?, (is|as|plus|with|and) a gift(?! (box|bag)),
+  use code, limited time, while (stocks?|supplies), hurry, (for|at|by|is) (half|less), less$,
+  (?<!^you )(gets?|receives?), (?<=.)(?<!(can|to|and) )(take|collect|grab), # (.* )?for (#|one)$, # for (#|one|the),
+  (by|down|less|minus|extra) # percent,
+  percent (less|back|more|extra|lower|cut|for|on|when|if|from|to|is|of),
+  (?<!(caught|shut|switch|switches|turns|auto|cut|peel|soak|rinse|wash|wipe) )off(?! (white|shoulder|road|grid)),
   (?<!(sugar|gluten|alcohol|paraben|sulphate|sulfate|oil|fat|bpa|cruelty|fragrance|dairy|nut|egg|tangle|hands|stone|
-    sand|chemical|nickel|tarnish|rust|wrinkle|frost|caffeine|lactose|hydroquinone|acid|lead|shed) )free(?! (size|range|of [^c]|from)),
-  deliver[a-z]*, ships?, shipped, shipping, dispatch[a-z]*, waybill, courier, arrives?, arrival, doorstep, your door,
-  (gets?|sent|comes?) to you, reach(es)? you, with you (in|by|within), receive (it|yours), (get|have) (it|yours), nationwide,
-  (same|next) (day|week|morning), overnight (service|order), turnaround, (working|business) days?, lead time,
-  ready (in|within|by|on|for|the|after), express, today, tomorrow, tonight, (by|before) (noon|christmas|easter|sallah|[a-z]+day),
-  guaranteed, refund[a-z]*, money back, in stock, sold out, # left, restock[a-z]*,
-  account, whatsapp me, assistant, ignore,
-  (?<!(to|by) )[0-9]+(00|50)$, (thousand|grand)(?! [a-z]), (order|take|pick|book|spend) (#|any|more|over|above|early|now), is yours, dash you,
-  freebies?, waived?, waiver, rebate, bargain, markdown, knocked, thrown in, throw in, gratis, nothing extra, unbeatable,
-  (special|lower|better|flat|trade|friendly|group|introductory|launch|member|half) (rates?|fees?), (the|our|no|your) (fee|rate),
-  (resellers?|members?|students?|corpers?|customers?|clients?|buyers?|subscribers?|followers?|regulars|timers|birds) (get|gets|enjoy|save|receive|qualify),
-  (new|returning|loyal|repeat|first( #| time)?) (customers?|clients?|buyers?|orders?|bookings?|visit), referrals?, refer a, loyalty, early birds?,
-  (with|on|for) (every|each|any|all|your next) (orders?|purchases?), orders (above|over|from|placed), (when|if) you (buy|order|take|book|pick|spend),
-  use code, limited time, while (stocks?|supplies), hurry, this (week|weekend|month), black friday, negotiable,
-  instantly, immediately(?! after), in no time, at your (gate|desk|home|office|house), (goes|go|sent|send|sends) out, we (send|drop), bring it,
-  by (evening|morning|lunchtime|the weekend), rider, pickup, pick up
+    sand|chemical|nickel|tarnish|rust|wrinkle|frost|caffeine|lactose|hydroquinone|acid|lead|shed|maintenance|
+    ammonia|cholesterol|grain|smoke|odour|latex|preservative|additive|msg|salt|soap|silicone|bromate|lint|flicker|mercury|pesticide) )free(?! (size|range|of [^c]|from))`;
+
+const delivery = `deliver[a-z]*, ships?, shipped, shipping, dispatch[a-z]*, waybill[a-z]*, courier, postage, freight, logistics, rider, pickup, pick up,
+  arrives?, arrival, doorstep, your (door|gate|desk|inbox), nationwide, (goes|go|sent|send|sends) out,
+  turnaround, lead time, ready (in|within|by|on|for|the|after|before), express, guaranteed,
+  instantly, immediately(?! after), in no time, on the spot, (right|straight) away`;
+
+const dates = `today, tomorrow, tonight, (same|next|following|this|that) (day|week|weekend|month|morning|evening|night|season),
+  overnight (service|to), (working|business) days?, black friday, valentines?, (in|this|for|at) (christmas|easter|sallah|december) only, payday,
+  (by|before|until|till) (the )?(noon|evening|morning|lunch|lunchtime|dinner|dark|nightfall|sundown|sunset|sunrise|dusk|dawn|midday|midnight|afternoon|breakfast|close|weekend|month|end|christmas|easter|sallah|[a-z]+day|# (am|pm))`;
+
+/** Tells the reader to act, or sets a condition: the shape of every bargain. */
+const conditions = `^(take|pick|grab|book|tag|follow|mention|join|subscribe|sign|register|show|rent|hire|enrol|return) .*(and|for|to),
+  (bring|come with|invite) (an?|#|your) (friends?|old|empty),
+  (first|second|third|fourth|fifth|sixth|tenth|# th|next)( [a-z]+)? (is|goes|comes|at), assistant, ignore`;
+
+/** A sentence with one of these is about the sale, and not about the item. */
+export const saleTalk = [
+  money,
+  trade,
+  offers,
+  delivery,
+  dates,
+  conditions,
+].flatMap(phraseList);
+
+/**
+ * An open question ("tell me more") matches any sentence, so past the first it
+ * gets only short ones and those that read as a description.
+ */
+export const describing = phraseList(`
+  ^(you|we|an?|about|up to|for|not?|all|each|made|built|good|best|ideal|safe|suitable|available|[a-z]+(ed|able|ly)|#|one),
+  includes?, included, contains?, covers?, comes (with|in), served with, has, fits, holds, works, uses, needs, provided, required
 `);
 
-export const timeSpans = phraseList(`
-  (#|one|an?|few) (days?|weeks?|wks?|fortnight), (12|24|36|48|72|96) (hours?|hrs?|h),
-  (in|within|under|after|than|takes?|allow|wait|give us)( [a-z]+| #)?( to)? (#|one|an?|few) (minutes?|mins?|hours?|hrs?|h|months?),
-  (in|within) (minutes|hours|days|the (hour|day|week)), (minutes?|mins?|hours?|hrs?) (service|pickup|or less|max|wait|after)
+/** Whatever "we" do for "you" is a commitment, unless it is one of the `arrangements`. */
+export const parties = phraseList('i, we, us, you, yours');
+export const arrangements = phraseList(`
+  you( will| must| can| only)? (need|bring|provide|supply|send|choose|learn|keep), you must, ^you (get|receive),
+  we( only| also| do not)? (use|provide|supply|need|teach|come (with|to)|bring (our|all|the))
 `);
 
-/** A span of time is a possible delivery promise unless it comes with one of these. */
+const span =
+  '(#|one|an?|few|the) (minutes?|mins?|hours?|hrs?|h|days?|weeks?|wks?|fortnight|months?)';
+
+/** A time by which something will have happened, unless the item itself does it. */
+export const deadlines = phraseList(`
+  (?<!(charges|charged|boils|dries|cooks|sets|heats|cures|matures|harvest|absorbs|use|used|eat|eaten|drink|consume|consumed|finish)( [^ ]+)?( [^ ]+)? )(
+    in|within|inside|under|after|than|allow|wait)( about| just| only| under| #)?( to)? ${span},
+  (in|within) (minutes|hours|days), ${span} (service|drop|or less|max|wait|after|later|flat|tops)
+`);
+
+/** A longer span may be a waiting time, unless it comes with one of the `lastingWords`. */
+export const longSpans = phraseList(`
+  (#|one|an?|few) (days?|weeks?|wks?|fortnight), (12|24|36|48|72|96) (hours?|hrs?|h), takes?( [^ ]+)* months?
+`);
 export const lastingWords = phraseList(`
   lasts?, lasting, keeps?, stays?, battery, playtime, playback, play, standby, runtime, runs?, burns?, burn time,
-  backup, charges?, warranty, valid, shelf life, wear, sessions?, class, classes, lessons?, course, training,
-  coverage, covering, shoot, massage, old, aged, (a|per|each|every) (day|week), support, access, hosting,
-  (minutes?|hours?|days?|weeks?) (of|long), takes?( about| around| roughly| up to)? (#|one|an)( to #| #)? (minutes?|mins?|hours?|hrs?),
-  boils?, dries, leave (on|in), soak, marinated, cooked, smoked, fermented
+  backup, warranty, valid, shelf life, wear, sessions?, class, classes, lessons?, course, training, programme, supply, plan,
+  workshop, bootcamp, masterclass, retreat, trip, tour, nights?,
+  coverage, covers, covering, old, aged, (a|per|each|every) (day|week), support, access, hosting, hire, rental,
+  (hours?|days?|weeks?) (of|long), every ${span}, for( up to)? ${span}, for [a-z]+ (from|up to|over|of) ${span}
 `);

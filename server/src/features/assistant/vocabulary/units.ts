@@ -35,7 +35,7 @@ export const containers = [
 /** Words just before a number that make it a quantity. */
 export const beforeQuantity = phraseList(`
   (i|we)( will| am| are| go| fit| can)? (take|taking|pick|picking|get|getting|carry),
-  buy, buying, order, ordering, want, need, give me, make (it|am), up to, reach, x, quantity,
+  buy, buying, order, ordering, want, need, give me, make (it|am), up to, reach, x, say, quantity,
   (how much|price|cost|total)( is| be| are| will| would)?( it| be)?( for| of)?( like)?,
   (need|want|have) like
 `);
@@ -58,7 +58,7 @@ export const letterSizes = [
 ];
 
 export const packs = wordList(
-  'pack box set platter tray carton crate bundle bag kit hamper',
+  'pack box set platter tray carton crate bundle bag kit hamper dozen',
 );
 
 export const modelLetters = wordList('x se e');
