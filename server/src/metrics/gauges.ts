@@ -16,7 +16,6 @@ const TIMED_TABLES = [
   'payouts',
   'refunds',
   'chargebacks',
-  'chargebacks',
   'webhook_events',
 ];
 
