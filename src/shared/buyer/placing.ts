@@ -29,7 +29,6 @@ function post({
     const headers = { 'Idempotency-Key': idempotencyKey };
     const path = `/api/shops/${handle}/orders`;
     const { data } = await http.post(path, checkout, { headers, timeout });
-    // A carrier's own page can answer in the server's place.
     return placedOrderSchema.parse(data);
   };
 }

@@ -1,4 +1,4 @@
-import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../services/api';
 import { buyerSlice } from './slices/buyer';
 import { buyerChatsSlice } from './slices/buyerChats';
@@ -8,7 +8,7 @@ import { editQueueSlice } from './slices/editQueue';
 import { knownChatsSlice } from './slices/knownChats';
 import { knownOrdersSlice } from './slices/knownOrders';
 import { lastResultsSlice } from './slices/lastResults';
-import { sessionEnded, sessionSlice } from './slices/session';
+import { sessionEnded, sessionOpening, sessionSlice } from './slices/session';
 import { threadsSlices } from './slices/threads';
 
 const slices = combineSlices(
@@ -28,12 +28,14 @@ const slices = combineSlices(
 
 export type RootState = ReturnType<typeof slices>;
 
-/** When a session ends, every slice not named here starts afresh. */
+const changesSeller = isAnyOf(sessionOpening, sessionEnded);
+
+/** Between sellers, every slice not named here starts afresh. */
 export function rootReducer(
   state: RootState | undefined,
   action: UnknownAction,
 ): RootState {
-  if (state && sessionEnded.match(action)) {
+  if (state && changesSeller(action)) {
     return slices(
       {
         api: state.api,
@@ -41,6 +43,7 @@ export function rootReducer(
         buyerChats: state.buyerChats,
         buyerThreads: state.buyerThreads,
         connection: state.connection,
+        session: state.session,
       },
       action,
     );

@@ -7,6 +7,7 @@ import {
   launchedSignedOut,
   sessionEnded,
   sessionOpened,
+  sessionOpening,
 } from './slices/session';
 import type { AppThunk, Owner } from './types';
 
@@ -29,6 +30,8 @@ export function saveSession({
   ...account
 }: SignedIn): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { device, records }) => {
+    // Cut short, this must not leave an earlier seller's token beside the account.
+    await device.keychain.clear();
     await records.write(THIS_PHONE, accountRecord, account);
     await device.keychain.write(token);
   };
@@ -36,6 +39,7 @@ export function saveSession({
 
 export function openSession(signedIn: SignedIn): AppThunk<Promise<void>> {
   return async dispatch => {
+    dispatch(sessionOpening());
     await dispatch(restoreKept('seller', signedIn.seller.id));
     dispatch(sessionOpened(signedIn));
   };

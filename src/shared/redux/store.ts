@@ -14,7 +14,7 @@ import { areas } from './listeners';
 import { rootReducer } from './rootReducer';
 import { launch } from './sessionThunks';
 import { reportReachable } from './slices/connection';
-import { sessionEnded } from './slices/session';
+import { appClosed, sessionEnded } from './slices/session';
 import type { AppDispatch, RootState } from './types';
 
 interface Runtime {
@@ -72,6 +72,7 @@ export function createRuntime(device: Device, serverUrl: string): Runtime {
       appState.remove();
       stopWatchingNetwork();
       listeners.clearListeners();
+      store.dispatch(appClosed());
       store.dispatch(api.util.resetApiState());
     };
   }

@@ -34,7 +34,6 @@ export const api = createApi({
     'Deletion',
     'Home',
     'Insights',
-    'Items',
     'Messages',
     'Orders',
     'PayLinks',

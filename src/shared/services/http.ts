@@ -1,5 +1,9 @@
 import { refusalSchema } from '@rumfa/contract';
-import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../../config';
 import { UNEXPECTED, UNREACHABLE, type ApiError } from './apiError';
 
@@ -23,6 +27,14 @@ function describe({ response }: AxiosError): ApiError {
   return PROXY_FAILURES.includes(status)
     ? UNREACHABLE
     : { ...UNEXPECTED, status };
+}
+
+/** A carrier or a Wi-Fi login can answer with a 200 in the server's place. */
+function isForeignPage({ data, headers }: AxiosResponse): boolean {
+  return (
+    String(headers['content-type']).startsWith('text/html') ||
+    (typeof data === 'string' && data !== '')
+  );
 }
 
 export function bearer(token: string): { Authorization: string } {
@@ -51,8 +63,9 @@ export function createHttp(serverUrl: string, hooks: HttpHooks): AxiosInstance {
 
   http.interceptors.response.use(
     response => {
-      hooks.onReachable(true);
-      return response;
+      const answered = !isForeignPage(response);
+      hooks.onReachable(answered);
+      return answered ? response : Promise.reject(UNREACHABLE);
     },
     (failure: AxiosError) => {
       const error = describe(failure);

@@ -60,10 +60,7 @@ async function remove(http: AxiosInstance, url: string): Promise<Item | null> {
   }
 }
 
-/**
- * Gives the item as the server now has it, or null once deleted. The reply is
- * checked because a carrier's "no data left" page also comes with a 200.
- */
+/** Gives the item as the server now has it, or null once deleted. */
 export function sendEdit({
   id,
   kind,

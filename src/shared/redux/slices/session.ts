@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Account, SignedIn } from '@rumfa/contract';
 import { accountApi } from '../../services/accountService';
 
@@ -20,12 +24,17 @@ const initialState: SessionState = {
   storeIsNew: false,
 };
 
+/** A seller's kept state is about to be read back. */
+export const sessionOpening = createAction('session/sessionOpening');
+
 const { endpoints } = accountApi;
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    /** Android lets work outlive a closed app. Without a session it cannot write over the next launch. */
+    appClosed: () => initialState,
     launchedSignedOut: () => ({ ...initialState, launched: true }),
     /** The seller's kept state has been read back by now. */
     sessionOpened(
@@ -83,7 +92,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { launchedSignedOut, sessionEnded, sessionOpened } =
+export const { appClosed, launchedSignedOut, sessionEnded, sessionOpened } =
   sessionSlice.actions;
 export const { selectSeller, selectStage, selectStore } =
   sessionSlice.selectors;
