@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { problemOf, type ApiError } from '../../../shared/services/apiError';
+import { toast } from '../toast';
 
 export interface SchemaForm<Values extends FieldValues, Output>
   extends UseFormReturn<Values, unknown, Output> {
@@ -36,12 +37,21 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   });
   const [problem, setProblem] = useState<ApiError | null>(null);
   const saving = useRef(false);
+  const showing = useRef(false);
+  useEffect(() => {
+    showing.current = true;
+    return () => {
+      showing.current = false;
+    };
+  }, []);
   const { isDirty, isSubmitting } = form.formState;
 
   function showProblem(error: unknown): void {
     const failure = problemOf(error);
     const field = failure.field?.replace(/\.\d+$/, '');
-    if (field && get(form.getValues(), field) !== undefined) {
+    if (!showing.current) {
+      toast.failed(failure);
+    } else if (field && get(form.getValues(), field) !== undefined) {
       form.setError(
         field as FieldPath<Values>,
         { message: failure.message },
