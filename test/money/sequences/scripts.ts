@@ -3,7 +3,7 @@ import { DAYS, HOURS, MINUTES } from '../../support/market';
 
 /** Sequences run this many at a time, a store each, on one clock and processor. */
 export const STORES_AT_ONCE = 5;
-const ROUNDS = 10;
+const ROUNDS = Number(process.env.MONEY_ROUNDS ?? 10);
 
 function weighted<Name extends string>(weights: Record<Name, number>) {
   return fc.oneof(
