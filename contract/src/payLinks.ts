@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { MAX_CART_LINES, qtySchema, quoteSchema, shopSchema } from './checkout';
+import {
+  cartLineSchema,
+  MAX_CART_LINES,
+  qtySchema,
+  quoteSchema,
+  shopSchema,
+} from './checkout';
 import { idSchema, timeSchema } from './http';
+import { itemTypeSchema } from './items';
 import { koboSchema, priceSchema } from './money';
 import { orderLineSchema } from './orders';
 import { lineSchema } from './text';
@@ -11,8 +18,11 @@ export const payLinkLineSchema = z
     itemId: idSchema.nullish(),
     optionId: idSchema.nullish(),
     name: lineSchema(80, 'Say what this is for').optional(),
+    /** A custom line that is a service is booked and done, not delivered. */
+    type: itemTypeSchema.optional(),
     unitKobo: priceSchema,
     qty: qtySchema,
+    note: cartLineSchema.shape.note,
   })
   .refine(line => line.itemId || line.name, {
     error: 'Say what this is for',

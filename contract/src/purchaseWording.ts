@@ -63,7 +63,7 @@ export function openOrderTitle({
 
 export function canOrderAgain({ status, lines }: Purchase): boolean {
   const lapsed = status === 'cancelled' || status === 'expired';
-  return lapsed && lines.every(line => line.kind !== 'custom');
+  return lapsed && lines.every(line => line.itemId || line.kind === 'delivery');
 }
 
 /** True when the order's own money note already tells of this refund. */
@@ -102,7 +102,7 @@ export function purchaseFacts(purchase: Purchase): Fact[] {
     ['Booked for', bookedFor && formatDateTime(bookedFor)],
     [
       fulfilmentWords[fulfilment].due,
-      status === 'paid' && shipBy && formatDate(shipBy),
+      status === 'paid' && !bookedFor && shipBy && formatDate(shipBy),
     ],
     ['Tracking', purchase.trackingNote],
     ['Payment', methodLabels[purchase.method]],

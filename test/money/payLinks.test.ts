@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS, canOrderAgain, lagosDay } from '@rumfa/contract';
 import { expect, test } from 'vitest';
 import { newPhone } from '../support/market';
 import { startMoneyServer } from './support';
@@ -103,4 +104,36 @@ test("another seller can neither withdraw a link nor sell its store's items", as
   expect((await withdraw(rival)).status).toBe(404);
   expect(await make({ id: randomUUID() })).toBe(400);
   expect(await make({ lines: wanted.lines.slice(1) })).toBe(404);
+});
+
+test('a custom line that is a service is booked with its note, and needs no delivery', async () => {
+  const stall = await server.stall();
+  await stall.patch('/api/store', {
+    deliveryAreas: [{ id: randomUUID(), name: 'Fagge', feeKobo: 750_00 }],
+  });
+  const line = { name: 'Trial look', type: 'service', note: 'Soft glam' };
+  const { url } = await stall.post('/api/pay-links', {
+    id: randomUUID(),
+    lines: [{ ...line, unitKobo: 9000_00, qty: 1 }],
+  });
+  const day = lagosDay(server.clock.now().getTime() + 3 * DAY_MS);
+
+  const order = await server.anyone.post(
+    `/api/offers/${url.split('/').at(-1)}/orders`,
+    {
+      buyerName: 'Test Buyer',
+      buyerPhone: newPhone(),
+      method: 'card',
+      bookedFor: `${day}T10:00`,
+    },
+  );
+
+  const purchase = await stall.buyerView(order);
+  expect(purchase).toMatchObject({
+    fulfilment: 'service',
+    bookedFor: `${day}T09:00:00.000Z`,
+    totalKobo: 9000_00,
+    lines: [{ kind: 'service', itemId: null, note: 'Soft glam' }],
+  });
+  expect(canOrderAgain({ ...purchase, status: 'expired' })).toBe(false);
 });

@@ -139,7 +139,8 @@ export const plays: Record<Step['kind'], Play> = {
           buyerName: 'Test Buyer',
           buyerPhone: newPhone(),
           method: step.method,
-          delivery: 'pickup',
+          address: '1 Market Road, Kano',
+          delivery: oneOf(['pickup', trade.area.id], step),
         }),
       );
     return Promise.all([buy(), step.doubleTap && buy()]);

@@ -61,9 +61,7 @@ function checkDelivery(
 }
 
 function checkBooking(priced: PricedBasket, bookedFor: Date, now: Date): void {
-  if (
-    !priced.lines.some(({ kind }) => kind === 'service' || kind === 'custom')
-  ) {
+  if (!priced.lines.some(({ kind }) => kind === 'service')) {
     throw invalid('Only a service can be booked for a date', 'bookedFor');
   }
   if (bookedFor <= now) {

@@ -53,7 +53,9 @@ function agreedLine(
   position: number,
 ): LineSnapshot {
   if (!line.itemId) {
-    return plainLine('custom', line.name ?? '', line.unitKobo, line.qty);
+    const { name = '', type, unitKobo, qty, note } = line;
+    const kind = type === 'service' ? type : 'custom';
+    return { ...plainLine(kind, name, unitKobo, qty), note: note || null };
   }
   const item = items.find(
     ({ id, deletedAt }) => id === line.itemId && !deletedAt,

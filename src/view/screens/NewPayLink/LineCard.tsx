@@ -11,11 +11,14 @@ import {
   MoneyField,
   Notice,
   NumberField,
+  SegmentedField,
   Text,
   TextField,
   Thumbnail,
 } from '../../elements';
+import { itemTypes } from '../ItemEdit/itemTypes';
 import type { DraftForm } from './draft';
+import { LineNote } from './LineNote';
 import { styles } from './NewPayLinkStyle';
 
 interface LineCardProps {
@@ -74,12 +77,20 @@ export function LineCard({
           />
         </View>
         {!itemId && (
-          <TextField
-            control={control}
-            name={`${line}.name`}
-            label="What it is for"
-            placeholder="Alterations"
-          />
+          <>
+            <TextField
+              control={control}
+              name={`${line}.name`}
+              label="What it is for"
+              placeholder="Alterations"
+            />
+            <SegmentedField
+              control={control}
+              name={`${line}.type`}
+              label="Type"
+              options={itemTypes}
+            />
+          </>
         )}
         <View style={styles.pair}>
           <View style={styles.price}>
@@ -99,6 +110,11 @@ export function LineCard({
             />
           </View>
         </View>
+        <LineNote
+          control={control}
+          position={position}
+          expected={Boolean(item?.daysToMake)}
+        />
         {problem !== undefined && <Notice tone="bad" detail={problem} />}
         {qty > stock && (
           <Notice

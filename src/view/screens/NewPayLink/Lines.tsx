@@ -1,6 +1,8 @@
 import { MAX_CART_LINES } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { selectItemsOnSale } from '../../../shared/catalogue';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { ItemPickerSheet, MenuGroup, MenuRow } from '../../elements';
 import type { DraftForm } from './draft';
 import { LineCard } from './LineCard';
@@ -11,6 +13,11 @@ export function Lines({ form }: { form: DraftForm }): ReactElement {
     name: 'lines',
   });
   const [picking, setPicking] = useState(false);
+  const sellsOnlyServices = useAppSelector(state => {
+    const items = selectItemsOnSale(state) ?? [];
+    return items.length > 0 && items.every(item => item.type === 'service');
+  });
+  const type = sellsOnlyServices ? 'service' : 'product';
   return (
     <>
       {fields.map(({ id, itemId, optionId }, position) => (
@@ -35,7 +42,9 @@ export function Lines({ form }: { form: DraftForm }): ReactElement {
             icon="tag"
             title="Add a custom line"
             detail="Anything that is not listed"
-            onPress={() => append({ name: '', unitKobo: Number.NaN, qty: 1 })}
+            onPress={() =>
+              append({ name: '', type, unitKobo: Number.NaN, qty: 1 })
+            }
           />
         </MenuGroup>
       )}

@@ -11,6 +11,7 @@ import {
   UnsavedGuard,
   useSchemaForm,
 } from '../../elements';
+import { StandingNotice } from '../../elements/store';
 import { payLinkMessage } from '../PayLinks/useLinkSharing';
 import { draftSchema } from './draft';
 import { DraftFooter } from './DraftFooter';
@@ -55,6 +56,7 @@ export function NewPayLinkScreen({
         />
       }
     >
+      <StandingNotice />
       <Lines form={form} />
       <MenuGroup>
         <SwitchField
