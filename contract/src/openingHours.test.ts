@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { lagosDay, parseLagosTime } from './lagosTime';
 import { formatClockTime, nextOpening } from './openingHours';
+import { hoursByDay } from './shopWording';
 
 const at = (lagosTime: string) => parseLagosTime(lagosTime)!;
 const mondays = [{ weekday: 1, opens: '09:00', closes: '17:00' }];
@@ -21,4 +22,13 @@ test('days and typed times are Lagos ones', () => {
   expect(at('2027-01-01T00:30')).toEqual(new Date('2026-12-31T23:30:00Z'));
   expect(parseLagosTime('2027-02-30T09:00')).toBeNull();
   expect(formatClockTime('17:30')).toBe('5:30 pm');
+});
+
+test('a day that never closes is not shown as midnight to midnight', () => {
+  const always = { weekday: 2, opens: '00:00', closes: '00:00' };
+  expect(hoursByDay([...mondays, always]).slice(0, 3)).toEqual([
+    ['Monday', '9:00 am – 5:00 pm'],
+    ['Tuesday', 'All day'],
+    ['Wednesday', 'Closed'],
+  ]);
 });

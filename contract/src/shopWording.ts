@@ -1,5 +1,5 @@
 import type { Quote } from './checkout';
-import { feeLabel } from './delivery';
+import { feeLabel, type DeliveryWay } from './delivery';
 import type { IconName } from './icons';
 import { LOW_STOCK, type ShopItem } from './items';
 import { formatNaira } from './naira';
@@ -67,16 +67,20 @@ export function itemTags({ type, stock, daysToMake }: ShopItem): Tag[] {
   return tags;
 }
 
+function hoursInWords({ opens, closes }: OpeningHours[number]): string {
+  if (opens !== closes) {
+    return `${formatClockTime(opens)} – ${formatClockTime(closes)}`;
+  }
+  return opens === '00:00'
+    ? 'All day'
+    : `24 hours from ${formatClockTime(opens)}`;
+}
+
 /** From Monday. */
 export function hoursByDay(hours: OpeningHours): Fact[] {
   const days = weekdays.map((name, weekday): Fact => {
     const day = hours.find(listed => listed.weekday === weekday);
-    return [
-      name,
-      day
-        ? `${formatClockTime(day.opens)} – ${formatClockTime(day.closes)}`
-        : 'Closed',
-    ];
+    return [name, day ? hoursInWords(day) : 'Closed'];
   });
   return [...days.slice(1), ...days.slice(0, 1)];
 }
@@ -100,7 +104,7 @@ export function protectionNote(
         icon: 'shield',
         title: 'Protected by Rumfa',
         detail:
-          'We hold your money until you confirm you received it, or until 72 hours after it is sent.',
+          'We hold your money until you confirm you received it, or until 72 hours after it is sent or done.',
       }
     : {
         tone: 'neutral',
@@ -111,15 +115,18 @@ export function protectionNote(
       };
 }
 
-export function addressWords({ fulfilment, daysToShip }: Quote): {
-  label: string;
-  hint?: string;
-} {
+export function addressWords(
+  { fulfilment, daysToShip }: Quote,
+  ways: DeliveryWay[],
+): { label: string; hint?: string } {
   const days = countOf(daysToShip, 'day');
+  const pickup = ways.some(way => way.id === 'pickup')
+    ? 'Not needed if you pick it up. '
+    : '';
   return fulfilment === 'service'
     ? { label: 'Address or note' }
     : {
         label: 'Delivery address or note',
-        hint: `The seller has ${days} from payment to send it or have it ready.`,
+        hint: `${pickup}If it is not sent or ready within ${days} of payment, you can ask for your money back.`,
       };
 }

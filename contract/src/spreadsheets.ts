@@ -37,7 +37,7 @@ export const importResultSchema = z.object({
   /** Whose count differs in the file, and would change with `overwriteStock`. */
   stockKept: z.int(),
   problems: z.array(importProblemSchema),
-  /** The first few items, as they are saved. */
+  /** A few items as they are saved, the new and changed ones first. */
   sample: z.array(importedItemSchema),
   /** Sentences that name the columns and sheets that were not read. */
   notes: z.array(z.string()),

@@ -8,7 +8,7 @@ import type { OrderStatus } from '@rumfa/contract';
 
 export type TabParams = {
   Home: undefined;
-  Catalogue: { shelf?: 'Low stock' } | undefined;
+  Catalogue: { shelf?: 'All' | 'Low stock' } | undefined;
   Orders: { status?: OrderStatus } | undefined;
   Chats: undefined;
   Insights: undefined;

@@ -54,6 +54,16 @@ function endedNote({
   };
 }
 
+/** When or where the buyer is expected. */
+function appointment({ bookedFor, fulfilment, store }: FullOrder): string {
+  if (bookedFor) {
+    return `Your booking is for ${formatDateTime(bookedFor)}. `;
+  }
+  return fulfilment === 'pickup' && store.pickupAddress
+    ? `Pick it up at ${store.pickupAddress.replace(/\.$/, '')}. `
+    : '';
+}
+
 function nextStep(order: FullOrder, now: Date): string {
   if (order.autoReleaseAt) {
     const deadline = formatDateTime(order.autoReleaseAt);
@@ -62,18 +72,20 @@ function nextStep(order: FullOrder, now: Date): string {
       : `If anything is wrong, you can still report it until ${deadline}.`;
   }
   const done = fulfilmentWords[order.fulfilment].done.toLowerCase();
+  const owed = order.fulfilment === 'pickup' ? 'ready' : done;
   const shipBy = order.shipBy ?? now;
   const due =
     shipBy <= now
       ? `It was due by ${formatDate(
           shipBy,
         )}, so you can report a problem to ask for your money back.`
-      : `If it is not ${done} by ${formatDate(
+      : `If it is not ${owed} by ${formatDate(
           shipBy,
         )}, you can ask for your money back.`;
-  return order.protected
-    ? `The seller is paid when you confirm, or 72 hours after it is ${done}. ${due}`
-    : due;
+  const release = order.protected
+    ? `The seller is paid when you confirm, or 72 hours after it is ${done}. `
+    : '';
+  return appointment(order) + release + due;
 }
 
 function disputedNote(order: FullOrder): MoneyNote {

@@ -60,6 +60,13 @@ function plan(item: ItemImport): Planned {
   };
 }
 
+function changesFirst(planned: Planned[]): Planned[] {
+  return [
+    ...planned.filter(({ outcome }) => outcome !== 'unchanged'),
+    ...planned.filter(({ outcome }) => outcome === 'unchanged'),
+  ];
+}
+
 function sampleOf({ row, draft, outcome }: Planned): ImportedItem {
   const { name, type, priceKobo, stock, options } = draft;
   const optionNames = options.map(option => option.name);
@@ -121,7 +128,7 @@ async function importRows(
     skipped: items.length - planned.length,
     stockKept: planned.filter(item => item.stockKept).length,
     problems: problems.flat().sort((one, other) => one.row - other.row),
-    sample: planned.slice(0, SAMPLE_SIZE).map(sampleOf),
+    sample: changesFirst(planned).slice(0, SAMPLE_SIZE).map(sampleOf),
   };
 }
 

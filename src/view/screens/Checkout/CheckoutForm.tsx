@@ -38,7 +38,7 @@ export function CheckoutForm(sale: Sale): ReactElement {
   const { control } = form;
   const method = useController({ control, name: 'method' });
   const serviceOnly = quote.fulfilment === 'service';
-  const address = addressWords(quote);
+  const address = addressWords(quote, ways);
 
   const footer = (
     <>

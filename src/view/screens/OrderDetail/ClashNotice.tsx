@@ -1,14 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { countOf, formatTime, type Order } from '@rumfa/contract';
+import { countOf, formatTime } from '@rumfa/contract';
 import type { ReactElement } from 'react';
+import { useOnline } from '../../../shared/redux/hooks';
 import { Button, Notice } from '../../elements';
+import type { ActionButtonsProps } from './actionProps';
 
 export function ClashNotice({
-  order: { clashes },
-}: {
-  order: Order;
-}): ReactElement | null {
+  order: { actions, clashes },
+  onChoose,
+}: ActionButtonsProps): ReactElement | null {
   const navigation = useNavigation();
+  const online = useOnline();
   if (clashes.length === 0) {
     return null;
   }
@@ -17,7 +19,7 @@ export function ClashNotice({
       tone="waiting"
       icon="calendar"
       title={`Clashes with ${countOf(clashes.length, 'other booking')}`}
-      detail="If you cannot fit this one in, agree another time with the buyer or decline it below."
+      detail="If you cannot fit this one in, agree another time that day with the buyer, or decline it."
     >
       {clashes.map(({ ref, bookedFor }) => (
         <Button
@@ -30,6 +32,15 @@ export function ClashNotice({
           }
         />
       ))}
+      {actions.includes('refund') && (
+        <Button
+          kind="outline"
+          size="small"
+          label="Decline this one"
+          disabled={!online}
+          onPress={() => onChoose('refund')}
+        />
+      )}
     </Notice>
   );
 }

@@ -15,7 +15,7 @@ export const OrderSections = memo(
     return (
       <>
         <SummaryCard order={order} />
-        <ClashNotice order={order} />
+        <ClashNotice order={order} onChoose={onChoose} />
         {order.dispute && (
           <DisputeCard dispute={order.dispute} viewer="seller" />
         )}

@@ -42,6 +42,10 @@ export function FileCard({
   forget,
 }: Required<Import>): ReactElement {
   const imported = report?.preview === false;
+  const standing =
+    report && report.created + report.updated === 0
+      ? 'Nothing to import'
+      : 'Not imported yet';
   const asksAboutStock =
     report?.preview && (report.overwriteStock || report.stockKept > 0);
   return (
@@ -55,9 +59,7 @@ export function FileCard({
           <Text typed weight="Bold" numberOfLines={2}>
             {file.name}
           </Text>
-          <Text variant="caption">
-            {imported ? 'Imported' : 'Not imported yet'}
-          </Text>
+          <Text variant="caption">{imported ? 'Imported' : standing}</Text>
         </View>
         <IconButton
           kind="soft"

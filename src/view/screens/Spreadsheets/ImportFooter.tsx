@@ -41,7 +41,12 @@ function NextStep({
     return (
       <Button
         label="See your catalogue"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Catalogue' })}
+        onPress={() =>
+          navigation.popTo('Tabs', {
+            screen: 'Catalogue',
+            params: { shelf: 'All' },
+          })
+        }
       />
     );
   }

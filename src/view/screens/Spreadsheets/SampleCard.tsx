@@ -20,7 +20,7 @@ export function SampleCard({
   const isWhole = sample.length === created + updated + unchanged;
   return (
     <SectionCard
-      title={isWhole ? 'Preview' : `Preview of the first ${sample.length}`}
+      title={isWhole ? 'Preview' : `Preview of ${sample.length}, changes first`}
     >
       {sample.map(({ row, name, priceKobo, stock, optionNames, outcome }) => (
         <View key={row} accessible style={layout.row}>

@@ -76,7 +76,7 @@ export function FulfilmentCard({
       <TextArea
         form={form}
         name="address"
-        {...addressWords(quote)}
+        {...addressWords(quote, ways)}
         optional={serviceOnly}
       />
     </section>
