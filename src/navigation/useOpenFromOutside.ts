@@ -1,4 +1,5 @@
 import {
+  DrawerActions,
   StackActions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
@@ -58,6 +59,7 @@ export function useOpenFromOutside(
     } else {
       navigation.dispatch(StackActions.push(wanted.name, wanted.params));
     }
+    navigation.dispatch(DrawerActions.closeDrawer());
     setWanted(null);
   }, [dispatch, navigation, stage, wanted]);
 }

@@ -260,3 +260,20 @@ test('opening an item counts as a view, except in a seller’s own store', async
   expect((await recorded).status()).toBe(204);
   expect(viewed).toEqual([expect.stringContaining(item.id)]);
 });
+
+test('a link opens in front of a sheet, which is still there on going back', async ({
+  market,
+  openApp,
+}) => {
+  const [seller, other] = [await market.newSeller(), await market.newSeller()];
+  const item = await seller.addItem();
+  const page = await openApp(null, shopLink(seller, `/i/${item.id}`));
+  await expect(sheet(page)).toContainText('Silk Scarf');
+
+  await phoneOf(page).openLink(shopLink(other).link);
+  await expect(sheet(page)).toBeHidden();
+  await expect(screen(page)).toContainText('Nothing on sale yet');
+
+  await screenButton(page, 'Back').click();
+  await expect(sheet(page)).toContainText('Silk Scarf');
+});

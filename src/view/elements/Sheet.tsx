@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { colors, radii, space } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -31,12 +32,14 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // A link or notification can open another screen, which a modal would cover.
+  const inFront = useIsFocused();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={visible}
+      visible={visible && inFront}
       aria-label={title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}

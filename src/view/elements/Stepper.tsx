@@ -37,7 +37,7 @@ export function Stepper({
           variant="cardTitle"
           typed
           centered
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.count}
         >
           {value}

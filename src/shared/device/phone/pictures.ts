@@ -71,8 +71,14 @@ export const saveToCameraRoll: Device['saveToCameraRoll'] = async uri => {
     await CameraRoll.saveAsset(uri, { type: 'photo' });
     return 'saved';
   } catch (error) {
-    if ((error as { code?: string }).code?.startsWith('E_PHOTO_LIBRARY_AUTH')) {
+    const { code, domain } = error as { code?: string; domain?: string };
+    if (code?.startsWith('E_PHOTO_LIBRARY_AUTH')) {
       return 'denied';
+    }
+    // On iOS the library reads the saved picture back, which add-only access
+    // forbids. A real failure comes from Photos, in a domain of its own.
+    if (code === 'E_UNABLE_TO_SAVE' && domain === 'RCTErrorDomain') {
+      return 'saved';
     }
     throw error;
   }

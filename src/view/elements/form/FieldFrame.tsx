@@ -54,7 +54,7 @@ export function FieldFrame({
           typed
           color={onDark ? 'redOnDark' : 'red'}
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
         >
           {problem}
         </Text>

@@ -97,7 +97,12 @@ export function PhotoViewer({
               label="Previous photo"
               onPress={() => setIndex((index || uris.length) - 1)}
             />
-            <Text color="white" centered aria-live="polite" style={layout.fill}>
+            <Text
+              color="white"
+              centered
+              accessibilityLiveRegion="polite"
+              style={layout.fill}
+            >
               {place}
             </Text>
             <IconButton

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ShopItem } from '@rumfa/contract';
 import { useEffect, type ReactElement } from 'react';
 import { selectProfile } from '../../../shared/buyer';
@@ -11,7 +10,7 @@ import {
 import { toast } from '../../elements';
 import { ProductSheet, type ProductSheetProps } from './ProductSheet';
 
-interface OpenedItemProps extends Omit<ProductSheetProps, 'item' | 'visible'> {
+interface OpenedItemProps extends Omit<ProductSheetProps, 'item'> {
   itemId: string;
   /** The item as the grid has it, to show while it is fetched afresh. */
   listed: ShopItem | undefined;
@@ -35,7 +34,6 @@ export function OpenedItem({
   } = useShopItemQuery({ handle, itemId });
   const viewerKey = useAppSelector(state => selectProfile(state).viewerKey);
   const [recordView] = useRecordViewMutation();
-  const focused = useIsFocused();
 
   useEffect(() => {
     if (countsAsView) {
@@ -52,7 +50,5 @@ export function OpenedItem({
     }
   }, [failure, gone, onClose]);
 
-  return item ? (
-    <ProductSheet {...sheet} item={item} visible={focused} />
-  ) : null;
+  return item ? <ProductSheet {...sheet} item={item} /> : null;
 }

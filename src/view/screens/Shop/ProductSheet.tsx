@@ -23,12 +23,10 @@ import { useChoosing, type ChoosingOptions } from './useChoosing';
 
 export interface ProductSheetProps extends ChoosingOptions {
   shop: Shop;
-  visible: boolean;
 }
 
 export function ProductSheet({
   shop,
-  visible,
   ...choosing
 }: ProductSheetProps): ReactElement {
   const { item, onClose } = choosing;
@@ -72,7 +70,7 @@ export function ProductSheet({
   return (
     <Sheet
       typedTitle
-      visible={visible}
+      visible
       title={item.name}
       onClose={onClose}
       footer={
@@ -84,7 +82,12 @@ export function ProductSheet({
       }
     >
       {item.photos.length > 0 && <Gallery item={item} />}
-      <Text variant="total" color="deepPink" aria-live="polite" typed>
+      <Text
+        variant="total"
+        color="deepPink"
+        accessibilityLiveRegion="polite"
+        typed
+      >
         {option ? formatNaira(option.priceKobo) : priceLabel(item)}
       </Text>
       <View style={layout.wrap}>
