@@ -3,7 +3,7 @@ import {
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import { colors, type IconName } from '@rumfa/contract';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackParams } from '../constants/routes';
@@ -42,9 +42,9 @@ function Entry({
   );
 }
 
-export function DrawerMenu({
-  navigation,
-}: DrawerContentComponentProps): ReactElement {
+type MenuProps = Pick<DrawerContentComponentProps, 'navigation'>;
+
+function Menu({ navigation }: MenuProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { handle } = useMyStore();
   const [signingOut, setSigningOut] = useState(false);
@@ -114,3 +114,8 @@ export function DrawerMenu({
     </>
   );
 }
+
+/** Built after the first screen is painted, and not again at each move between screens. */
+export const DrawerMenu = memo((props: MenuProps): ReactElement | null =>
+  useDeferredValue(true, false) ? <Menu {...props} /> : null,
+);

@@ -13,8 +13,8 @@ import { StackNavigator } from './StackNavigator';
 
 const Drawer = createDrawerNavigator();
 
-const menu = (props: DrawerContentComponentProps): ReactElement => (
-  <DrawerMenu {...props} />
+const menu = ({ navigation }: DrawerContentComponentProps): ReactElement => (
+  <DrawerMenu navigation={navigation} />
 );
 const noMenu = (): null => null;
 

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { colors, space, type IconName } from '@rumfa/contract';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -22,26 +22,40 @@ const icons: Record<keyof TabParams, IconName> = {
   Insights: 'chart',
 };
 
-interface TabItemProps {
-  name: keyof TabParams;
+interface TabItemProps extends Partial<TabBadge> {
+  route: BottomTabBarProps['state']['routes'][number];
+  navigation: BottomTabBarProps['navigation'];
   active: boolean;
-  badge?: TabBadge;
-  onPress(): void;
 }
 
-function TabItem({ name, active, badge, onPress }: TabItemProps): ReactElement {
+function TabButton({
+  route,
+  navigation,
+  active,
+  count = 0,
+  meaning,
+}: TabItemProps): ReactElement {
+  const name = route.name as keyof TabParams;
   const spring = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(active ? 1.18 : 1) }],
   }));
   const color = active ? 'white' : 'muted';
+
+  function open(): void {
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name, route.params);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-selected={active}
-      aria-label={
-        badge?.count ? `${name}, ${badge.count} ${badge.meaning}` : name
-      }
-      onPress={onPress}
+      aria-label={count > 0 ? `${name}, ${count} ${meaning}` : name}
+      onPress={open}
       style={[styles.item, active && styles.active]}
     >
       <Animated.View style={spring}>
@@ -57,10 +71,12 @@ function TabItem({ name, active, badge, onPress }: TabItemProps): ReactElement {
       >
         {name}
       </Text>
-      <CountBadge count={badge?.count ?? 0} style={styles.badge} />
+      <CountBadge count={count} style={styles.badge} />
     </Touchable>
   );
 }
+
+const TabItem = memo(TabButton);
 
 export function TabBar({
   state,
@@ -80,20 +96,13 @@ export function TabBar({
         aria-label="Main"
         style={[layout.column, styles.items]}
       >
-        {state.routes.map(({ key, name, params }, index) => (
+        {state.routes.map((route, index) => (
           <TabItem
-            key={key}
-            name={name as keyof TabParams}
+            key={route.key}
+            {...badges[route.name]}
+            route={route}
+            navigation={navigation}
             active={index === state.index}
-            badge={badges[name]}
-            onPress={() => {
-              navigation.emit({
-                type: 'tabPress',
-                target: key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(name, params);
-            }}
           />
         ))}
       </View>
