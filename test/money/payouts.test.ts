@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { productFeatures } from '../../server/src/features';
-import { unfinishedBusiness } from '../../server/src/features/orders';
 import {
   payOutClosingStore,
   recordPayoutByHand,
@@ -251,9 +250,11 @@ test('a closing store is paid at once, and staff take over what cannot be sent',
   const { stall, order } = await unprotectedSale();
   const payOut = () =>
     server.staff(tx => payOutClosingStore(tx, stall.storeId));
-  expect(await unfinishedBusiness(server.ctx, stall.storeId)).toEqual([
-    '1 open order to finish',
-    '₦4,800.00 to be paid out to you',
+  const waitingFor = async () =>
+    (await stall.get('/api/account/deletion')).waitingFor;
+  expect(await waitingFor()).toEqual([
+    '1 paid order for you to send or refund',
+    '₦4,800.00 to reach your bank',
   ]);
   expect(await payOut()).toBe('under_way');
   await server.advance();
@@ -278,5 +279,5 @@ test('a closing store is paid at once, and staff take over what cannot be sent',
   await server.staff(tx => recordPayoutByHand(tx, task.id));
 
   expect(await payOut()).toBe('paid');
-  expect(await unfinishedBusiness(server.ctx, stall.storeId)).toEqual([]);
+  expect(await waitingFor()).toEqual([]);
 });

@@ -28,11 +28,6 @@ export {
   recordCryptoFunding,
   refundParkedPayment,
 } from './staff';
-export {
-  eraseOrderDetails,
-  ordersNeedingAction,
-  unfinishedBusiness,
-} from './standing';
 export { presentLine } from './views';
 
 export const ordersFeature: Feature = {
