@@ -25,7 +25,7 @@ test('initials come from the first two words', () => {
 });
 
 test('a long stack of accents is dropped before it is normalised', () => {
-  const stacked = `Ọ̀la${'\u0301\u0323'.repeat(160_000)}`;
+  const stacked = `Ọ̀na${'\u0301\u0323'.repeat(160_000)}`;
 
-  expect(lineSchema(80, 'Enter a name').parse(stacked)).toBe('Ọ̀la');
+  expect(lineSchema(80, 'Enter a name').parse(stacked)).toBe('Ọ̀na');
 });

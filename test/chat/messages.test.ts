@@ -160,7 +160,7 @@ describe("the seller's list", () => {
 
   test('is searched by name, order or number, as people type them', async () => {
     const { ref, buyerToken } = await seller.order(item, {
-      buyerName: 'Bùkọ́lá Test',
+      buyerName: 'Oníbàárà Ọjà',
       buyerPhone: '08031234567',
     });
     const opened = await server.anyone.post(
@@ -171,7 +171,7 @@ describe("the seller's list", () => {
       (await seller.get(`/api/conversations?q=${encodeURIComponent(q)}`)).data;
 
     for (const q of [
-      'bukola',
+      'onibaara',
       ref.toLowerCase(),
       '0803 123',
       '+234 803 1234567',

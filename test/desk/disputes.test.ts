@@ -194,7 +194,7 @@ test.each([
 );
 
 test('whatever people typed stays text on every page', async () => {
-  const typed = '"></textarea><u>Ọlá</u>';
+  const typed = '"></textarea><u>Ọjà</u>';
   const stall = await openStall(
     server,
     { name: typed, description: typed },

@@ -200,7 +200,7 @@ test("another seller can neither see nor move a store's order", async () => {
 test('orders are listed newest first, by status, by page and by search', async () => {
   const stall = await server.stall();
   const first = await stall.paidOrder(stall.item, {
-    buyerName: 'Àdùkẹ́ Test',
+    buyerName: 'Oníbàárà Ọjà',
     buyerPhone: '08031234567',
   });
   const second = await stall.order(stall.item);
@@ -214,14 +214,14 @@ test('orders are listed newest first, by status, by page and by search', async (
   for (const query of [
     `cursor=${nextCursor}`,
     'status=paid',
-    'q=aduke',
+    'q=onibaara',
     'q=0803 123 4567',
     'q=080312',
     `q=${first.ref.toLowerCase()}`,
   ]) {
     expect(await refsOf(query), query).toEqual([first.ref]);
   }
-  expect(await refsOf('q=aduke&status=shipped')).toEqual([]);
+  expect(await refsOf('q=onibaara&status=shipped')).toEqual([]);
 });
 
 test('both sides hear once that an order is late, and staff a week after', async () => {
