@@ -2,7 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { handshakeSchema, type ServerEvents } from '@rumfa/contract';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import { Server } from 'socket.io';
 import type { Context } from './context';
 import type { RelayPools } from './db/connection';
@@ -18,6 +18,28 @@ export const rooms = {
   conversation: (id: string): string => `conversation:${id}`,
 };
 
+/** Keeps queries in order without making each wait for the reply to the last. */
+function inOnePipeline(
+  pool: Pool,
+): (text: string, values?: unknown[]) => Promise<unknown> {
+  let connecting: Promise<PoolClient>;
+  let underWay = 0;
+  return async (text, values) => {
+    if (underWay++ === 0) {
+      connecting = pool.connect();
+    }
+    let client: PoolClient | undefined;
+    try {
+      client = await connecting;
+      return await client.query(text, values);
+    } finally {
+      if (--underWay === 0) {
+        client?.release();
+      }
+    }
+  };
+}
+
 export function openSockets(
   http: HttpServer,
   { listening, publishing }: RelayPools,
@@ -26,7 +48,7 @@ export function openSockets(
   // The adapter connects in order to listen, and queries in order to publish.
   const pool = {
     connect: listening.connect.bind(listening),
-    query: publishing.query.bind(publishing),
+    query: inOnePipeline(publishing),
   } as Pool;
   const sockets: Sockets = new Server(http, {
     serveClient: false,

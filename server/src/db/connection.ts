@@ -66,10 +66,10 @@ export function openDatabase(
   connectionString: string,
   onConnectionLost: (error: Error) => void,
 ): { db: Db; pool: pg.Pool; relay: RelayPools } {
-  const openPool = (max: number): pg.Pool =>
+  const openPool = (config: pg.PoolConfig): pg.Pool =>
     new pg.Pool({
+      ...config,
       connectionString,
-      max,
       idleTimeoutMillis: 5 * 60_000,
       connectionTimeoutMillis: 30_000,
       // A link that dies silently must leave no deaf listener and no locked row.
@@ -80,12 +80,15 @@ export function openDatabase(
     })
       .on('error', onConnectionLost)
       .on('connect', client => client.on('error', onConnectionLost));
-  const pool = openPool(POOL_SIZE);
+  const pool = openPool({ max: POOL_SIZE });
   const db = new Kysely<Database>({
     dialect: new PostgresDialect({ pool: preparing(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  const relay = { listening: openPool(1), publishing: openPool(1) };
+  const relay = {
+    listening: openPool({ max: 1 }),
+    publishing: openPool({ max: 1, pipeline: true }),
+  };
   return { db, pool, relay };
 }
 
