@@ -58,10 +58,14 @@ function matching(typed: string): RawBuilder<unknown> {
   }
   const handle = /\/s\/([\w-]+)/.exec(typed)?.[1] ?? typed;
   return sql`
-    stores.id = ${storeIdByHandle(handle)}
-    or erased_at is null and plain_words(name || ' ' || handle) @@ (
-      select string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery
-      from unnest(plain_words(${typed}))
+    stores.id in (
+      ${storeIdByHandle(handle)}
+      union all
+      select id from stores
+      where erased_at is null and plain_words(name || ' ' || handle) @@ (
+        select string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery
+        from unnest(plain_words(${typed}))
+      )
     )`;
 }
 

@@ -13,15 +13,19 @@ import { getStore } from '../stores';
 import type { PayoutRow } from './queue';
 import { balanceNotes, payoutNote } from './wording';
 
+type ListedPayout = Omit<PayoutRow, 'storeId' | 'costKobo'>;
+
+/** The lists come as JSON, which Node reads many times faster than arrays. */
 async function readPage(
   ctx: Context,
   storeId: string,
   query: PageQuery,
-): Promise<PayoutRow[]> {
-  const { rows } = await sql<PayoutRow>`
-    select payouts.*,
-      coalesce(waiting.ids, order_ids) as order_ids,
-      coalesce(waiting.refs, order_refs) as order_refs
+): Promise<ListedPayout[]> {
+  const { rows } = await sql<ListedPayout>`
+    select id, seq, provider_ref, amount_kobo, stage, status, problem,
+      destination, check_at, sent_at, created_at,
+      to_json(coalesce(waiting.ids, order_ids)) as order_ids,
+      to_json(coalesce(waiting.refs, order_refs)) as order_refs
     from payouts, lateral (
       select array_agg(orders.id order by orders.seq) as ids,
         array_agg(orders.ref order by orders.seq) as refs
