@@ -22,7 +22,7 @@ const icons: Record<keyof TabParams, IconName> = {
   Insights: 'chart',
 };
 
-interface TabItemProps extends Partial<TabBadge> {
+interface TabButtonProps extends Partial<TabBadge> {
   route: BottomTabBarProps['state']['routes'][number];
   navigation: BottomTabBarProps['navigation'];
   active: boolean;
@@ -34,7 +34,7 @@ function TabButton({
   active,
   count = 0,
   meaning,
-}: TabItemProps): ReactElement {
+}: TabButtonProps): ReactElement {
   const name = route.name as keyof TabParams;
   const spring = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(active ? 1.18 : 1) }],
@@ -76,7 +76,7 @@ function TabButton({
   );
 }
 
-const TabItem = memo(TabButton);
+const MemoTabButton = memo(TabButton);
 
 export function TabBar({
   state,
@@ -97,7 +97,7 @@ export function TabBar({
         style={[layout.column, styles.items]}
       >
         {state.routes.map((route, index) => (
-          <TabItem
+          <MemoTabButton
             key={route.key}
             {...badges[route.name]}
             route={route}

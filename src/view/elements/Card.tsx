@@ -32,17 +32,17 @@ export function Card({
   );
 }
 
-interface SectionCardProps {
+interface SectionPanelProps {
   title: string;
   right?: ReactNode;
   children: ReactNode;
 }
 
-export function SectionCard({
+export function SectionPanel({
   title,
   right,
   children,
-}: SectionCardProps): ReactElement {
+}: SectionPanelProps): ReactElement {
   return (
     <View style={[styles.card, styles.section]}>
       <View style={styles.head}>

@@ -77,18 +77,18 @@ function RowContent({
   );
 }
 
-interface MenuRowProps extends RowContentProps {
+interface MenuEntryProps extends RowContentProps {
   right?: ReactNode;
   onPress?(): unknown;
   disabled?: boolean;
 }
 
-export function MenuRow({
+export function MenuEntry({
   right,
   onPress,
   disabled,
   ...content
-}: MenuRowProps): ReactElement {
+}: MenuEntryProps): ReactElement {
   if (!onPress) {
     return (
       <View style={styles.row}>

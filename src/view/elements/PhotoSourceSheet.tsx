@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../shared/context/ServicesContext';
 import type { PhotoSource } from '../../shared/device';
 import { Button } from './Button';
-import { MenuGroup, MenuRow } from './Menu';
+import { MenuGroup, MenuEntry } from './Menu';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
@@ -52,18 +52,18 @@ export function PhotoSourceSheet({
   return (
     <Sheet visible={visible} title={title} onClose={close}>
       <MenuGroup>
-        <MenuRow
+        <MenuEntry
           icon="camera"
           title="Take a photo"
           onPress={() => pick('camera')}
         />
-        <MenuRow
+        <MenuEntry
           icon="image"
           title="Choose from gallery"
           onPress={() => pick('gallery')}
         />
         {onRemove && (
-          <MenuRow
+          <MenuEntry
             icon="trash"
             tone="bad"
             title="Remove"

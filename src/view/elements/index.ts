@@ -1,7 +1,7 @@
 export { layout } from '../assets/styles/layout';
 export { Backdrop } from './Backdrop';
 export { Button } from './Button';
-export { Card, Divider, Section, SectionCard } from './Card';
+export { Card, Divider, Section, SectionPanel } from './Card';
 export { ChipBand, Chips, type Option } from './Chips';
 export { ChoiceRow, Tick } from './ChoiceRow';
 export { ConfirmSheet } from './ConfirmSheet';
@@ -17,7 +17,6 @@ export {
 export { CodeField } from './form/CodeField';
 export { FieldFrame } from './form/FieldFrame';
 export { FormProblem } from './form/FormProblem';
-export { Input } from './form/Input';
 export { MoneyField, NumberField } from './form/NumberFields';
 export {
   PayoutAccountFields,
@@ -32,7 +31,7 @@ export { Icon, IconDisc, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { ItemPickerSheet } from './ItemPickerSheet';
 export { Logo } from './Logo';
-export { MenuGroup, MenuRow, SwitchRow } from './Menu';
+export { MenuGroup, MenuEntry, SwitchRow } from './Menu';
 export { FadeUp, Pulse } from './Motion';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';

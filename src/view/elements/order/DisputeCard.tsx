@@ -2,7 +2,7 @@ import { space, type Dispute, type Tone } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../assets/styles/layout';
-import { Divider, SectionCard } from '../Card';
+import { Divider, SectionPanel } from '../Card';
 import { Thumbnail } from '../Photo';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
@@ -69,7 +69,7 @@ export function DisputeCard({
   viewer,
 }: DisputeCardProps): ReactElement {
   return (
-    <SectionCard
+    <SectionPanel
       title="Dispute"
       right={<Pill dot {...outcomeLooks[dispute.outcome]} />}
     >
@@ -88,7 +88,7 @@ export function DisputeCard({
           />
         </>
       )}
-    </SectionCard>
+    </SectionPanel>
   );
 }
 

@@ -10,7 +10,7 @@ import {
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../assets/styles/layout';
-import { Divider, SectionCard } from '../Card';
+import { Divider, SectionPanel } from '../Card';
 import { Thumbnail } from '../Photo';
 import { Amount, Text } from '../Text';
 
@@ -72,7 +72,7 @@ interface OrderBillProps {
 
 export function OrderBill({ order, children }: OrderBillProps): ReactElement {
   return (
-    <SectionCard title="Items">
+    <SectionPanel title="Items">
       {order.lines.map((line, position) => (
         <Fragment key={position}>
           <OrderLineRow line={line} />
@@ -80,7 +80,7 @@ export function OrderBill({ order, children }: OrderBillProps): ReactElement {
         </Fragment>
       ))}
       {children ?? <TotalRow label="Total" kobo={order.totalKobo} />}
-    </SectionCard>
+    </SectionPanel>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { OrderStatus, SharedOrder } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SectionCard } from '../Card';
+import { SectionPanel } from '../Card';
 import { TimelineStep, type Step } from './TimelineStep';
 
 type Progress = Pick<SharedOrder, 'timeline' | 'stepsAhead'>;
@@ -34,7 +34,7 @@ function stepsOf({ timeline, stepsAhead }: Progress): Step[] {
 export function OrderTimeline({ order }: { order: Progress }): ReactElement {
   const steps = stepsOf(order);
   return (
-    <SectionCard title="Timeline">
+    <SectionPanel title="Timeline">
       <View role="list" aria-label="Timeline">
         {steps.map((step, position) => (
           <TimelineStep
@@ -45,6 +45,6 @@ export function OrderTimeline({ order }: { order: Progress }): ReactElement {
           />
         ))}
       </View>
-    </SectionCard>
+    </SectionPanel>
   );
 }

@@ -1,7 +1,7 @@
 export { DisputeCard } from './DisputeCard';
 export { OfflineNotice } from './OfflineNotice';
 export { OrderBill, OrderLineRow, TotalRow } from './OrderBill';
-export { OrderBones, OrderCard, type OrderHint } from './OrderCard';
+export { OrderBones, OrderSlip, type OrderHint } from './OrderSlip';
 export { OrderTimeline } from './OrderTimeline';
 export { StatementSheet } from './StatementSheet';
 export { ProtectedMark, StatusPill } from './StatusPill';

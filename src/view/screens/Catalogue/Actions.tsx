@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { IconButton, MenuGroup, MenuRow, Sheet } from '../../elements';
+import { IconButton, MenuGroup, MenuEntry, Sheet } from '../../elements';
 
 export function Actions({
   hasItems,
@@ -25,14 +25,14 @@ export function Actions({
       />
       <Sheet visible={open} title="Many at once" onClose={() => setOpen(false)}>
         <MenuGroup>
-          <MenuRow
+          <MenuEntry
             icon="percent"
             title="Change prices"
             detail="Raise or lower them by a percentage"
             disabled={!hasItems}
             onPress={closing(onChangePrices)}
           />
-          <MenuRow
+          <MenuEntry
             icon="sheet"
             title="Import or export"
             detail="With Excel or CSV files"

@@ -11,7 +11,7 @@ import {
   Button,
   ConfirmSheet,
   MenuGroup,
-  MenuRow,
+  MenuEntry,
   Notice,
   Pending,
   Screen,
@@ -78,7 +78,7 @@ export function DeleteAccountScreen({
           )}
           <WaitingFor {...deletion} />
           <MenuGroup label="Before you go">
-            <MenuRow
+            <MenuEntry
               icon="download"
               title="Export your records"
               detail="Items, orders and payouts"

@@ -1,6 +1,6 @@
 import type { Deletion } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import { MenuGroup, MenuRow } from '../../elements';
+import { MenuGroup, MenuEntry } from '../../elements';
 
 export function WaitingFor({
   requestedAt,
@@ -9,10 +9,16 @@ export function WaitingFor({
   return (
     <MenuGroup label={requestedAt ? 'Waiting for' : 'It would wait for'}>
       {waitingFor.map(words => (
-        <MenuRow key={words} icon="clock" tone="waiting" typed title={words} />
+        <MenuEntry
+          key={words}
+          icon="clock"
+          tone="waiting"
+          typed
+          title={words}
+        />
       ))}
       {waitingFor.length === 0 && (
-        <MenuRow
+        <MenuEntry
           icon="check"
           tone="good"
           title="Nothing"

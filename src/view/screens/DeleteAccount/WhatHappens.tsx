@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
-import { MenuGroup, MenuRow } from '../../elements';
+import { MenuGroup, MenuEntry } from '../../elements';
 
 export function WhatHappens(): ReactElement {
   return (
     <MenuGroup label="What happens">
-      <MenuRow
+      <MenuEntry
         icon="stall"
         tone="waiting"
         title="Your store closes at once"
         detail="It takes no new orders. You can finish the open ones."
       />
-      <MenuRow
+      <MenuEntry
         icon="shield"
         tone="good"
         title="Nobody loses money"
         detail="We wait until nothing is held in escrow, then pay your balance to your bank."
       />
-      <MenuRow
+      <MenuEntry
         icon="trash"
         tone="bad"
         title="Then it is erased for good"

@@ -1,7 +1,7 @@
 import { MAX_DELIVERY_AREAS, formatNaira } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { MenuGroup, MenuRow, Notice, Screen } from '../../elements';
+import { MenuGroup, MenuEntry, Notice, Screen } from '../../elements';
 import { AreaEditor } from './AreaEditor';
 import { PickupEditor } from './PickupEditor';
 
@@ -32,7 +32,7 @@ export function DeliveryScreen(): ReactElement {
           editing === area.id ? (
             <AreaEditor key={area.id} area={area} onDone={close} />
           ) : (
-            <MenuRow
+            <MenuEntry
               key={area.id}
               icon="pin"
               tone="info"
@@ -47,7 +47,7 @@ export function DeliveryScreen(): ReactElement {
         {editing === NEW_AREA ? (
           <AreaEditor onDone={close} />
         ) : (
-          <MenuRow
+          <MenuEntry
             icon="plus"
             title="Add an area"
             detail={
@@ -62,7 +62,7 @@ export function DeliveryScreen(): ReactElement {
         {editing === PICKUP ? (
           <PickupEditor onDone={close} />
         ) : (
-          <MenuRow
+          <MenuEntry
             {...(pickupAddress
               ? {
                   icon: 'stall',

@@ -7,12 +7,12 @@ import {
   Hero,
   IconDisc,
   MenuGroup,
-  MenuRow,
+  MenuEntry,
   Notice,
   Screen,
   Text,
 } from '../../elements';
-import { AddressCard } from './AddressCard';
+import { LinkOrHandle } from './LinkOrHandle';
 import { RecentShops } from './RecentShops';
 
 export function FindShopScreen({
@@ -39,9 +39,9 @@ export function FindShopScreen({
         </Hero>
       }
     >
-      <AddressCard />
+      <LinkOrHandle />
       <MenuGroup>
-        <MenuRow
+        <MenuEntry
           icon="receipt"
           title="My orders"
           detail={

@@ -5,7 +5,7 @@ import { selectProfile, useCartLines } from '../../../shared/buyer';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { useLastResults } from '../../../shared/redux/keptQueries';
 import { keptShops } from '../../../shared/services/shopService';
-import { Avatar, MenuGroup, MenuRow } from '../../elements';
+import { Avatar, MenuGroup, MenuEntry } from '../../elements';
 
 function ShopRow({
   shop: { name, handle, city, logoUrl },
@@ -15,7 +15,7 @@ function ShopRow({
   const navigation = useNavigation();
   const units = unitsIn(useCartLines(handle));
   return (
-    <MenuRow
+    <MenuEntry
       typed
       left={<Avatar name={name} uri={logoUrl} size={42} />}
       title={name}

@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../shared/redux/hooks';
 import { useStartVerificationMutation } from '../../../shared/services/channelService';
-import { MenuGroup, MenuRow, Notice, toast } from '../../elements';
+import { MenuGroup, MenuEntry, Notice, toast } from '../../elements';
 import { CheckAgain } from '../Share/Channels';
 import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
 
@@ -33,7 +33,7 @@ export function MethodList({
   return (
     <MenuGroup label={label}>
       {methods.map(method => (
-        <MenuRow
+        <MenuEntry
           key={method.kind + method.to}
           {...methodLooks[method.kind]}
           typed

@@ -1,6 +1,6 @@
 import { countOf, type GoogleChannel } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import { Bone, Card, MenuGroup, MenuRow, Skeleton } from '../../elements';
+import { Bone, Card, MenuGroup, MenuEntry, Skeleton } from '../../elements';
 import { CheckAgain, OutsideLink } from '../Share/Channels';
 import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
 
@@ -44,12 +44,12 @@ export function VerifiedStep({ google }: StepProps): ReactElement {
   return (
     <StepFrame google={google}>
       <MenuGroup label="From your catalogue">
-        <MenuRow
+        <MenuEntry
           icon="calendar"
           title={countOf(services ?? 0, 'service')}
           detail={servicesNote(google)}
         />
-        <MenuRow
+        <MenuEntry
           icon="box"
           tone="neutral"
           title="Products stay in your store"

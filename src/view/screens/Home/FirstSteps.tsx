@@ -3,7 +3,7 @@ import type { Home, IconName, Store } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { Card, MenuRow, Text, layout } from '../../elements';
+import { Card, MenuEntry, Text, layout } from '../../elements';
 import { styles } from './HomeStyle';
 
 interface Step {
@@ -71,7 +71,7 @@ export function FirstSteps({ home }: { home: Home }): ReactElement {
       </View>
       {steps.map(({ done, screen, ...step }) =>
         done ? (
-          <MenuRow
+          <MenuEntry
             key={screen}
             icon="check"
             tone="good"
@@ -79,7 +79,7 @@ export function FirstSteps({ home }: { home: Home }): ReactElement {
             detail="Done"
           />
         ) : (
-          <MenuRow
+          <MenuEntry
             key={screen}
             {...step}
             onPress={() => navigation.navigate(screen)}

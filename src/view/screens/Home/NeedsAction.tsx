@@ -3,7 +3,7 @@ import { countOf, lagosDay, type Home } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import type { TabProps } from '../../../constants/routes';
 import { useClock } from '../../../shared/utils/useClock';
-import { Button, MenuGroup, MenuRow } from '../../elements';
+import { Button, MenuGroup, MenuEntry } from '../../elements';
 import { OrderRow } from './OrderRow';
 
 export function NeedsAction({ home }: { home: Home }): ReactElement | null {
@@ -18,7 +18,7 @@ export function NeedsAction({ home }: { home: Home }): ReactElement | null {
   return (
     <MenuGroup label="Needs action">
       {caughtUp && (
-        <MenuRow
+        <MenuEntry
           icon="check"
           tone="good"
           title="You are all caught up"
@@ -26,7 +26,7 @@ export function NeedsAction({ home }: { home: Home }): ReactElement | null {
         />
       )}
       {unreadChats > 0 && (
-        <MenuRow
+        <MenuEntry
           icon="chat"
           typed
           title={countOf(unreadChats, 'unread chat')}

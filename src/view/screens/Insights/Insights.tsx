@@ -7,7 +7,7 @@ import {
   Card,
   ChipBand,
   MenuGroup,
-  MenuRow,
+  MenuEntry,
   PagedList,
   Pending,
   Screen,
@@ -82,7 +82,7 @@ export function InsightsScreen(): ReactElement {
         contentContainerStyle={styles.list}
         empty={
           <MenuGroup>
-            <MenuRow
+            <MenuEntry
               icon="box"
               title="Nothing to count yet"
               detail="Products that you list show up here"

@@ -1,7 +1,7 @@
 import { countOf, type Insights } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuGroup, MenuRow, Text } from '../../elements';
+import { MenuGroup, MenuEntry, Text } from '../../elements';
 import { styles } from './InsightsStyle';
 
 function Rank({ place }: { place: number }): ReactElement {
@@ -27,14 +27,14 @@ export function TopProducts({
     <>
       <MenuGroup label="Top products by repeat buyers">
         {topProducts.length === 0 && (
-          <MenuRow
+          <MenuEntry
             icon="refresh"
             title="No repeat buyers yet"
             detail="Share your store to bring people back"
           />
         )}
         {topProducts.map(({ itemId, name, repeatBuyers, unitsSold }, index) => (
-          <MenuRow
+          <MenuEntry
             key={itemId}
             left={<Rank place={index + 1} />}
             typed

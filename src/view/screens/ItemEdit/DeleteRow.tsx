@@ -5,7 +5,7 @@ import {
   type SellerItem,
 } from '../../../shared/catalogue';
 import { useAppDispatch } from '../../../shared/redux/hooks';
-import { ConfirmSheet, MenuGroup, MenuRow } from '../../elements';
+import { ConfirmSheet, MenuGroup, MenuEntry } from '../../elements';
 
 interface DeleteRowProps {
   item: SellerItem;
@@ -23,7 +23,7 @@ export function DeleteRow({
   return (
     <>
       <MenuGroup>
-        <MenuRow
+        <MenuEntry
           icon="trash"
           tone="bad"
           title="Delete item"

@@ -3,7 +3,7 @@ import { purchaseStatusLabel } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import type { MyOrder } from '../../../shared/buyer';
 import { usePurchaseQuery } from '../../../shared/services/purchaseService';
-import { OrderCard, type OrderHint } from '../../elements/order';
+import { OrderSlip, type OrderHint } from '../../elements/order';
 
 const hints: Record<NonNullable<MyOrder['task']>, OrderHint> = {
   pay: { icon: 'clock', label: 'Pay for it or drop it', tone: 'waiting' },
@@ -24,7 +24,7 @@ export const MyOrderRow = memo(
       skip: status === 'completed' && lines !== undefined && !task,
     });
     return (
-      <OrderCard
+      <OrderSlip
         order={order}
         name={storeName}
         statusLabel={purchaseStatusLabel(order)}

@@ -5,7 +5,7 @@ import { api } from '../../../shared/services/api';
 import {
   EmptyState,
   MenuGroup,
-  MenuRow,
+  MenuEntry,
   PagedList,
   Screen,
 } from '../../elements';
@@ -30,7 +30,7 @@ export function MyOrdersScreen(): ReactElement {
         ListHeaderComponent={
           orders.length === 0 ? null : (
             <MenuGroup>
-              <MenuRow
+              <MenuEntry
                 icon="search"
                 title="Find my order"
                 detail="From the web or another phone"

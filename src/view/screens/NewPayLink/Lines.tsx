@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { selectItemsOnSale } from '../../../shared/catalogue';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { ItemPickerSheet, MenuGroup, MenuRow } from '../../elements';
+import { ItemPickerSheet, MenuGroup, MenuEntry } from '../../elements';
 import type { DraftForm } from './draft';
 import { LineCard } from './LineCard';
 
@@ -32,13 +32,13 @@ export function Lines({ form }: { form: DraftForm }): ReactElement {
       ))}
       {fields.length < MAX_CART_LINES && (
         <MenuGroup label={fields.length === 0 ? 'What is it for?' : undefined}>
-          <MenuRow
+          <MenuEntry
             icon="bag"
             title="Add from catalogue"
             detail="At the price you agreed"
             onPress={() => setPicking(true)}
           />
-          <MenuRow
+          <MenuEntry
             icon="tag"
             title="Add a custom line"
             detail="Anything that is not listed"

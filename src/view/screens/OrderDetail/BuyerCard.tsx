@@ -9,7 +9,7 @@ import {
   Divider,
   IconButton,
   layout,
-  SectionCard,
+  SectionPanel,
   Text,
   toast,
 } from '../../elements';
@@ -57,7 +57,7 @@ export function BuyerCard({ order }: { order: Order }): ReactElement {
     style: layout.grow,
   } as const;
   return (
-    <SectionCard title="Buyer">
+    <SectionPanel title="Buyer">
       <View style={layout.row}>
         <Avatar name={order.buyerName} size={44} />
         <View style={layout.fill}>
@@ -96,6 +96,6 @@ export function BuyerCard({ order }: { order: Order }): ReactElement {
           }
         />
       </View>
-    </SectionCard>
+    </SectionPanel>
   );
 }

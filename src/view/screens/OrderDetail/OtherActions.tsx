@@ -1,7 +1,7 @@
 import type { IconName, Order, SellerAction, Tone } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../shared/redux/hooks';
-import { MenuGroup, MenuRow } from '../../elements';
+import { MenuGroup, MenuEntry } from '../../elements';
 import type { ActionButtonsProps } from './actionProps';
 
 interface ActionRow {
@@ -54,7 +54,7 @@ export function OtherActions({
   return rows.length === 0 ? null : (
     <MenuGroup>
       {rows.map(({ action, ...row }) => (
-        <MenuRow
+        <MenuEntry
           key={action}
           {...row}
           disabled={!online}

@@ -5,7 +5,7 @@ import {
   type Order,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import { Pill, SectionCard, ValueRow } from '../../elements';
+import { Pill, SectionPanel, ValueRow } from '../../elements';
 
 const escrowLabels: Record<Escrow, string> = {
   none: 'Nothing held',
@@ -26,7 +26,7 @@ function escrowLabel(order: Order): string {
 export function PaymentCard({ order }: { order: Order }): ReactElement {
   const releasing = order.status === 'shipped' && order.escrow === 'held';
   return (
-    <SectionCard
+    <SectionPanel
       title="Payment"
       right={
         order.flagged && (
@@ -45,6 +45,6 @@ export function PaymentCard({ order }: { order: Order }): ReactElement {
           value={formatDateTime(order.autoReleaseAt)}
         />
       )}
-    </SectionCard>
+    </SectionPanel>
   );
 }

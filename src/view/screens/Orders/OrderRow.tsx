@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { lagosDay, type Order } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import { useClock } from '../../../shared/utils/useClock';
-import { OrderCard } from '../../elements/order';
+import { OrderSlip } from '../../elements/order';
 import { orderHint } from './orderHint';
 
 export const OrderRow = memo(({ order }: { order: Order }): ReactElement => {
   const navigation = useNavigation();
   const today = useClock(lagosDay);
   return (
-    <OrderCard
+    <OrderSlip
       order={order}
       name={order.buyerName}
       hint={orderHint(order, today)}

@@ -8,7 +8,7 @@ import {
   Card,
   IconTile,
   MenuGroup,
-  MenuRow,
+  MenuEntry,
   Notice,
   Screen,
   Section,
@@ -57,13 +57,13 @@ export function CurrentAccount({
         </Card>
       </Section>
       <MenuGroup label="If you change it">
-        <MenuRow
+        <MenuEntry
           icon="lock"
           tone="info"
           title="We check that it is you"
           detail={`${contact} gets a fresh code.`}
         />
-        <MenuRow
+        <MenuEntry
           icon="clock"
           tone="waiting"
           title="Payouts pause for 24 hours"

@@ -7,7 +7,7 @@ import {
   Hero,
   layout,
   MenuGroup,
-  MenuRow,
+  MenuEntry,
   Notice,
   StatStrip,
   Text,
@@ -48,7 +48,7 @@ export function Standing({ page }: { page: PayoutsPage }): ReactElement {
         />
       )}
       <MenuGroup label="Paid into">
-        <MenuRow
+        <MenuEntry
           typed
           icon="bank"
           title={store.accountName}

@@ -8,8 +8,8 @@ import {
   Avatar,
   Button,
   MenuGroup,
-  MenuRow,
-  SectionCard,
+  MenuEntry,
+  SectionPanel,
   Text,
   toast,
 } from '../../elements';
@@ -27,7 +27,7 @@ function OrderLink({ url }: { url: string }): ReactElement {
   }
 
   return (
-    <SectionCard title="Your order link">
+    <SectionPanel title="Your order link">
       <View style={styles.link}>
         <Text variant="support" color="ink" selectable typed>
           {url}
@@ -41,7 +41,7 @@ function OrderLink({ url }: { url: string }): ReactElement {
         label="Copy link"
         onPress={() => copy().catch(toast.failed)}
       />
-    </SectionCard>
+    </SectionPanel>
   );
 }
 
@@ -52,19 +52,19 @@ export function Particulars({ purchase, onOpen }: OpensSheets): ReactElement {
   return (
     <>
       <OrderBill order={purchase} />
-      <SectionCard title="Details">
+      <SectionPanel title="Details">
         <Facts rows={purchaseFacts(purchase)} />
-      </SectionCard>
+      </SectionPanel>
       <MenuGroup>
         {purchase.paidAt !== null && (
-          <MenuRow
+          <MenuEntry
             icon="receipt"
             title="Receipt"
             detail="Save it or share it"
             onPress={() => onOpen('receipt')}
           />
         )}
-        <MenuRow
+        <MenuEntry
           typed
           left={<Avatar name={name} uri={logoUrl} size={42} />}
           title="Go to the store"
@@ -77,7 +77,7 @@ export function Particulars({ purchase, onOpen }: OpensSheets): ReactElement {
       <OrderLink url={purchase.url} />
       {purchase.actions.includes('drop') && (
         <MenuGroup>
-          <MenuRow
+          <MenuEntry
             icon="trash"
             tone="bad"
             title="Drop this order"

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useDevice } from '../../../shared/context/ServicesContext';
 import { useNotifications } from '../../../shared/utils/useNotifications';
-import { MenuRow, Pill, toast } from '../../elements';
+import { MenuEntry, Pill, toast } from '../../elements';
 
 export function NotificationsRow(): ReactElement {
   const { links } = useDevice();
   const { off, turnOn } = useNotifications();
   return (
-    <MenuRow
+    <MenuEntry
       icon="bell"
       title="Notifications"
       detail={off ? 'Tap to turn them on' : 'While the app is open'}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { MenuGroup, MenuRow, Screen, SignOutSheet } from '../../elements';
+import { MenuGroup, MenuEntry, Screen, SignOutSheet } from '../../elements';
 import { NotificationsRow } from './NotificationsRow';
 import { Profile } from './Profile';
 import { StoreSwitch } from './StoreSwitch';
@@ -15,19 +15,19 @@ export function SettingsScreen({
   return (
     <Screen title="Settings" hero={<Profile />}>
       <MenuGroup label="Your store">
-        <MenuRow
+        <MenuEntry
           icon="stall"
           title="Store details"
           detail="Name, logo, link and city"
           onPress={() => navigate('EditStore')}
         />
-        <MenuRow
+        <MenuEntry
           icon="truck"
           title="Delivery and pickup"
           detail={deliverySummary(store)}
           onPress={() => navigate('Delivery')}
         />
-        <MenuRow
+        <MenuEntry
           icon="clock"
           title="Opening hours"
           detail={hoursSummary(store)}
@@ -51,7 +51,7 @@ export function SettingsScreen({
         />
       </MenuGroup>
       <MenuGroup label="Your account">
-        <MenuRow
+        <MenuEntry
           icon="bank"
           tone="good"
           title="Payout account"
@@ -59,7 +59,7 @@ export function SettingsScreen({
           onPress={() => navigate('PayoutAccount')}
         />
         <NotificationsRow />
-        <MenuRow
+        <MenuEntry
           icon="signOut"
           tone="neutral"
           title="Sign out"
@@ -67,7 +67,7 @@ export function SettingsScreen({
         />
       </MenuGroup>
       <MenuGroup>
-        <MenuRow
+        <MenuEntry
           icon="trash"
           tone="bad"
           title="Delete account"

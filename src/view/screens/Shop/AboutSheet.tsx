@@ -6,7 +6,7 @@ import {
   type Shop,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
-import { SectionCard, Sheet, Text } from '../../elements';
+import { SectionPanel, Sheet, Text } from '../../elements';
 import { Facts } from '../../elements/buyer';
 
 interface AboutSheetProps {
@@ -19,19 +19,19 @@ export function AboutSheet({ shop, ...sheet }: AboutSheetProps): ReactElement {
   const delivery = deliveryFacts(shop);
   return (
     <Sheet {...sheet} title="About this store">
-      <SectionCard title="How protection works">
+      <SectionPanel title="How protection works">
         <Text>{HOW_PROTECTION_WORKS}</Text>
         <Text variant="support">{shopWords.protectionAtCheckout}</Text>
-      </SectionCard>
+      </SectionPanel>
       {delivery.length > 0 && (
-        <SectionCard title="Delivery and pickup">
+        <SectionPanel title="Delivery and pickup">
           <Facts rows={delivery} />
-        </SectionCard>
+        </SectionPanel>
       )}
       {shop.openingHours && (
-        <SectionCard title="Opening hours">
+        <SectionPanel title="Opening hours">
           <Facts rows={hoursByDay(shop.openingHours)} />
-        </SectionCard>
+        </SectionPanel>
       )}
     </Sheet>
   );

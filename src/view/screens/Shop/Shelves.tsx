@@ -17,7 +17,7 @@ import {
   layout,
 } from '../../elements';
 import { ShopNotices, UnansweredNotice } from '../../elements/buyer';
-import { ProductBones, ProductCard } from './ProductCard';
+import { ProductBones, ProductTile } from './ProductTile';
 import { ShopHero } from './ShopHero';
 import { CART_BAR_ROOM, styles } from './ShopStyle';
 import type { ShelvesView } from './useShelves';
@@ -96,7 +96,7 @@ export function Shelves({
         <View style={[styles.gutter, styles.cells]}>
           {row.map((item, cell) => (
             <View key={item?.id ?? cell} style={styles.cell}>
-              {item && <ProductCard shop={shop} item={item} />}
+              {item && <ProductTile shop={shop} item={item} />}
             </View>
           ))}
         </View>

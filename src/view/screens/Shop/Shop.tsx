@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectStore } from '../../../shared/redux/slices/session';
 import { IconButton, Pending, Screen } from '../../elements';
 import { CartBar } from './CartBar';
-import { ProductBones } from './ProductCard';
+import { ProductBones } from './ProductTile';
 import { OpenedItem } from './OpenedItem';
 import { Shelves } from './Shelves';
 import { useShelves } from './useShelves';

@@ -1,7 +1,7 @@
 import { countOf, type ImportProblem } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, SectionCard, Text, layout } from '../../elements';
+import { Button, SectionPanel, Text, layout } from '../../elements';
 import { styles } from './SpreadsheetsStyle';
 
 const AT_A_TIME = 25;
@@ -13,7 +13,7 @@ export function ProblemsCard({
 }): ReactElement {
   const [shown, setShown] = useState(AT_A_TIME);
   return (
-    <SectionCard title={countOf(problems.length, 'problem')}>
+    <SectionPanel title={countOf(problems.length, 'problem')}>
       <Text variant="support">
         These items are left out. Fix their rows and import the file again.
       </Text>
@@ -41,6 +41,6 @@ export function ProblemsCard({
           onPress={() => setShown(shown + AT_A_TIME)}
         />
       )}
-    </SectionCard>
+    </SectionPanel>
   );
 }

@@ -2,7 +2,7 @@ import { formatNaira, type ImportedItem, type Tone } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { stockInWords } from '../../../shared/catalogue';
-import { Pill, SectionCard, Text, layout } from '../../elements';
+import { Pill, SectionPanel, Text, layout } from '../../elements';
 import type { Report } from './useImport';
 
 const outcomes: Record<ImportedItem['outcome'], { label: string; tone: Tone }> =
@@ -19,7 +19,7 @@ export function SampleCard({
 }): ReactElement {
   const isWhole = sample.length === created + updated + unchanged;
   return (
-    <SectionCard
+    <SectionPanel
       title={isWhole ? 'Preview' : `Preview of ${sample.length}, changes first`}
     >
       {sample.map(({ row, name, priceKobo, stock, optionNames, outcome }) => (
@@ -43,6 +43,6 @@ export function SampleCard({
           </View>
         </View>
       ))}
-    </SectionCard>
+    </SectionPanel>
   );
 }

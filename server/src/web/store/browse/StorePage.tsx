@@ -18,7 +18,7 @@ import { LinkPreview, type Preview } from '../LinkPreview';
 import { ShopNotices } from '../Notices';
 import { shopPath, type Visit } from '../visit';
 import { AboutStore } from './AboutStore';
-import { ProductCard } from './ProductCard';
+import { ProductTile } from './ProductTile';
 import { StoreHead } from './StoreHead';
 
 interface StorePageProps {
@@ -83,7 +83,7 @@ function Shelves({
     <>
       <ul class="products" aria-label="Items">
         {items.data.map((item, index) => (
-          <ProductCard
+          <ProductTile
             visit={visit}
             item={item}
             here={here}

@@ -5,7 +5,13 @@ import {
   useChannels,
   useFinishConsentMutation,
 } from '../../../../shared/services/channelService';
-import { MenuGroup, MenuRow, Pending, Section, toast } from '../../../elements';
+import {
+  MenuGroup,
+  MenuEntry,
+  Pending,
+  Section,
+  toast,
+} from '../../../elements';
 import { GoogleCard } from './GoogleCard';
 import { MetaCard } from './MetaCard';
 
@@ -42,7 +48,7 @@ export function ChannelsSection(): ReactElement {
     <>
       <MenuGroup label="Channels">
         <MetaCard meta={channels.data.meta} />
-        <MenuRow
+        <MenuEntry
           icon="sheet"
           title="Catalogue feed"
           detail="Reach Meta without linking"

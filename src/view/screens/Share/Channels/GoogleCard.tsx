@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { GoogleChannel, GoogleProfileStatus, Tone } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuRow, Pill, Text, ValueRow } from '../../../elements';
+import { MenuEntry, Pill, Text, ValueRow } from '../../../elements';
 import { styles } from './ChannelsStyle';
 import { googleStepWords } from './googleWording';
 import { LinkPrompt } from './LinkPrompt';
@@ -32,7 +32,7 @@ export function GoogleCard({
   if (google.link !== 'linked') {
     return (
       <View role="group" aria-label={TITLE}>
-        <MenuRow
+        <MenuEntry
           icon="pin"
           title={TITLE}
           detail="Be found on Search and Maps"
@@ -49,7 +49,7 @@ export function GoogleCard({
   }
   return (
     <View role="group" aria-label={TITLE}>
-      <MenuRow
+      <MenuEntry
         icon="pin"
         title={TITLE}
         detail={googleStepWords[google.step].title}

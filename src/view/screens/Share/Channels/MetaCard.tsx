@@ -1,7 +1,7 @@
 import { countOf, formatDate, type MetaChannel } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MenuRow, Notice, Pill, Text, ValueRow } from '../../../elements';
+import { MenuEntry, Notice, Pill, Text, ValueRow } from '../../../elements';
 import { styles } from './ChannelsStyle';
 import { LinkPrompt } from './LinkPrompt';
 import { OutsideLink } from './OutsideLink';
@@ -91,7 +91,7 @@ function Linked({ meta }: MetaProps): ReactElement {
 export function MetaCard({ meta }: MetaProps): ReactElement {
   return (
     <View role="group" aria-label="Instagram and Facebook">
-      <MenuRow
+      <MenuEntry
         icon="tag"
         title="Instagram and Facebook"
         detail="Your products, ready for ads"

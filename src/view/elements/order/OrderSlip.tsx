@@ -28,7 +28,7 @@ export interface OrderHint {
   tone?: Tone;
 }
 
-interface OrderCardProps {
+interface OrderSlipProps {
   order: Pick<
     SharedOrder,
     'ref' | 'status' | 'fulfilment' | 'totalKobo' | 'createdAt'
@@ -57,13 +57,13 @@ function HintStrip({ icon, label, tone }: OrderHint): ReactElement {
   );
 }
 
-export function OrderCard({
+export function OrderSlip({
   order,
   name,
   statusLabel,
   hint,
   onPress,
-}: OrderCardProps): ReactElement {
+}: OrderSlipProps): ReactElement {
   const { lines } = order;
   return (
     <Touchable onPress={onPress} style={styles.card}>

@@ -87,7 +87,7 @@ function CardAction({ visit, item, here }: CardProps): VNode | null {
   );
 }
 
-export function ProductCard(props: CardProps): VNode {
+export function ProductTile(props: CardProps): VNode {
   const { visit, item } = props;
   return (
     <li class="product typed" id={`i-${item.id}`} data-live>

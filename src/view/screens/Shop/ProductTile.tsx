@@ -56,7 +56,7 @@ function Picture({
   );
 }
 
-export const ProductCard = memo(
+export const ProductTile = memo(
   ({ shop, item }: { shop: Shop; item: ShopItem }): ReactElement => {
     const navigation = useNavigation<ScreenProps<'Shop'>['navigation']>();
     const open = (): void => navigation.setParams({ itemId: item.id });

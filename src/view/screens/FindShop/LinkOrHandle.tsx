@@ -11,7 +11,7 @@ const addressForm = z.object({
   address: z.string().max(2000, 'That is too long. Paste only the link'),
 });
 
-export function AddressCard(): ReactElement {
+export function LinkOrHandle(): ReactElement {
   const navigation = useNavigation();
   const { device, serverUrl } = useServices();
   const [fetchShop] = useLazyShopQuery();
