@@ -107,9 +107,9 @@ test('through kills and faults, each saved edit shows and lands once, in order',
       phone.kill();
       expect(phone.queue()).toEqual({ edits: [], refusals: [], answers: [] });
       expect(phone.items()).toMatchObject(rows);
-      expect((await seller.get('/api/items')).data).toMatchObject(
-        phone.items(),
-      );
+      const { data } = await seller.get('/api/items');
+      expect(data).toMatchObject(rows);
+      expect(phone.state().catalogue.cache?.items).toEqual(data);
     }),
     { numRuns: 25, endOnFailure: true },
   );
