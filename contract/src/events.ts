@@ -34,6 +34,7 @@ export interface UnreadUpdate {
 
 export interface ServerEvents {
   'order:update': (update: OrderUpdate) => void;
+  'payout:update': (update: { id: string }) => void;
   'message:new': (message: Message) => void;
   'conversation:mode': (update: ModeUpdate) => void;
   unread: (update: UnreadUpdate) => void;

@@ -79,18 +79,19 @@ test("a newcomer's first sale runs from signing in to the payout", async ({
     .click();
   await expect(orderSummary(app)).toContainText('Shipped');
 
-  await buyer.reload();
+  await buyer.evaluate(() => window.dispatchEvent(new Event('focus')));
   await expect(buyer.getByRole('main')).toContainText('Waybill 4471');
   await buyer.getByRole('link', { name: 'I received it' }).click();
   await button(buyer, 'Yes, I received it').click();
   await expect(orderSummary(app)).toContainText('Completed');
   await buyer.close();
 
-  await market.advance(11 * MINUTES);
   await button(app, 'Back').click();
   await openTab(app, 'Catalogue');
   await expect(screen).toContainText('8 in stock');
   await openFromMenu(app, 'Payouts');
+  await expect(screen).toContainText('₦7,200.00 is queued');
+  await market.advance(10 * MINUTES);
   await expect(screen).toContainText('₦7,200.00Sent');
   await expect(screen).toContainText(
     'Paid to your Guaranty Trust Bank account ending 6789',

@@ -14,6 +14,7 @@ export const networkFound = createAction('phone/networkFound');
 /** The seller's socket is up again; events may have been missed. */
 export const socketConnected = createAction('socket/connected');
 export const orderUpdated = createAction<OrderUpdate>('socket/orderUpdated');
+export const payoutUpdated = createAction('socket/payoutUpdated');
 export const messageArrived = createAction<Message>('socket/messageArrived');
 export const modeChanged = createAction<ModeUpdate>('socket/modeChanged');
 export const unreadChanged = createAction<UnreadUpdate>('socket/unreadChanged');

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { PayoutProblem } from '../../db/tables/money';
 import { inTransaction, type Tx } from '../../db/transaction';
 import type { Transfer } from '../../gateways/paymentProcessor';
+import { rooms } from '../../realtime';
 import { post } from '../ledger';
 import { alertSeller } from '../notices';
 import { lockPayout, queuePayout, savePayout, type PayoutRow } from './queue';
@@ -11,6 +12,12 @@ import { recallShares } from './shares';
 const FOLLOW_UP_MS = 10 * MINUTE_MS;
 // A bank can still send a finished transfer back, and that webhook can be lost.
 const LAST_LOOK_MS = 7 * DAY_MS;
+
+function announcePayout(tx: Tx, { id, storeId }: PayoutRow): void {
+  tx.afterCommit(() => {
+    tx.sockets.to(rooms.store(storeId)).emit('payout:update', { id });
+  });
+}
 
 /** Returns the money to the available balance, to be tried again in a day. */
 export async function failPayout(
@@ -27,6 +34,7 @@ export async function failPayout(
   ]);
   await recallShares(tx, id);
   await queuePayout(tx, storeId, DAY_MS, problem);
+  announcePayout(tx, payout);
   await alertSeller(tx, {
     storeId,
     kind: 'payout',
@@ -68,6 +76,7 @@ async function markSent(
     sentAt,
     checkAt: checkAt > tx.now ? checkAt : null,
   });
+  announcePayout(tx, payout);
 }
 
 function isOvertaken(payout: PayoutRow, { status }: Transfer): boolean {

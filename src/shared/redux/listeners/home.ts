@@ -1,4 +1,9 @@
-import { orderUpdated, socketConnected, unreadChanged } from '../events';
+import {
+  orderUpdated,
+  payoutUpdated,
+  socketConnected,
+  unreadChanged,
+} from '../events';
 import { selectStore, sessionEnded } from '../slices/session';
 import type { Area } from '../types';
 import { refetchOn } from './refetchOn';
@@ -11,6 +16,7 @@ export const homeArea: Area = {
       ['Home', 'Alerts'],
     );
     refetchOn(listen, [orderUpdated], ['Account', 'Deletion', 'Insights']);
+    refetchOn(listen, [payoutUpdated], ['Home', 'Alerts', 'Payouts']);
 
     // An erased account looks like an expired sign-in, whose records would stay.
     listen({

@@ -3,6 +3,7 @@ import {
   messageArrived,
   modeChanged,
   orderUpdated,
+  payoutUpdated,
   socketConnected,
   unreadChanged,
 } from '../events';
@@ -20,6 +21,7 @@ function handlersFor(dispatch: AppDispatch): SocketHandlers {
     connected: () => dispatch(socketConnected()),
     refused: () => dispatch(sessionEnded('expired')),
     'order:update': update => dispatch(orderUpdated(update)),
+    'payout:update': () => dispatch(payoutUpdated()),
     'message:new': message => dispatch(messageArrived(message)),
     'conversation:mode': update => dispatch(modeChanged(update)),
     unread: update => dispatch(unreadChanged(update)),

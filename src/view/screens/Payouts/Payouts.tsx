@@ -10,7 +10,7 @@ import { EmptyState, PagedList, Screen } from '../../elements';
 import { PayoutCard } from './PayoutCard';
 import { Standing } from './Standing';
 
-// A payout leaves on a timer, and no event tells of it.
+// No event tells of a change in why a payout is waiting.
 const whileOpen = { pollingInterval: MINUTE_MS, skipPollingIfUnfocused: true };
 
 export function PayoutsScreen(): ReactElement {

@@ -40,4 +40,5 @@ export function watchOrder(): void {
 
   checkAfter(SHORTEST_WAIT_MS);
   document.addEventListener('visibilitychange', () => check(SHORTEST_WAIT_MS));
+  window.addEventListener('focus', () => check(SHORTEST_WAIT_MS));
 }
