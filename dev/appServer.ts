@@ -12,18 +12,19 @@ export async function startAppInBrowser({
 }: {
   serverUrl: string;
 }): Promise<AppInBrowser> {
-  const serverAddress: Plugin = {
-    name: 'server-address',
+  const serverLink: Plugin = {
+    name: 'server-link',
     transformIndexHtml: () => [
       {
         tag: 'script',
         children: `window.serverUrl = ${JSON.stringify(serverUrl)};`,
       },
+      { tag: 'script', attrs: { type: 'module', src: '/incomingCodes.ts' } },
     ],
   };
   const vite = await createServer(
     mergeConfig(appViteConfig('development'), {
-      plugins: [serverAddress],
+      plugins: [serverLink],
       server: {
         host: process.env.HOST,
         port: Number(process.env.APP_PORT || 5173),

@@ -14,6 +14,7 @@ export async function seedApart(options: DevServerOptions): Promise<void> {
     'select from sellers limit 1',
   ).catch(() => []);
   if (sellers.length === 0) {
+    console.log('Filling the demo stores. Only this first start waits for it…');
     const seeder = fork('dev/server/demo/main.ts', {
       cwd: join(import.meta.dirname, '../..'),
       execArgv: ['--import', 'tsx'],

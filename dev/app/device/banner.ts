@@ -5,6 +5,7 @@ export function showBanner(
   title: string,
   body: string,
   onTap?: () => void,
+  shownMs = SHOWN_MS,
 ): void {
   const banner = document.createElement('button');
   banner.textContent = `${title}\n${body.replace(/\s+/g, ' ')}`;
@@ -13,5 +14,5 @@ export function showBanner(
     onTap?.();
   };
   document.getElementById('banners')?.append(banner);
-  setTimeout(() => banner.remove(), SHOWN_MS);
+  setTimeout(() => banner.remove(), shownMs);
 }

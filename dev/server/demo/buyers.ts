@@ -48,6 +48,7 @@ export async function browse(
 export function placeOrder(
   { store, items, asBuyer }: Stall,
   occasion: string,
+  ordersSoFar: number,
   now: Date,
 ): Promise<PlacedOrder> {
   const pick = <Choice>(choices: Choice[], what: string): Choice | undefined =>
@@ -60,7 +61,7 @@ export function placeOrder(
   const chosen = plentiful.filter(item => wanted.includes(item));
   const tomorrow = later(startOfLagosDay(now), DAY_MS);
   const slots = [8, 9, 10].map(hour => later(tomorrow, hour * HOUR_MS));
-  const buyer = pick(buyers, 'buyer');
+  const buyer = buyers[ordersSoFar % buyers.length];
 
   return asBuyer('POST', `/api/shops/${store.handle}/orders`, {
     ...buyer,

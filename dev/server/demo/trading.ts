@@ -51,7 +51,12 @@ export function tradingAt(
       choose([[], [SALE], [SALE], [SALE, SALE]], day) ??
       [];
     for (const [n, course] of courses.entries()) {
-      const order = await placeOrder(stall, `${day} order ${n}`, now);
+      const order = await placeOrder(
+        stall,
+        `${day} order ${n}`,
+        orders.length,
+        now,
+      );
       orders.push({ order, stepsLeft: [...course] });
     }
     for (const { order, stepsLeft } of orders) {

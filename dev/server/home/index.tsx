@@ -40,7 +40,7 @@ function Header({ appUrl }: { appUrl?: string }): VNode {
               Open the app
             </a>
           )}
-          <a class="button" href="/admin">
+          <a class="button" href="/admin" target="_blank">
             Operations desk
           </a>
           <a class="button" href="/dev/channels">

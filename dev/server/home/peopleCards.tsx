@@ -14,19 +14,19 @@ export function LoginsCard(props: {
     <Card
       id="logins"
       title="Logins"
-      hint="Sign in with one of these, or with any Nigerian mobile number to open a new store. The code arrives in the outbox."
+      hint="Sign in with one of these, or with any Nigerian mobile number to open a new store. Codes arrive in the outbox, and the app’s also show at the top of its screen."
     >
       <ul>
         {props.logins.map(({ store, handle, phone }) => (
           <Row key={handle} title={formatPhone(phone)} detail={store}>
-            <a class="button" href={`/s/${handle}`}>
+            <a class="button" href={`/s/${handle}`} target="_blank">
               Web store
             </a>
           </Row>
         ))}
         {props.reviewers.map(email => (
           <Row key={email} title={email} detail="Reviewer">
-            <a class="button" href="/admin">
+            <a class="button" href="/admin" target="_blank">
               Desk
             </a>
           </Row>
