@@ -17,10 +17,18 @@ export class GatewayError extends Error {
   }
 }
 
+export function codeOf(error: unknown): string | undefined {
+  return error instanceof GatewayError ? error.code : undefined;
+}
+
+export function wasRefused(error: unknown): boolean {
+  return error instanceof GatewayError && error.fault === 'refused';
+}
+
 /** For `catch`: turns the refusal with this code into null. */
 export function nullIfRefused(code: string): (error: unknown) => null {
   return error => {
-    if (error instanceof GatewayError && error.code === code) {
+    if (codeOf(error) === code) {
       return null;
     }
     throw error;

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { DAY_MS, MINUTE_MS, later, type Contact } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { GatewayError } from '../../gateways/gatewayError';
+import { wasRefused } from '../../gateways/gatewayError';
 import { countUse } from '../../http/rateLimits';
 import { Refusal, invalid, unavailable } from '../../http/refusal';
 import { keyedHash } from '../../secrets';
@@ -44,7 +44,7 @@ async function deliver(
       : ctx.gateways.mail.send({ to, subject, text }));
   } catch (err) {
     ctx.log.warn({ err }, 'a code could not be sent');
-    if (err instanceof GatewayError && err.fault === 'refused') {
+    if (wasRefused(err)) {
       throw invalid(
         'We could not send a code there. Check it and try again',
         contact.phone ? 'phone' : 'email',

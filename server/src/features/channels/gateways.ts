@@ -22,14 +22,6 @@ export function notLinked(channel: Channel): Refusal {
   return conflict('not_linked', `Link ${channelNames[channel]} first`);
 }
 
-export function codeOf(error: unknown): string | undefined {
-  return error instanceof GatewayError ? error.code : undefined;
-}
-
-export function isRefusal(error: unknown): boolean {
-  return error instanceof GatewayError && error.fault === 'refused';
-}
-
 /** Logs a channel's fault and puts it in words for the seller who is waiting. */
 export function noAnswerFrom(
   ctx: Context,

@@ -1,6 +1,6 @@
 import type { Bank, BankAccount } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { GatewayError } from '../../gateways/gatewayError';
+import { GatewayError, wasRefused } from '../../gateways/gatewayError';
 import { countUse } from '../../http/rateLimits';
 import { Refusal, invalid, unavailable } from '../../http/refusal';
 
@@ -73,7 +73,7 @@ export async function preparePayoutAccount(
   const payoutRecipientCode = await ctx.gateways.processor
     .createRecipient({ ...account, accountName })
     .catch(err => {
-      throw err instanceof GatewayError && err.fault === 'refused'
+      throw wasRefused(err)
         ? invalid(
             'That account cannot receive payouts. Use another',
             'accountNumber',

@@ -4,7 +4,8 @@ import {
   type GoogleAccount,
   type GoogleListing,
 } from '../../../gateways/channels';
-import { codeOf, gatewayOf } from '../gateways';
+import { codeOf } from '../../../gateways/gatewayError';
+import { gatewayOf } from '../gateways';
 import { getListedStore, type ListedStore } from '../listedStore';
 import { markOf } from '../listings';
 import { PUSH_GAP_MS, duringTurn, type Turn, type TurnEnd } from '../turn';

@@ -2,8 +2,9 @@ import type { VerificationMethod } from '@rumfa/contract';
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/transaction';
 import { channelCodes, type GoogleAccount } from '../../../gateways/channels';
+import { codeOf } from '../../../gateways/gatewayError';
 import { invalid, type Refusal } from '../../../http/refusal';
-import { codeOf, gatewayOf, noAnswerFrom, notLinked } from '../gateways';
+import { gatewayOf, noAnswerFrom, notLinked } from '../gateways';
 import { unseal } from '../links/sealing';
 import {
   changeProfile,

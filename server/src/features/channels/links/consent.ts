@@ -8,10 +8,11 @@ import {
 import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/transaction';
 import { channelCodes, type Grant } from '../../../gateways/channels';
+import { codeOf } from '../../../gateways/gatewayError';
 import { countUse } from '../../../http/rateLimits';
 import { conflict } from '../../../http/refusal';
 import { keyedHash, newToken } from '../../../secrets';
-import { codeOf, gatewayOf, noAnswerFrom } from '../gateways';
+import { gatewayOf, noAnswerFrom } from '../gateways';
 import { recordGrant, recordRefusal } from './linking';
 import { seal, unseal } from './sealing';
 

@@ -8,10 +8,14 @@ import {
 import type { Context } from '../../../context';
 import type { Sweep } from '../../../feature';
 import { channelCodes } from '../../../gateways/channels';
-import { GatewayError } from '../../../gateways/gatewayError';
+import {
+  GatewayError,
+  codeOf,
+  wasRefused,
+} from '../../../gateways/gatewayError';
 import { channelWork } from '../channelWork';
 import { outageNote, refusalNote } from '../failureNotes';
-import { codeOf, gatewayOf, isRefusal } from '../gateways';
+import { gatewayOf } from '../gateways';
 import { LeaseLost, claimTurn, duringTurn, endTurn, type Turn } from '../turn';
 import { recordLapse } from './linking';
 import { unseal } from './sealing';
@@ -32,7 +36,7 @@ async function revoke(turn: Turn, token: string | null): Promise<void> {
   if (token && turn.attempts < PATIENCE) {
     await gatewayOf(ctx, channel)
       .revoke(token)
-      .catch(error => isRefusal(error) || Promise.reject(error));
+      .catch(error => wasRefused(error) || Promise.reject(error));
   }
   await ctx.db
     .deleteFrom('channelLinks')
@@ -72,11 +76,11 @@ async function recover(turn: Turn, error: unknown): Promise<void> {
   if (code === channelCodes.throttled && end.attempts < PATIENCE) {
     return endTurn(turn, end);
   }
-  const failure = (isRefusal(error) ? refusalNote : outageNote)(channel);
+  const failure = (wasRefused(error) ? refusalNote : outageNote)(channel);
   await duringTurn(turn, async tx =>
     channelWork[channel].recordFailure?.(tx, storeId, failure),
   );
-  const dueAt = later(pausedUntil, isRefusal(error) ? DAY_MS : 0);
+  const dueAt = later(pausedUntil, wasRefused(error) ? DAY_MS : 0);
   return endTurn(turn, { ...end, dueAt, failure });
 }
 

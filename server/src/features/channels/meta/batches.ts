@@ -2,8 +2,9 @@ import { MINUTE_MS, later } from '@rumfa/contract';
 import type { SentBatch, SentItem } from '../../../db/tables/channels';
 import type { Tx } from '../../../db/transaction';
 import type { MetaProduct, Rejections } from '../../../gateways/channels';
+import { wasRefused } from '../../../gateways/gatewayError';
 import { findItems, lockItems, type ItemRecord } from '../../catalogue';
-import { gatewayOf, isRefusal } from '../gateways';
+import { gatewayOf } from '../gateways';
 import type { ListedStore } from '../listedStore';
 import { listedIds, markOf, noteListed, noteRemoved } from '../listings';
 import {
@@ -152,7 +153,7 @@ export async function followBatch(
     .batchOutcome(token, catalogId, batch.handle)
     .catch(async error => {
       // Kept through a passing fault, as it could finish after a newer batch.
-      if (isOverdue || isRefusal(error)) {
+      if (isOverdue || wasRefused(error)) {
         await duringTurn(turn, tx => saveBatch(tx, turn.storeId, null));
       }
       throw error;
