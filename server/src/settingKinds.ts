@@ -43,6 +43,8 @@ export function countSetting(max: number): z.ZodType<number> {
     .pipe(z.number().max(max, hint));
 }
 
+export const requiredSetting = z.string('is not set');
+
 export const portSetting = countSetting(65_535).default(3000);
 
 /** Reads a percentage, such as `4`, `2.5` or `2.5%`, as basis points. */
