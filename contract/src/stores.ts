@@ -24,6 +24,7 @@ export const categoryLabels: Record<Category, string> = {
 };
 
 const HANDLE_HINT = 'Use 3 to 30 letters, numbers and hyphens';
+export const HANDLE_TAKEN = 'That handle is taken. Try another';
 
 export const handleSchema = z
   .string(HANDLE_HINT)

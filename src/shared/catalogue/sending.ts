@@ -45,7 +45,7 @@ async function send(dispatch: AppDispatch, edit: Edit): Promise<void> {
  * Sends the edit's next photo or, with none left, the edit. Only the server's
  * yes or no takes it out of the queue: any other failure rejects.
  */
-export async function advance(
+export async function sendNextPart(
   dispatch: AppDispatch,
   edit: Edit,
 ): Promise<void> {

@@ -3,7 +3,7 @@ import type { AppThunk } from '../redux/types';
 import { UNREACHABLE } from '../services/apiError';
 import type { Edit } from './edits';
 import { catchUp } from './fetching';
-import { advance } from './sending';
+import { sendNextPart } from './sending';
 import { takingTurns } from './turns';
 
 const inTurn = takingTurns();
@@ -17,7 +17,7 @@ export function syncCatalogue(signal?: AbortSignal): AppThunk<Promise<void>> {
     const next = (): Edit | undefined => selectEdits(getState())[0];
     try {
       for (let edit = next(); edit && !signal?.aborted; edit = next()) {
-        await advance(dispatch, edit);
+        await sendNextPart(dispatch, edit);
       }
     } catch (error) {
       // An edit that must wait its turn again should not hold back new sales.

@@ -1,3 +1,4 @@
+import { HANDLE_TAKEN } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { violates } from '../../db/connection';
@@ -35,11 +36,7 @@ export async function standingOf(
 }
 
 function handleTaken(): Refusal {
-  return conflict(
-    'handle_taken',
-    'That handle is taken. Try another',
-    'handle',
-  );
+  return conflict('handle_taken', HANDLE_TAKEN, 'handle');
 }
 
 export async function checkHandle(

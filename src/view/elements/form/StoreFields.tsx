@@ -1,5 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { categoryLabels, handleSchema, type NewStore } from '@rumfa/contract';
+import {
+  HANDLE_TAKEN,
+  categoryLabels,
+  handleSchema,
+  type NewStore,
+} from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath } from 'react-hook-form';
 import { useServices } from '../../../shared/context/ServicesContext';
@@ -77,11 +82,7 @@ function HandleField<Values extends StoreValues, Output>({
       hint={
         currentData?.available ? `Available: ${link}` : `Your link: ${link}`
       }
-      problem={
-        currentData?.available === false
-          ? 'That handle is taken. Try another'
-          : undefined
-      }
+      problem={currentData?.available === false ? HANDLE_TAKEN : undefined}
     />
   );
 }

@@ -2,8 +2,8 @@ import { formatPhone, googleCodeSchema } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useEnterGoogleCodeMutation } from '../../../shared/services/channelService';
 import { Card, TextField, ValueRow, useSchemaForm } from '../../elements';
+import { OnlineSubmit } from '../../elements/store';
 import { MethodList, methodLooks } from './MethodStep';
-import { SendButton } from './SendButton';
 import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
 
 export function CodeStep({ google }: StepProps): ReactElement {
@@ -15,7 +15,7 @@ export function CodeStep({ google }: StepProps): ReactElement {
   return (
     <StepFrame
       google={google}
-      footer={<SendButton form={form} label="Verify" />}
+      footer={<OnlineSubmit form={form} label="Verify" />}
     >
       <Card>
         {codeSentBy && (

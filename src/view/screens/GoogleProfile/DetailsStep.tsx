@@ -12,7 +12,7 @@ import {
   UnsavedGuard,
   useSchemaForm,
 } from '../../elements';
-import { SendButton } from './SendButton';
+import { OnlineSubmit } from '../../elements/store';
 import { GoogleSiteLink, StepFrame, type StepProps } from './StepFrame';
 import { stateOptions } from './states';
 
@@ -49,7 +49,7 @@ export function DetailsStep({ google }: StepProps): ReactElement {
   return (
     <StepFrame
       google={google}
-      footer={<SendButton form={form} label="Send to Google" />}
+      footer={<OnlineSubmit form={form} label="Send to Google" />}
     >
       {google.problem !== null && (
         <>
