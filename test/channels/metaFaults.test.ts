@@ -4,15 +4,7 @@ import { DAYS, HOURS, MINUTES } from '../support/market';
 import { callCounter, startChannelServer } from './support';
 
 const server = await startChannelServer();
-const { meta, ctx, clock, advance, sync, newSeller } = server;
-
-async function linkedProduct(fields = {}) {
-  const seller = await newSeller();
-  const item = await seller.addProduct(fields);
-  await seller.link('meta');
-  await sync();
-  return { seller, item };
-}
+const { meta, ctx, clock, advance, sync, newSeller, syncedProduct } = server;
 
 function useGateway(
   settings: object,
@@ -28,7 +20,7 @@ function useGateway(
 }
 
 test('an outage shows as a failure, changes no data, and a retry clears it', async () => {
-  const { seller, item } = await linkedProduct();
+  const { seller, item } = await syncedProduct();
   meta.faults.failNext('any', 'server_error', Infinity);
   const edited = await seller.edit(item, { priceKobo: 6000_00 });
   await sync();
@@ -54,7 +46,7 @@ test.each(['server_error', 'html', 'drop'] as const)(
   'recovers by itself from a passing fault: %s',
   async fault => {
     meta.faults.failNext('POST items_batch', fault);
-    const { seller, item } = await linkedProduct();
+    const { seller, item } = await syncedProduct();
     await advance(1 * MINUTES);
     await sync();
     expect((await seller.reread(item)).syncState).toBe('synced');
@@ -64,7 +56,7 @@ test.each(['server_error', 'html', 'drop'] as const)(
 
 test('a failed status call lets no later batch overtake the one running', async () => {
   meta.state.batchEnding = 'started';
-  const { seller, item } = await linkedProduct();
+  const { seller, item } = await syncedProduct();
   const batches = callCounter(meta, 'POST items_batch');
   meta.faults.failNext('GET check_batch_request_status', 'server_error');
   await seller.edit(item, { priceKobo: 700_00 });
@@ -86,7 +78,7 @@ test.each([
   'a batch whose status cannot be read is given up: %s',
   async (fault, wait) => {
     meta.faults.failNext('GET check_batch_request_status', fault, Infinity);
-    const { seller } = await linkedProduct();
+    const { seller } = await syncedProduct();
     await advance(wait);
     const batches = callCounter(meta, 'POST items_batch');
     await seller.post('/api/channels/meta/retry');
@@ -97,7 +89,7 @@ test.each([
 
 test('a refused batch waits for the seller to retry it', async () => {
   meta.faults.failNext('POST items_batch', 'refuse');
-  const { seller, item } = await linkedProduct();
+  const { seller, item } = await syncedProduct();
   await advance(2 * DAYS);
   expect((await seller.reread(item)).syncState).toBe('failed');
 
@@ -135,7 +127,7 @@ test('a 200 that holds item errors fails those items alone', async () => {
 
 test('a reply with no handle gives the reason for each item', async () => {
   meta.state.rejects = { atOnce: /./ };
-  const { seller, item } = await linkedProduct();
+  const { seller, item } = await syncedProduct();
   expect((await seller.reread(item)).syncNote).toMatch(/title is not allowed/);
 });
 
@@ -143,7 +135,7 @@ test.each(['error', 'started'] as const)(
   'a batch left at "%s" fails its items',
   async ending => {
     meta.state.batchEnding = ending;
-    const { seller, item } = await linkedProduct();
+    const { seller, item } = await syncedProduct();
     await advance(1 * HOURS);
     expect(await seller.reread(item)).toMatchObject({
       syncState: 'failed',
@@ -155,7 +147,7 @@ test.each(['error', 'started'] as const)(
 test('waits as long as a throttle asks, even if the seller retries', async () => {
   meta.faults.failNext('POST items_batch', 'rate_limit');
   const batches = callCounter(meta, 'POST items_batch');
-  const { seller, item } = await linkedProduct();
+  const { seller, item } = await syncedProduct();
 
   await seller.post('/api/channels/meta/retry');
   await advance(4 * MINUTES);
@@ -177,7 +169,7 @@ test('a time-out after creating the catalogue makes no second one', async ({
 }) => {
   useGateway({ timeoutMs: 1000 }, onTestFinished);
   meta.faults.failNext('POST owned_product_catalogs', 'timeout_after_acting');
-  const { seller } = await linkedProduct();
+  const { seller } = await syncedProduct();
   expect((await seller.channels()).meta.failure).toMatch(/not answering/);
 
   await advance(1 * MINUTES);
@@ -188,7 +180,7 @@ test('a time-out after creating the catalogue makes no second one', async ({
 });
 
 test('a catalogue deleted at Meta is made and filled again on retry', async () => {
-  const { seller } = await linkedProduct();
+  const { seller } = await syncedProduct();
   meta.state.catalogs = [];
   await seller.addProduct();
   await sync();
@@ -205,7 +197,7 @@ test('Login for Business gives a link that does not expire', async ({
   onTestFinished,
 }) => {
   useGateway({ loginConfigId: '42' }, onTestFinished);
-  const { seller } = await linkedProduct();
+  const { seller } = await syncedProduct();
   await advance(90 * DAYS);
   const { state } = await ctx.db
     .selectFrom('channelLinks')
@@ -215,7 +207,7 @@ test('Login for Business gives a link that does not expire', async ({
 });
 
 test('work left by a dead process resumes when its lease ends', async () => {
-  const { seller, item } = await linkedProduct();
+  const { seller, item } = await syncedProduct();
   await ctx.db
     .updateTable('channelLinks')
     .set({ leasedUntil: new Date(clock.now().getTime() + 5 * MINUTES * 1000) })
@@ -239,7 +231,7 @@ test('while Meta hangs, saves, payments, messages and unlinking go on', async ({
   );
   const stores = [];
   for (let count = 0; count < 5; count++) {
-    stores.push(await linkedProduct());
+    stores.push(await syncedProduct());
   }
   useGateway({}, onTestFinished).catalog = () => ({ push });
   await Promise.all(

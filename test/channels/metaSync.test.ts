@@ -4,8 +4,17 @@ import { expect, test, vi } from 'vitest';
 import { recordingSync } from './recordingSync';
 import { callCounter, startChannelServer } from './support';
 
-const { meta, ctx, advance, sync, newSeller, copyItem, background, clock } =
-  await startChannelServer();
+const {
+  meta,
+  ctx,
+  advance,
+  sync,
+  newSeller,
+  syncedProduct,
+  copyItem,
+  background,
+  clock,
+} = await startChannelServer();
 
 const option = (name: string, priceKobo: number, stock: number) => ({
   id: randomUUID(),
@@ -13,14 +22,6 @@ const option = (name: string, priceKobo: number, stock: number) => ({
   priceKobo,
   stock,
 });
-
-async function syncedProduct(fields = {}) {
-  const seller = await newSeller();
-  const item = await seller.addProduct(fields);
-  await seller.link('meta');
-  await sync();
-  return { seller, item };
-}
 
 test('linking sends every product, and says why other items stay behind', async () => {
   const seller = await newSeller({ name: 'Kano Cloth' });

@@ -97,7 +97,15 @@ export async function startChannelServer(
     };
   }
 
-  return { ...server, meta, google, sync, copyItem, newSeller };
+  async function syncedProduct(fields = {}) {
+    const seller = await newSeller();
+    const item = await seller.addProduct(fields);
+    await seller.link('meta');
+    await sync();
+    return { seller, item };
+  }
+
+  return { ...server, meta, google, sync, copyItem, newSeller, syncedProduct };
 }
 
 /** Gives a function that counts the calls made from now on. */

@@ -2,11 +2,11 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { build } from 'esbuild';
 import { sql } from 'kysely';
 import { afterAll, afterEach, expect } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../../dev/server/database';
 import { startPaystackStandIn } from '../../../dev/standIns/paystack';
+import { bundleCode } from '../../../server/scripts/bundleServer';
 import { openDatabase } from '../../../server/src/db/connection';
 import { leastSettings } from '../../gateways/leastSettings';
 import { newTestDatabaseUrl } from '../../support/database';
@@ -18,16 +18,10 @@ export type Member = Market & { child: ChildProcess };
 async function bundleMember() {
   await mkdir('server/.data', { recursive: true });
   const folder = await mkdtemp(resolve('server/.data/cluster-'));
-  await build({
-    entryPoints: [join(import.meta.dirname, 'member.ts')],
-    outfile: join(folder, 'member.mjs'),
-    alias: { '@rumfa/contract': './contract/src/index.ts' },
-    tsconfig: 'server/tsconfig.json',
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-    bundle: true,
-  });
+  await bundleCode(
+    join(import.meta.dirname, 'member.ts'),
+    join(folder, 'member.mjs'),
+  );
   return folder;
 }
 
