@@ -4,7 +4,7 @@ import { storeSchema } from './stores';
 
 export const CODE_RESEND_SECONDS = 30;
 
-export const sellerSchema = z.object({
+const sellerSchema = z.object({
   id: idSchema,
   authId: z.string(),
   phone: z.string().nullable(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, timeSchema } from './http';
 import { orderRefSchema } from './orders';
 
-export const alertKindSchema = z.enum([
+const alertKindSchema = z.enum([
   'order_paid',
   'dispute',
   'order',

@@ -14,7 +14,7 @@ export const channelNames: Record<Channel, string> = {
   google: 'Google',
 };
 
-export const linkStateSchema = z.enum([
+const linkStateSchema = z.enum([
   'not_configured',
   'unlinked',
   'refused',
@@ -72,7 +72,7 @@ export const googleCodeSchema = z.strictObject({
 export type GoogleCode = z.infer<typeof googleCodeSchema>;
 
 /** A listing already on Google that may be this store. */
-export const listingMatchSchema = z.object({
+const listingMatchSchema = z.object({
   id: z.string(),
   title: z.string(),
   address: z.string(),
@@ -112,7 +112,7 @@ const linkedChannelSchema = z.object({
   failure: z.string().nullable(),
 });
 
-export const metaChannelSchema = linkedChannelSchema.extend({
+const metaChannelSchema = linkedChannelSchema.extend({
   expiresAt: timeSchema.nullable(),
   needsBusiness: z.boolean(),
   /** Null until the catalogue has been found or made. */
@@ -126,7 +126,7 @@ export const metaChannelSchema = linkedChannelSchema.extend({
 });
 export type MetaChannel = z.infer<typeof metaChannelSchema>;
 
-export const googleChannelSchema = linkedChannelSchema.extend({
+const googleChannelSchema = linkedChannelSchema.extend({
   status: googleProfileStatusSchema,
   step: z.enum(Object.keys(googleSteps) as GoogleStep[]),
   details: z

@@ -12,11 +12,11 @@ export const DEFERRAL_LINE = "I'll ask the seller and get back to you";
 export const SELLER_SILENCE_MS = 30 * MINUTE_MS;
 
 /** Always `seller` while the store's assistant is switched off. */
-export const chatModeSchema = z.enum(['assistant', 'seller']);
+const chatModeSchema = z.enum(['assistant', 'seller']);
 export type ChatMode = z.infer<typeof chatModeSchema>;
 
 /** An item as it was when the message was sent. */
-export const itemCardSchema = z.object({
+const itemCardSchema = z.object({
   id: idSchema,
   name: z.string(),
   priceKobo: koboSchema,

@@ -1,7 +1,7 @@
 import type { ItemChanges, ItemOption, ShopItem } from './items';
 import { shareOf } from './money';
 
-export type ItemTerms = Pick<
+type ItemTerms = Pick<
   ShopItem,
   'type' | 'priceKobo' | 'stock' | 'optionLabel' | 'options' | 'daysToMake'
 >;

@@ -12,7 +12,7 @@ import { photoUrlSchema } from './photos';
 import { lineSchema, paragraphSchema } from './text';
 
 export const LOW_STOCK = 3;
-export const MAX_STOCK = 1_000_000;
+const MAX_STOCK = 1_000_000;
 export const MAX_STORE_ITEMS = 20_000;
 export const MAX_ITEM_PHOTOS = 6;
 export const MAX_ITEM_OPTIONS = 30;
@@ -123,12 +123,7 @@ export const shopItemSchema = z.object({
 });
 export type ShopItem = z.infer<typeof shopItemSchema>;
 
-export const syncStateSchema = z.enum([
-  'waiting',
-  'synced',
-  'failed',
-  'skipped',
-]);
+const syncStateSchema = z.enum(['waiting', 'synced', 'failed', 'skipped']);
 export type SyncState = z.infer<typeof syncStateSchema>;
 
 export const itemSchema = shopItemSchema.extend({

@@ -1,12 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  MAX_PRICE_KOBO,
-  parseNaira,
-  priceSchema,
-  shareOf,
-  typedNairaSchema,
-} from './money';
+import { MAX_PRICE_KOBO, parseNaira, priceSchema, shareOf } from './money';
 import { formatNaira, nairaDigits } from './naira';
 
 test.each([
@@ -37,12 +31,14 @@ test.each(['', '1,8,0', '1.800', '18,00', '0,800', '-5', '1e3', '$5', '5-10'])(
   '"%s" is not plainly an amount',
   typed => {
     expect(parseNaira(typed)).toBeNull();
-    expect(
-      typedNairaSchema.pipe(priceSchema).safeParse(typed).error?.issues[0]
-        .message,
-    ).toBe('Enter an amount, like 5,000');
   },
 );
+
+test('a price that could not be read asks for an amount', () => {
+  expect(priceSchema.safeParse(Number.NaN).error?.issues[0].message).toBe(
+    'Enter an amount, like 5,000',
+  );
+});
 
 test('any amount reads back as it was shown', () => {
   fc.assert(

@@ -36,8 +36,3 @@ const amountSchema = z
 
 export const priceSchema = amountSchema.min(1, 'Enter a price above ₦0.00');
 export const deliveryFeeSchema = amountSchema.min(0, 'Enter ₦0.00 or more');
-
-/** Turns a form's text into kobo. Pipe it into the amount's own schema. */
-export const typedNairaSchema = z
-  .string()
-  .transform(typed => parseNaira(typed) ?? Number.NaN);

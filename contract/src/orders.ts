@@ -17,7 +17,7 @@ export const orderStatusSchema = z.enum([
 ]);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
-export const escrowSchema = z.enum(['none', 'held', 'released', 'refunded']);
+const escrowSchema = z.enum(['none', 'held', 'released', 'refunded']);
 export type Escrow = z.infer<typeof escrowSchema>;
 
 export const paymentMethodSchema = z.enum(
@@ -51,7 +51,7 @@ export const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
   /** The order's status once this had happened. */
   status: orderStatusSchema,
   actor: actorSchema,
@@ -100,7 +100,7 @@ export const sharedOrderSchema = z.object({
 });
 export type SharedOrder = z.infer<typeof sharedOrderSchema>;
 
-export const sellerActionSchema = z.enum([
+const sellerActionSchema = z.enum([
   'ship',
   'cancel',
   'protect',

@@ -13,7 +13,7 @@ import { orderLineSchema } from './orders';
 import { lineSchema } from './text';
 
 /** A catalogue item at an agreed price, or a custom line with its own name. */
-export const payLinkLineSchema = z
+const payLinkLineSchema = z
   .strictObject({
     itemId: idSchema.nullish(),
     optionId: idSchema.nullish(),
@@ -40,7 +40,7 @@ export const newPayLinkSchema = z.strictObject({
 });
 export type NewPayLink = z.output<typeof newPayLinkSchema>;
 
-export const payLinkStatusSchema = z.enum(['open', 'paid', 'withdrawn']);
+const payLinkStatusSchema = z.enum(['open', 'paid', 'withdrawn']);
 export type PayLinkStatus = z.infer<typeof payLinkStatusSchema>;
 
 export const payLinkSchema = z.object({

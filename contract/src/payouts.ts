@@ -3,7 +3,7 @@ import { idSchema, pageSchema, timeSchema } from './http';
 import { koboSchema } from './money';
 import { moneyNoteSchema } from './orders';
 
-export const payoutSchema = z.object({
+const payoutSchema = z.object({
   id: idSchema,
   storeId: idSchema,
   orderIds: z.array(idSchema),

@@ -11,14 +11,13 @@ import { storefrontSchema } from './stores';
 /** The unguessable part of an order, chat or pay link. */
 export const linkTokenSchema = z.string().regex(/^[\w-]{16,64}$/);
 
-export const buyerActionSchema = z.enum([
+const buyerActionSchema = z.enum([
   'pay',
   'drop',
   'confirm',
   'dispute',
   'giveRefundAccount',
 ]);
-export type BuyerAction = z.infer<typeof buyerActionSchema>;
 
 export const buyerRefundSchema = moneyNoteSchema.extend({
   id: idSchema,

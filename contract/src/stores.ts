@@ -8,7 +8,7 @@ import { openingHoursSchema } from './openingHours';
 import { photoUrlSchema } from './photos';
 import { lineSchema } from './text';
 
-export const categorySchema = z.enum(
+const categorySchema = z.enum(
   ['fashion', 'food', 'beauty', 'consulting', 'trading', 'other'],
   'Choose a category',
 );

@@ -9,7 +9,7 @@ import {
 import { dataPlaceOf } from './database';
 
 /** What a dev server holds outside its database. */
-export interface DevData {
+interface DevData {
   photoFolder: string;
   openTable: OpenTable;
   close(): void | Promise<void>;

@@ -42,7 +42,7 @@ const FAULTS = {
   drop_after_acting: afterActing(hangUp),
 } satisfies Record<string, (reply: FastifyReply, act: Act) => unknown>;
 
-export type Fault = keyof typeof FAULTS;
+type Fault = keyof typeof FAULTS;
 export const faultNames = Object.keys(FAULTS) as Fault[];
 
 interface Plan<Call> {

@@ -4,7 +4,7 @@ import type { Table } from './tables';
 
 export const webhookModes = ['deliver', 'hold', 'lose'] as const;
 
-export interface Webhook {
+interface Webhook {
   event: string;
   /** The reference of the payment or transfer that it is about. */
   reference: string;

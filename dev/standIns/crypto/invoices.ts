@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { nairaDigits, typedNairaSchema } from '@rumfa/contract';
+import { nairaDigits, parseNaira } from '@rumfa/contract';
 import { z } from 'zod';
 import type { Clock } from '../../../server/src/context';
 import { Refusal, conflict, notFound } from '../../../server/src/http/refusal';
@@ -56,7 +56,8 @@ const newInvoiceSchema = z.object({
   amount: z
     .string()
     .regex(/^\d+(\.\d{1,2})?$/)
-    .pipe(typedNairaSchema),
+    .transform(parseNaira)
+    .pipe(z.number()),
   currency: z.literal('NGN'),
   metadata: z.object({ orderId: z.string() }),
   checkout: z.object({

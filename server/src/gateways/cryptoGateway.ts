@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
-export interface InvoiceRequest {
+interface InvoiceRequest {
   /** Our payment attempt's reference. */
   reference: string;
   amountKobo: number;

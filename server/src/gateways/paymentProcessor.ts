@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Bank, BankAccount } from '@rumfa/contract';
 
-export interface ChargeRequest {
+interface ChargeRequest {
   reference: string;
   amountKobo: number;
   method: 'card' | 'transfer';
@@ -25,7 +25,7 @@ export interface Charge {
   raw: Record<string, unknown>;
 }
 
-export interface TransferRequest {
+interface TransferRequest {
   /** A lower-case UUID. */
   reference: string;
   amountKobo: number;

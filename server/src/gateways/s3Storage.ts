@@ -9,7 +9,7 @@ import {
   type HttpReply,
 } from './httpCall';
 
-export interface S3Settings {
+interface S3Settings {
   endpoint: string;
   bucket: string;
   region: string;

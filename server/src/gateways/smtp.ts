@@ -4,7 +4,7 @@ import { GatewayError, type GatewayFault } from './gatewayError';
 import { neverConnected } from './httpCall';
 import type { MailSender } from './senders';
 
-export interface SmtpSettings {
+interface SmtpSettings {
   /** `smtps://user:password@host`, or `smtp://` for STARTTLS. */
   url: string;
   from: string;

@@ -39,10 +39,7 @@ export function refusalFor(
   );
 }
 
-export function sendRefusal(
-  reply: FastifyReply,
-  refusal: Refusal,
-): FastifyReply {
+function sendRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
   const { status, code, message, field, retryAfterSeconds } = refusal;
   if (retryAfterSeconds) {
     reply.header('retry-after', retryAfterSeconds);

@@ -33,7 +33,7 @@ export const standardRateLimits = {
   googleSetups: { max: 10, seconds: 24 * HOUR },
 } satisfies Record<string, RateLimit>;
 
-export type RateLimitName = keyof typeof standardRateLimits;
+type RateLimitName = keyof typeof standardRateLimits;
 export type RateLimits = Partial<Record<RateLimitName, RateLimit>>;
 
 export function tooManyTries(waitMs: number): Refusal {

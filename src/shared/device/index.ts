@@ -65,7 +65,7 @@ export interface PushMessage {
   about: { orderRef: string } | { conversationId: string };
 }
 
-export interface PushGateway {
+interface PushGateway {
   /** Asks for permission. Null when it is denied. */
   register(): Promise<string | null>;
   /** Called with a message when the person taps its notification. */

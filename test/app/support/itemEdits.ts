@@ -10,7 +10,7 @@ import {
 
 const fieldsSchema = z.object(newItemSchema.shape).omit({ id: true });
 
-export const fieldsOf = (item: object) => settleItem(fieldsSchema.parse(item));
+const fieldsOf = (item: object) => settleItem(fieldsSchema.parse(item));
 
 const wrapper = {
   name: 'Wrapper',

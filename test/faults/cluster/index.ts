@@ -12,7 +12,7 @@ import { leastSettings } from '../../gateways/leastSettings';
 import { newTestDatabaseUrl } from '../../support/database';
 import { marketAt, type Market } from '../../support/market';
 
-export type Member = Market & { child: ChildProcess };
+type Member = Market & { child: ChildProcess };
 
 /** Under server/, so that the bundle finds the server's packages. */
 async function bundleMember() {

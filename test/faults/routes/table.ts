@@ -5,7 +5,7 @@ import { plain } from '../../sellers/pictures';
 import { TYPED, type Scene, type Stage } from './scene';
 
 /** How to make a proper request of a route. Without a body, `{}` will do. */
-export interface Use {
+interface Use {
   stage?: Stage;
   body?(scene: Scene): object;
 }

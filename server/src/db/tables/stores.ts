@@ -35,7 +35,7 @@ export interface StoresTable {
   createdAt: Date;
 }
 
-export interface AlertsTable {
+interface AlertsTable {
   id: Generated<string>;
   seq: GeneratedAlways<number>;
   storeId: string;

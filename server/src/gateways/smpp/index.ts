@@ -4,7 +4,7 @@ import type { Sms, SmsSender } from '../senders';
 import { openLink, type Link } from './link';
 import { requireOneSegment } from './segment';
 
-export interface SmppSettings {
+interface SmppSettings {
   /** `ssmpp://host:port` for TLS, or `smpp://` inside a private network. */
   url: string;
   systemId: string;

@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { FieldNote, type FieldProps } from './Field';
 import { Icon } from './Icon';
 
-export interface Choice {
+interface Choice {
   value: string;
   label: string;
   icon?: IconName;

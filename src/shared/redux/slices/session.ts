@@ -6,7 +6,7 @@ import {
 import type { Account, SignedIn } from '@rumfa/contract';
 import { accountApi } from '../../services/accountService';
 
-export type Stage = 'launching' | 'signedOut' | 'settingUp' | 'selling';
+type Stage = 'launching' | 'signedOut' | 'settingUp' | 'selling';
 
 interface SessionState {
   launched: boolean;

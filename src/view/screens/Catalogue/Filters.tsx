@@ -20,7 +20,7 @@ const chips = Object.keys(shelves).map(label => ({
   value: label as Shelf,
 }));
 
-export interface Filter {
+interface Filter {
   typed: string;
   shelf: Shelf;
 }

@@ -8,7 +8,7 @@ import type { OrderAct } from '../../../shared/services/orderService';
 
 export type ConfirmedAction = Exclude<SellerAction, 'answer'>;
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

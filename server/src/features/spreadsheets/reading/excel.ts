@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import type { Refusal } from '../../../http/refusal';
 import { tooLarge, unreadable } from './refusals';
 
-export interface Sheet {
+interface Sheet {
   name: string;
   rows: string[][];
 }

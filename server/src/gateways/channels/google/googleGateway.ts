@@ -26,7 +26,7 @@ export interface GoogleListing {
   takesServices: boolean;
 }
 
-export interface ClaimedListing extends GoogleListing {
+interface ClaimedListing extends GoogleListing {
   accessUrl: string;
 }
 

@@ -16,7 +16,7 @@ import { callApi } from './api';
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 
-export interface ThreadState {
+interface ThreadState {
   messages: Message[];
   mode: ChatMode | null;
   line: 'connecting' | 'live' | 'offline' | 'gone';
