@@ -1,5 +1,5 @@
 import { contentOf, type Token } from '../reading/clauses';
-import { englishWords } from '../reading/lexicon';
+import { isEnglish } from '../reading/lexicon';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { keysOf, type Word } from '../reading/words';
 import {
@@ -112,7 +112,7 @@ function isVariety(word: Word, head: Word, catalogue: Catalogue): boolean {
     [head.text, head.text.replace(/s$/, '')].some(text =>
       knownByVariety.has(text),
     ) ||
-    !englishWords.has(word.text) ||
+    !isEnglish(word.text) ||
     [localWords, brands].some(words => words.has(word.text)) ||
     tellsFromSiblings(word, head, catalogue)
   );

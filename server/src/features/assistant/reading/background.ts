@@ -3,7 +3,7 @@ import { isThing } from '../matching/names';
 import { concerns, purposes, statementStarts } from '../vocabulary/smallTalk';
 import { brands } from '../vocabulary/things';
 import type { Clause, Token } from './clauses';
-import { englishWords } from './lexicon';
+import { isEnglish } from './lexicon';
 import { holds, lineOf, patternOf, spansOf } from './phrases';
 
 const PURPOSE = patternOf(purposes);
@@ -20,9 +20,7 @@ export function withoutPurpose(tokens: Token[], { byKey }: Catalogue): Token[] {
   const narrows = purpose.some(
     token =>
       token.role === 'content' &&
-      (isThing(token) ||
-        brands.has(token.text) ||
-        !englishWords.has(token.text)),
+      (isThing(token) || brands.has(token.text) || !isEnglish(token.text)),
   );
   const followsItem = tokens
     .slice(0, span?.start)
