@@ -4,8 +4,10 @@ export function isLoopback(url: string): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
 }
 
+export const requiredSetting = z.string('is not set');
+
 export function textSetting(pattern: RegExp, hint: string): z.ZodString {
-  return z.string('is not set').regex(pattern, hint);
+  return requiredSetting.regex(pattern, hint);
 }
 
 export function urlSetting(
@@ -13,7 +15,7 @@ export function urlSetting(
   example: string,
 ): z.ZodType<string> {
   const error = `must be an address like ${example}`;
-  return z.string('is not set').pipe(z.url({ protocol, error, abort: true }));
+  return requiredSetting.pipe(z.url({ protocol, error, abort: true }));
 }
 
 /** Without a trailing slash. */
@@ -28,12 +30,10 @@ export const httpsUrlSetting = httpUrlSetting.refine(
 );
 
 export function secretSetting(length: number): z.ZodString {
-  return z
-    .string('is not set')
-    .refine(
-      secret => secret.length >= length && new Set(secret).size >= 10,
-      `is too weak: use ${length} or more random characters`,
-    );
+  return requiredSetting.refine(
+    secret => secret.length >= length && new Set(secret).size >= 10,
+    `is too weak: use ${length} or more random characters`,
+  );
 }
 
 export function countSetting(max: number): z.ZodType<number> {
@@ -42,8 +42,6 @@ export function countSetting(max: number): z.ZodType<number> {
     .transform(Number)
     .pipe(z.number().max(max, hint));
 }
-
-export const requiredSetting = z.string('is not set');
 
 export const portSetting = countSetting(65_535).default(3000);
 
