@@ -72,22 +72,25 @@ function progressOfRefusal(err: unknown): Progress {
 async function reserveCall(
   ctx: Context,
   { id, checkAt }: RefundRow,
-): Promise<void> {
-  await ctx.db
+): Promise<boolean> {
+  const { numUpdatedRows } = await ctx.db
     .updateTable('refunds')
     .set({ callingUntil: later(ctx.clock.now(), LEASE_MS) })
     .where(eb => eb.and({ id, checkAt }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new Error('The lease on a refund was lost'));
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
 }
 
-async function make(ctx: Context, refund: RefundRow): Promise<Progress> {
+/** Null when the refund has come due again, and is the next holder's to make. */
+async function make(ctx: Context, refund: RefundRow): Promise<Progress | null> {
   const { frozen } = await findOrder(ctx, { id: refund.orderId });
   const payment = await getPayment(ctx, refund.paymentId);
   if (refund.stage !== 'queued' || frozen || owedOn(payment) === 0) {
     return { stage: refund.stage, problem: refund.problem };
   }
-  await reserveCall(ctx, refund);
+  if (!(await reserveCall(ctx, refund))) {
+    return null;
+  }
   const progress = await askProvider(ctx, refund, payment).catch(
     progressOfRefusal,
   );
@@ -98,7 +101,9 @@ async function make(ctx: Context, refund: RefundRow): Promise<Progress> {
 /** Takes a due refund one step on. It is made only after a look-up finds none. */
 async function advanceRefund(ctx: Context, refund: RefundRow): Promise<void> {
   const progress = (await findMade(ctx, refund)) ?? (await make(ctx, refund));
-  await recordAnswer(ctx, refund, progress);
+  if (progress) {
+    await recordAnswer(ctx, refund, progress);
+  }
 }
 
 export function sweepRefunds(ctx: Context): Promise<number> {
