@@ -140,3 +140,29 @@ describe("the changes that keep a phone's copy current", () => {
     });
   });
 });
+
+test('buyers who ask at the same moment each get their own answer', async () => {
+  const sellers = [await market.newSeller(), await market.newSeller()];
+  const [cap, bag] = [
+    await sellers[0].addItem({ name: 'Cap' }),
+    await sellers[1].addItem({ name: 'Bag' }),
+  ];
+  const [caps, bags] = sellers.map(
+    ({ store }) => `/api/shops/${store.handle}/items`,
+  );
+  const expected: [string, number, object][] = [
+    [caps, 200, { data: [{ name: 'Cap' }] }],
+    ['/api/shops/no-such-store/items', 404, {}],
+    [`${bags}?q=cap`, 200, { data: [] }],
+    [`${bags}?q=bag`, 200, { data: [{ name: 'Bag' }] }],
+    [`${caps}/${cap.id}`, 200, { name: 'Cap' }],
+    [`${caps}/${bag.id}`, 404, {}],
+    [`${bags}/${bag.id}`, 200, { name: 'Bag' }],
+  ];
+  await Promise.all(
+    [...expected, ...expected, ...expected].map(async ([url, status, body]) => {
+      const reply = await market.app.inject(url);
+      expect([reply.statusCode, reply.json()]).toMatchObject([status, body]);
+    }),
+  );
+});
