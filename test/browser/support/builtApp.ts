@@ -58,5 +58,5 @@ export async function serveBuiltApp() {
     build: { outDir },
     preview: { host: '127.0.0.1', port: 0 },
   });
-  return { url: server.resolvedUrls!.local[0], close: () => server.close() };
+  return { url: server.resolvedUrls!.local[0]!, close: () => server.close() };
 }
