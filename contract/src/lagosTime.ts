@@ -41,6 +41,6 @@ export function formatTime(instant: Instant): string {
   return inLagos(instant).format('h:mm a');
 }
 
-export function formatDateTime(instant: Instant): string {
+export function formatDateAndTime(instant: Instant): string {
   return inLagos(instant).format('ddd D MMM, h:mm a');
 }

@@ -1,6 +1,6 @@
 import { formatPhone } from './contact';
 import type { IconName } from './icons';
-import { formatDate, formatDateTime, formatTime } from './lagosTime';
+import { formatDate, formatDateAndTime, formatTime } from './lagosTime';
 import { formatNaira } from './naira';
 import type { OrderStatus } from './orders';
 import { fulfilmentWords, methodLabels, statusLabel } from './orderWording';
@@ -99,7 +99,7 @@ export function purchaseFacts(purchase: Purchase): Fact[] {
     ['Phone', formatPhone(purchase.buyerPhone)],
     [fulfilment === 'delivery' ? 'Deliver to' : 'Note', purchase.address],
     ['Collect from', fulfilment === 'pickup' && store.pickupAddress],
-    ['Booked for', bookedFor && formatDateTime(bookedFor)],
+    ['Booked for', bookedFor && formatDateAndTime(bookedFor)],
     [
       fulfilmentWords[fulfilment].due,
       status === 'paid' && !bookedFor && shipBy && formatDate(shipBy),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, formatDateTime, lagosDay } from '@rumfa/contract';
+import { DAY_MS, formatDateAndTime, lagosDay } from '@rumfa/contract';
 import { describe, expect, test } from 'vitest';
 import { DAYS, newPhone } from '../support/market';
 import { buy, startMoneyServer, type Stall } from './support';
@@ -146,7 +146,7 @@ describe('delivery and dates', () => {
       await stall.view(order),
       await stall.buyerView(order),
     ]) {
-      expect(formatDateTime(view.bookedFor)).toMatch(/9:00 am$/);
+      expect(formatDateAndTime(view.bookedFor)).toMatch(/9:00 am$/);
       expect([lagosDay(view.bookedFor), lagosDay(view.shipBy)]).toEqual([
         day,
         day,

@@ -1,4 +1,4 @@
-import { formatDateTime, formatPhone } from '@rumfa/contract';
+import { formatDateAndTime, formatPhone } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Outbox, SentMessage } from '../../standIns/outbox';
 import type { Guide } from '../devServer';
@@ -43,7 +43,7 @@ function Message({ message }: { message: SentMessage }): VNode {
   return (
     <Row
       title={formatPhone(to)}
-      detail={formatDateTime(sentAt)}
+      detail={formatDateAndTime(sentAt)}
       pill={{ label: medium === 'sms' ? 'SMS' : 'E-mail', tone: 'neutral' }}
     >
       {code && <strong class="code tone-accent">{code}</strong>}

@@ -1,4 +1,4 @@
-import { formatDateTime } from '@rumfa/contract';
+import { formatDateAndTime } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { faultNames } from '../../standIns/faults';
 import type { PaystackStandIn } from '../../standIns/paystack';
@@ -23,7 +23,7 @@ export function ClockCard({ now }: { now: Date }): VNode {
       hint="Payouts leave after 10 minutes, unpaid orders expire after a day, and escrow is released 3 days after dispatch."
     >
       <p class="details">
-        <strong>{formatDateTime(now)}</strong> in Lagos
+        <strong>{formatDateAndTime(now)}</strong> in Lagos
       </p>
       <div class="row">
         {Object.entries(JUMPS).map(([label, advanceSeconds]) => (

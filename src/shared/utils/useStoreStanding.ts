@@ -1,5 +1,5 @@
 import {
-  formatDateTime,
+  formatDateAndTime,
   nextOpening,
   type IconName,
   type Tone,
@@ -50,7 +50,7 @@ const paused: StoreStanding = {
 };
 
 function closedUntil(opensAt: number): StoreStanding {
-  const opening = formatDateTime(opensAt);
+  const opening = formatDateAndTime(opensAt);
   return {
     kind: 'closed',
     label: 'Closed now',

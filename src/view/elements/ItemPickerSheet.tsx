@@ -9,7 +9,7 @@ import {
 } from '../../shared/catalogue';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { Button } from './Button';
-import { EmptyState, Pending } from './EmptyState';
+import { EmptyNotice, Pending } from './EmptyNotice';
 import { Thumbnail } from './Photo';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -25,13 +25,13 @@ function ItemList({
   const [typed, setTyped] = useState('');
   const rows = useMemo(() => searchItems(items ?? [], typed), [items, typed]);
   const empty = items?.length ? (
-    <EmptyState
+    <EmptyNotice
       icon="search"
       title="Nothing matches"
       detail="Check the spelling, or try fewer words."
     />
   ) : (
-    <EmptyState
+    <EmptyNotice
       icon="tag"
       title="Nothing on sale yet"
       detail="Items show here once buyers can see them in your store."

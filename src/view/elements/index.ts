@@ -6,7 +6,7 @@ export { ChipBand, Chips, type Option } from './Chips';
 export { ChoiceRow, Tick } from './ChoiceRow';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
-export { EmptyState, Pending } from './EmptyState';
+export { EmptyNotice, Pending } from './EmptyNotice';
 export { BankFields } from './form/BankFields';
 export {
   PhotosField,

@@ -1,4 +1,4 @@
-import { formatDate, formatDateTime, lagosDay } from '@rumfa/contract';
+import { formatDate, formatDateAndTime, lagosDay } from '@rumfa/contract';
 import { expect, expectAccessible } from '../fixtures';
 import { openTab } from '../support/actions';
 import {
@@ -37,7 +37,7 @@ test('a make-up artist takes a booking, declines one that clashes, and is paid a
   });
   const app = await openApp(seller);
   const wedding = calendar.at(1, '09:00');
-  const booked = formatDateTime(wedding);
+  const booked = formatDateAndTime(wedding);
 
   await test.step('she lists a service', async () => {
     await openTab(app, 'Catalogue');

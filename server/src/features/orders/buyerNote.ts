@@ -1,6 +1,6 @@
 import {
   formatDate,
-  formatDateTime,
+  formatDateAndTime,
   formatNaira,
   fulfilmentWords,
   type MoneyNote,
@@ -23,7 +23,7 @@ function unpaidNote(order: FullOrder): MoneyNote {
   return {
     tone: 'waiting',
     title: 'Waiting for your payment',
-    detail: `Pay ${formatNaira(order.totalKobo)} by ${formatDateTime(
+    detail: `Pay ${formatNaira(order.totalKobo)} by ${formatDateAndTime(
       order.expiresAt,
     )}. ${then} If you have just paid, it can take a few minutes to show.`,
   };
@@ -57,7 +57,7 @@ function endedNote({
 /** When or where the buyer is expected. */
 function appointment({ bookedFor, fulfilment, store }: FullOrder): string {
   if (bookedFor) {
-    return `Your booking is for ${formatDateTime(bookedFor)}. `;
+    return `Your booking is for ${formatDateAndTime(bookedFor)}. `;
   }
   return fulfilment === 'pickup' && store.pickupAddress
     ? `Pick it up at ${store.pickupAddress.replace(/\.$/, '')}. `
@@ -66,7 +66,7 @@ function appointment({ bookedFor, fulfilment, store }: FullOrder): string {
 
 function nextStep(order: FullOrder, now: Date): string {
   if (order.autoReleaseAt) {
-    const deadline = formatDateTime(order.autoReleaseAt);
+    const deadline = formatDateAndTime(order.autoReleaseAt);
     return order.protected
       ? `The seller is paid when you confirm, or on ${deadline}. If anything is wrong or nothing has come, report it before then.`
       : `If anything is wrong, you can still report it until ${deadline}.`;

@@ -1,4 +1,9 @@
-import { HOUR_MS, formatDateTime, formatNaira, later } from '@rumfa/contract';
+import {
+  HOUR_MS,
+  formatDateAndTime,
+  formatNaira,
+  later,
+} from '@rumfa/contract';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import type { Chargeback } from '../../gateways/paymentProcessor';
@@ -87,7 +92,7 @@ async function report(
 function warnStaff(tx: Tx, { ref }: OrderRow, chargeback: Chargeback): void {
   const { amountKobo, dueAt } = chargeback;
   const subject = `Chargeback of ${formatNaira(amountKobo)} on order ${ref}`;
-  const deadline = dueAt ? formatDateTime(dueAt) : 'its deadline';
+  const deadline = dueAt ? formatDateAndTime(dueAt) : 'its deadline';
   const text = `${subject}. Answer it at the processor before ${deadline}, or it is lost.`;
   for (const email of tx.settings.reviewerEmails) {
     sendNotice(tx, { email, subject, text, smsText: '' });

@@ -1,6 +1,6 @@
 import {
   formatDate,
-  formatDateTime,
+  formatDateAndTime,
   formatNaira,
   fulfilmentWords,
   methodLabels,
@@ -17,7 +17,7 @@ interface News {
 }
 
 function releaseTime({ autoReleaseAt, updatedAt }: OrderRow): string {
-  return formatDateTime(autoReleaseAt ?? updatedAt);
+  return formatDateAndTime(autoReleaseAt ?? updatedAt);
 }
 
 function lastChance(order: OrderRow): string {
@@ -31,7 +31,7 @@ function paid(order: OrderRow): News {
     ? ' Rumfa holds it until you have your order.'
     : '';
   const booked = order.bookedFor
-    ? `, booked for ${formatDateTime(order.bookedFor)}`
+    ? `, booked for ${formatDateAndTime(order.bookedFor)}`
     : '';
   return {
     title: `Paid by ${methodLabels[order.method].toLowerCase()}`,

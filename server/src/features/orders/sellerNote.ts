@@ -1,6 +1,6 @@
 import {
   formatDate,
-  formatDateTime,
+  formatDateAndTime,
   formatNaira,
   fulfilmentWords,
   type MoneyNote,
@@ -33,7 +33,7 @@ function unpaidNote(order: FullOrder): MoneyNote {
   return {
     tone: 'waiting',
     title: 'Not paid yet',
-    detail: `${wait} It expires on ${formatDateTime(order.expiresAt)}.`,
+    detail: `${wait} It expires on ${formatDateAndTime(order.expiresAt)}.`,
   };
 }
 
@@ -74,7 +74,7 @@ function contestedNote(order: FullOrder, share: ShareStanding): MoneyNote {
 
 function escrowDetail(order: FullOrder, now: Date): string {
   if (order.autoReleaseAt) {
-    return `It is released to you when the buyer confirms, or on ${formatDateTime(
+    return `It is released to you when the buyer confirms, or on ${formatDateAndTime(
       order.autoReleaseAt,
     )} if they report no problem.`;
   }

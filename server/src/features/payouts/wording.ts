@@ -1,5 +1,5 @@
 import {
-  formatDateTime,
+  formatDateAndTime,
   formatNaira,
   type MoneyNote,
   type Store,
@@ -40,7 +40,7 @@ export function stoppageOf(
     return { why, until: null };
   }
   const until = new Date(payoutsPausedUntil ?? 0);
-  const why = `Your payout account was changed, so for your safety payouts wait until ${formatDateTime(
+  const why = `Your payout account was changed, so for your safety payouts wait until ${formatDateAndTime(
     until,
   )}`;
   return until > now ? { why, until } : null;
@@ -55,7 +55,7 @@ function whyOpen(payout: PayoutStanding, now: Date): string {
       MIN_PAYOUT_KOBO,
     )}, so this goes out with your next sale`;
   }
-  const when = formatDateTime(payout.checkAt ?? now);
+  const when = formatDateAndTime(payout.checkAt ?? now);
   return payout.problem
     ? `The last try did not reach your bank. Check your payout account; we try again on ${when}`
     : `Goes to your bank on ${when}`;

@@ -1,5 +1,5 @@
 import {
-  formatDateTime,
+  formatDateAndTime,
   type IconName,
   type OrderStatus,
   type SharedOrder,
@@ -34,7 +34,7 @@ export function Timeline({
           <b>{title}</b>
           {note && <p class="written">{note}</p>}
           <time class="quiet" dateTime={at}>
-            {formatDateTime(at)}
+            {formatDateAndTime(at)}
           </time>
         </li>
       ))}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { shopWords } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import type { QuotedCart } from '../../../shared/buyer';
-import { EmptyState } from '../EmptyState';
+import { EmptyNotice } from '../EmptyNotice';
 import { ChangesNotice } from './ChangesNotice';
 
 export function EmptyCart({ cart }: { cart: QuotedCart }): ReactElement {
@@ -11,7 +11,7 @@ export function EmptyCart({ cart }: { cart: QuotedCart }): ReactElement {
   return (
     <>
       <ChangesNotice cart={cart} totalKobo={0} />
-      <EmptyState
+      <EmptyNotice
         {...shopWords.emptyCart}
         action={{
           label: 'Browse the store',

@@ -1,6 +1,6 @@
 import {
   colors,
-  formatDateTime,
+  formatDateAndTime,
   radii,
   shadows,
   space,
@@ -71,7 +71,7 @@ export function OrderSlip({
         <Text variant="caption" weight="Bold" color="ink" typed>
           {order.ref}
         </Text>
-        <Text variant="caption">{formatDateTime(order.createdAt)}</Text>
+        <Text variant="caption">{formatDateAndTime(order.createdAt)}</Text>
       </View>
       <View style={styles.body}>
         <View style={layout.row}>

@@ -1,6 +1,6 @@
 import {
   colors,
-  formatDateTime,
+  formatDateAndTime,
   radii,
   space,
   type IconName,
@@ -116,7 +116,7 @@ export function TimelineStep({
         <Text typed weight={at ? 'Bold' : 'Medium'} color={at ? 'ink' : 'grey'}>
           {title}
         </Text>
-        <Text variant="caption">{at ? formatDateTime(at) : 'Not yet'}</Text>
+        <Text variant="caption">{at ? formatDateAndTime(at) : 'Not yet'}</Text>
         {note ? (
           <Text
             typed

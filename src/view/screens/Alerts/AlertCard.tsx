@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  formatDateTime,
+  formatDateAndTime,
   type Alert,
   type AlertKind,
   type IconName,
@@ -50,7 +50,7 @@ export const AlertCard = memo(
         </Text>
         <View style={styles.foot}>
           <Text variant="caption" style={layout.fill}>
-            {formatDateTime(alert.createdAt)}
+            {formatDateAndTime(alert.createdAt)}
           </Text>
           {isNew && (
             <>

@@ -6,7 +6,7 @@ import {
 } from '../../../shared/services/alertService';
 import { useRows } from '../../../shared/services/paging';
 import { useNotifications } from '../../../shared/utils/useNotifications';
-import { EmptyState, PagedList, Screen } from '../../elements';
+import { EmptyNotice, PagedList, Screen } from '../../elements';
 import { NotificationsNotice } from '../../elements/store';
 import { AlertCard } from './AlertCard';
 import { useNewAlerts } from './useNewAlerts';
@@ -32,7 +32,7 @@ export function AlertsScreen(): ReactElement {
           off ? <NotificationsNotice onTurnOn={turnOn} /> : null
         }
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="bell"
             title="No alerts yet"
             detail="Paid orders, waiting chats and low stock show up here."

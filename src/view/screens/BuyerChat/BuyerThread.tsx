@@ -7,7 +7,7 @@ import { messagesReceived } from '../../../shared/redux/slices/threads';
 import { api } from '../../../shared/services/api';
 import { useBuyerChatQuery } from '../../../shared/services/chatService';
 import { useBuyerEvents } from '../../../shared/services/useBuyerEvents';
-import { EmptyState, Screen } from '../../elements';
+import { EmptyNotice, Screen } from '../../elements';
 import { Composer, MessageList } from '../../elements/chat';
 import { AskingAbout } from './AskingAbout';
 
@@ -60,7 +60,7 @@ export function BuyerThread({
         chat={chat}
         handle={opened.storeHandle}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="chat"
             title={
               opened.orderRef

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, EmptyState } from '../../elements';
+import { Button, EmptyNotice } from '../../elements';
 import { styles } from './CatalogueStyle';
 
 export function NoItems(): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.grown}>
-      <EmptyState
+      <EmptyNotice
         icon="tag"
         title="Add your first product or service"
         detail="It shows in your store as soon as you save it."
@@ -30,7 +30,7 @@ export function NoItems(): ReactElement {
 
 export function NoMatches({ onClear }: { onClear(): void }): ReactElement {
   return (
-    <EmptyState
+    <EmptyNotice
       icon="search"
       title="Nothing matches"
       detail="Try other words, or look through everything."

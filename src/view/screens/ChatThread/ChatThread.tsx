@@ -5,7 +5,7 @@ import { sellerChat } from '../../../shared/chat';
 import { buyerOf, standingOf } from '../../../shared/chat/wording';
 import { useAppSelector, useMyStore } from '../../../shared/redux/hooks';
 import { useConversationQuery } from '../../../shared/services/chatService';
-import { EmptyState, Screen } from '../../elements';
+import { EmptyNotice, Screen } from '../../elements';
 import { Composer, MessageList, PendingThread } from '../../elements/chat';
 import { BuyerAction } from './BuyerAction';
 import { ModeStrip } from './ModeStrip';
@@ -40,7 +40,7 @@ function OpenThread({
         handle={handle}
         onSeen={onSeen}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="chat"
             title="No messages yet"
             detail="The buyer reads what you write here in the chat on their order page."

@@ -6,7 +6,7 @@ import { useConversationsInfiniteQuery } from '../../../shared/services/chatServ
 import { useRows } from '../../../shared/services/paging';
 import { useDebounced } from '../../../shared/utils/useDebounced';
 import {
-  EmptyState,
+  EmptyNotice,
   FilterBand,
   PagedList,
   Screen,
@@ -29,13 +29,13 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>): ReactElement {
   }, [fetched, known, online, search]);
 
   const empty = search ? (
-    <EmptyState
+    <EmptyNotice
       icon="search"
       title={online ? 'No chat matches' : 'No match on this phone'}
       detail="Search by a buyer's name, phone number or order reference."
     />
   ) : (
-    <EmptyState
+    <EmptyNotice
       icon="chat"
       title="No chats yet"
       detail="When a buyer asks a question in your store, it shows here."

@@ -1,4 +1,4 @@
-import { formatDateTime } from '@rumfa/contract';
+import { formatDateAndTime } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
 import { useMyStore, useOnline } from '../../../shared/redux/hooks';
@@ -69,7 +69,7 @@ export function DeleteAccountScreen({
               tone="bad"
               icon="trash"
               title="Your account is being deleted"
-              detail={`You asked on ${formatDateTime(
+              detail={`You asked on ${formatDateAndTime(
                 deletion.requestedAt,
               )}. Your store takes no new orders. You can change your mind until it is erased.`}
             />

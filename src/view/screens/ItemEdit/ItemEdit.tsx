@@ -4,7 +4,7 @@ import { selectItem, useItems } from '../../../shared/catalogue';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectCache } from '../../../shared/redux/slices/catalogue';
 import { selectRefusal } from '../../../shared/redux/slices/editQueue';
-import { EmptyState, Pending, Screen } from '../../elements';
+import { EmptyNotice, Pending, Screen } from '../../elements';
 import { Editor, type Standing } from './Editor';
 
 function MissingItem(): ReactElement {
@@ -13,7 +13,7 @@ function MissingItem(): ReactElement {
   return (
     <Screen title="Edit item">
       {allKnown ? (
-        <EmptyState
+        <EmptyNotice
           icon="tag"
           title="This item is gone"
           detail="It is no longer in your catalogue."

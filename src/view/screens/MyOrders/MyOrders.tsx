@@ -3,7 +3,7 @@ import { selectMyOrders } from '../../../shared/buyer';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { api } from '../../../shared/services/api';
 import {
-  EmptyState,
+  EmptyNotice,
   MenuGroup,
   MenuEntry,
   PagedList,
@@ -40,7 +40,7 @@ export function MyOrdersScreen(): ReactElement {
           )
         }
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="receipt"
             title="No orders on this phone"
             detail="What you order here is kept here. If you ordered on the web or another phone, find it with a code."

@@ -1,5 +1,5 @@
 import {
-  formatDateTime,
+  formatDateAndTime,
   methodLabels,
   type Escrow,
   type Order,
@@ -36,13 +36,13 @@ export function PaymentCard({ order }: { order: Order }): ReactElement {
     >
       <ValueRow label="Method" value={methodLabels[order.method]} />
       {order.paidAt && (
-        <ValueRow label="Paid on" value={formatDateTime(order.paidAt)} />
+        <ValueRow label="Paid on" value={formatDateAndTime(order.paidAt)} />
       )}
       <ValueRow label="Escrow" value={escrowLabel(order)} />
       {releasing && order.autoReleaseAt && (
         <ValueRow
           label="Released by"
-          value={formatDateTime(order.autoReleaseAt)}
+          value={formatDateAndTime(order.autoReleaseAt)}
         />
       )}
     </SectionPanel>

@@ -1,6 +1,6 @@
 import {
   formatDate,
-  formatDateTime,
+  formatDateAndTime,
   fulfilmentWords,
   type Order,
 } from '@rumfa/contract';
@@ -30,7 +30,7 @@ export function SummaryCard({ order }: { order: Order }): ReactElement {
         icon={order.money.tone === 'info' ? 'lock' : undefined}
       />
       {bookedFor && (
-        <ValueRow label="Booked for" value={formatDateTime(bookedFor)} />
+        <ValueRow label="Booked for" value={formatDateAndTime(bookedFor)} />
       )}
       {!bookedFor && shipBy && order.status === 'paid' && (
         <ValueRow

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../shared/redux/hooks';
-import { EmptyState } from '../../elements';
+import { EmptyNotice } from '../../elements';
 import type { OrderTab } from './tabs';
 
 interface NoOrdersProps {
@@ -23,7 +23,7 @@ export function NoOrders({
       : undefined;
   if (!online) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="offline"
         title="None saved on this phone"
         detail="Your recent orders are kept for reading offline. Connect to look through the rest."
@@ -33,7 +33,7 @@ export function NoOrders({
   }
   if (searching) {
     return (
-      <EmptyState
+      <EmptyNotice
         icon="search"
         title="No order matches"
         detail="Try the buyer's name, their phone number or the order reference."
@@ -42,7 +42,7 @@ export function NoOrders({
     );
   }
   return (
-    <EmptyState
+    <EmptyNotice
       {...tab.empty}
       action={
         tab.value

@@ -1,6 +1,6 @@
 import {
   formatDate,
-  formatDateTime,
+  formatDateAndTime,
   fulfilmentWords,
   lagosDay,
   type Order,
@@ -34,12 +34,12 @@ function dueHint(
     ? {
         icon: 'alert',
         tone: 'waiting',
-        label: `Clash on ${formatDateTime(bookedFor)}`,
+        label: `Clash on ${formatDateAndTime(bookedFor)}`,
       }
     : {
         icon: 'calendar',
         tone,
-        label: `Booked for ${formatDateTime(bookedFor)}`,
+        label: `Booked for ${formatDateAndTime(bookedFor)}`,
       };
 }
 
@@ -51,7 +51,7 @@ export function orderHint(order: Order, today: string): OrderHint | undefined {
         ? { icon: 'alert', tone: 'bad', label: 'Payment flagged for review' }
         : {
             icon: 'clock',
-            label: `Expires ${formatDateTime(order.expiresAt)}`,
+            label: `Expires ${formatDateAndTime(order.expiresAt)}`,
           };
     case 'paid':
       return dueHint(order, today);
@@ -59,7 +59,7 @@ export function orderHint(order: Order, today: string): OrderHint | undefined {
       return order.autoReleaseAt
         ? {
             icon: 'clock',
-            label: `Completes by ${formatDateTime(order.autoReleaseAt)}`,
+            label: `Completes by ${formatDateAndTime(order.autoReleaseAt)}`,
           }
         : undefined;
     case 'disputed':

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  formatDateTime,
+  formatDateAndTime,
   type PayLink,
   type PayLinkStatus,
   type Tone,
@@ -87,7 +87,7 @@ export const PayLinkCard = memo(
               <Pill dot {...looks[status]} />
             </View>
             <View style={layout.wrap}>
-              <Text variant="caption">{formatDateTime(link.createdAt)}</Text>
+              <Text variant="caption">{formatDateAndTime(link.createdAt)}</Text>
               {link.protected && <ProtectedMark />}
             </View>
           </View>

@@ -7,7 +7,7 @@ import {
   keptPayLinks,
   usePayLinksInfiniteQuery,
 } from '../../../shared/services/payLinkService';
-import { Button, EmptyState, PagedList, Screen } from '../../elements';
+import { Button, EmptyNotice, PagedList, Screen } from '../../elements';
 import { PayLinkCard } from './PayLinkCard';
 import { WithdrawSheet } from './WithdrawSheet';
 
@@ -35,7 +35,7 @@ export function PayLinksScreen({
           <PayLinkCard link={item} onWithdraw={setWithdrawing} />
         )}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="link"
             title="Agreed a price in a chat?"
             detail="Make a link for that amount and send it. The buyer adds their details and pays, and it becomes an order."

@@ -1,4 +1,4 @@
-import { formatDateTime } from '@rumfa/contract';
+import { formatDateAndTime } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyStore } from '../../../shared/redux/hooks';
@@ -34,7 +34,7 @@ export function CurrentAccount({
         <Notice
           tone="waiting"
           title="Payouts are paused"
-          detail={`Your account was changed, so payouts start again on ${formatDateTime(
+          detail={`Your account was changed, so payouts start again on ${formatDateAndTime(
             payoutsPausedUntil,
           )}.`}
         />

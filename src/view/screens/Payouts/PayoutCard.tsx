@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDateTime, payoutLooks, type Payout } from '@rumfa/contract';
+import { formatDateAndTime, payoutLooks, type Payout } from '@rumfa/contract';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -52,7 +52,7 @@ export const PayoutCard = memo(
           <Pill dot {...payoutLooks[payout.status]} />
         </View>
         <Text variant="caption">
-          {formatDateTime(payout.sentAt ?? payout.createdAt)}
+          {formatDateAndTime(payout.sentAt ?? payout.createdAt)}
         </Text>
       </View>
       <Text variant="support" color="ink" typed>

@@ -6,7 +6,7 @@ import {
   keptPayouts,
   usePayoutsInfiniteQuery,
 } from '../../../shared/services/payoutService';
-import { EmptyState, PagedList, Screen } from '../../elements';
+import { EmptyNotice, PagedList, Screen } from '../../elements';
 import { PayoutCard } from './PayoutCard';
 import { Standing } from './Standing';
 
@@ -28,7 +28,7 @@ export function PayoutsScreen(): ReactElement {
         renderItem={({ item }) => <PayoutCard payout={item} />}
         ListHeaderComponent={first && <Standing page={first} />}
         empty={
-          <EmptyState
+          <EmptyNotice
             icon="wallet"
             title="No payouts yet"
             detail="Money goes to your bank about ten minutes after it becomes yours."

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDateTime, formatNaira, type PayoutsPage } from '@rumfa/contract';
+import {
+  formatDateAndTime,
+  formatNaira,
+  type PayoutsPage,
+} from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyStore } from '../../../shared/redux/hooks';
@@ -42,7 +46,7 @@ export function Standing({ page }: { page: PayoutsPage }): ReactElement {
         <Notice
           tone="waiting"
           title="Payouts are paused"
-          detail={`Your payout account was changed, so for your safety they wait until ${formatDateTime(
+          detail={`Your payout account was changed, so for your safety they wait until ${formatDateAndTime(
             pausedUntil,
           )}.`}
         />

@@ -11,7 +11,7 @@ import { useAppDispatch } from '../../../shared/redux/hooks';
 import { shopApi } from '../../../shared/services/shopService';
 import {
   BottomClearance,
-  EmptyState,
+  EmptyNotice,
   PagedList,
   SearchField,
   layout,
@@ -47,7 +47,7 @@ function NoItems({
   shelves: ShelvesView;
 }): ReactElement {
   return sought ? (
-    <EmptyState
+    <EmptyNotice
       icon="search"
       title={`Nothing matches “${sought}”`}
       detail={shopWords.searchAgain}
@@ -58,7 +58,7 @@ function NoItems({
       }}
     />
   ) : (
-    <EmptyState {...shopWords.noItems} />
+    <EmptyNotice {...shopWords.noItems} />
   );
 }
 

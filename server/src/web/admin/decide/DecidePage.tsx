@@ -1,4 +1,4 @@
-import { formatDateTime } from '@rumfa/contract';
+import { formatDateAndTime } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import {
   isPaidByHand,
@@ -43,7 +43,7 @@ function Payee({ store }: { store: StoreCard }): VNode {
         <Notice
           tone="alarm"
           icon="pause"
-          title={`This account is new, so send it nothing until ${formatDateTime(
+          title={`This account is new, so send it nothing until ${formatDateAndTime(
             payoutsPausedUntil,
           )}`}
         />

@@ -1,5 +1,5 @@
 import {
-  formatDateTime,
+  formatDateAndTime,
   inLagos,
   type IconName,
   type Tone,
@@ -46,7 +46,7 @@ export function TaskCard({ task, now }: { task: StaffTask; now: Date }): VNode {
         <b class="amount">{amountOf(task)}</b>
         {dueAt ? (
           <span class="pill tone-alarm">
-            {dueAt < now ? 'Was due' : 'Due'} {formatDateTime(dueAt)}
+            {dueAt < now ? 'Was due' : 'Due'} {formatDateAndTime(dueAt)}
           </span>
         ) : (
           <span class="quiet">

@@ -12,19 +12,19 @@ import { IconDisc } from './Icon';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+interface EmptyNoticeProps {
   icon: IconName;
   title: string;
   detail: string;
   action?: ButtonProps;
 }
 
-export function EmptyState({
+export function EmptyNotice({
   icon,
   title,
   detail,
   action,
-}: EmptyStateProps): ReactElement {
+}: EmptyNoticeProps): ReactElement {
   return (
     <View style={styles.block}>
       <IconDisc name={icon} />
@@ -45,7 +45,7 @@ interface PendingProps {
   query: Omit<QueryView<unknown>, 'data'>;
   skeleton?: ReactNode;
   /** Shown when the server refuses, since trying again would not help. */
-  missing?: EmptyStateProps;
+  missing?: EmptyNoticeProps;
 }
 
 /** What a query shows until it has data: a skeleton, or why it failed. */
@@ -58,12 +58,12 @@ export function Pending({
     return <Skeleton>{skeleton}</Skeleton>;
   }
   if (missing && isRefusal(query.error)) {
-    return <EmptyState {...missing} />;
+    return <EmptyNotice {...missing} />;
   }
   const { code, message } = problemOf(query.error);
   const offline = code === UNREACHABLE.code;
   return (
-    <EmptyState
+    <EmptyNotice
       icon={offline ? 'offline' : 'alert'}
       title={offline ? 'No connection' : 'That did not load'}
       detail={message}
