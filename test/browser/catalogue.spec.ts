@@ -2,12 +2,14 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { photoBytes } from '../channels/samples';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-import { choosePhotos, openFromMenu, openTab } from './support/actions';
+import {
+  button,
+  choosePhotos,
+  field,
+  openFromMenu,
+  openTab,
+} from './support/actions';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
 const card = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 const shown = (page: Page, text: string) =>
   page.getByRole('main').getByText(text);

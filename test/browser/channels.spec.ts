@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import { photoBytes } from '../channels/samples';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { button } from './support/actions';
 
 /** Answers a consent page, whose tab then comes back as the app. */
 async function consent(app: Page, start: string, answer: string) {

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { MINUTES, newPhone, type Market } from '../support/market';
 import { expect, phoneOf, test } from './fixtures';
-import { choosePhotos, openFromMenu, openTab } from './support/actions';
+import {
+  button,
+  choosePhotos,
+  field,
+  openFromMenu,
+  openTab,
+} from './support/actions';
 import { orderSummary } from './support/orders';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
 
 async function signIn(app: Page, market: Market) {
   const phone = newPhone();

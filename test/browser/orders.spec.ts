@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-import { choosePhotos, openFromMenu, openTab } from './support/actions';
+import { button, choosePhotos, openFromMenu, openTab } from './support/actions';
 import {
   actOnOrder,
   openOrder,
@@ -11,8 +11,6 @@ import {
 
 const ANY_REF = /^R\w{3}-\w{5}/;
 
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 const statusTab = (page: Page, name: string) =>
   page
     .getByRole('tablist', { name: 'Order status' })
@@ -79,7 +77,7 @@ test('orders are found by tab, search and scrolling, and read offline', async ({
   const seller = await market.newSeller();
   const item = await seller.addItem({ stock: 100 });
   const oldest = await seller.paidOrder(item, {
-    buyerName: 'Ọlá Ɗanjuma',
+    buyerName: 'Oníbàárà Ɗaya',
     buyerPhone: '0803 555 0177',
     address: '9 Dye Pit Lane',
   });
@@ -99,9 +97,9 @@ test('orders are found by tab, search and scrolling, and read offline', async ({
 
   await statusTab(page, 'Disputed').click();
   await expect(page.getByText('No disputes')).toBeVisible();
-  await search.fill('ola danjuma');
+  await search.fill('onibaara daya');
   await button(page, 'Search all orders').click();
-  await expect(orderCard(page, ANY_REF)).toHaveText([/Ọlá Ɗanjuma/]);
+  await expect(orderCard(page, ANY_REF)).toHaveText([/Oníbàárà Ɗaya/]);
 
   await expect
     .poll(async () =>
@@ -112,7 +110,7 @@ test('orders are found by tab, search and scrolling, and read offline', async ({
   await page.reload();
   await openTab(page, 'Orders');
   await statusTab(page, 'Paid').click();
-  await expect(orderCard(page, ANY_REF)).toHaveText([/Ọlá Ɗanjuma/]);
+  await expect(orderCard(page, ANY_REF)).toHaveText([/Oníbàárà Ɗaya/]);
   await statusTab(page, 'All').click();
   await search.fill('nobody');
   await expect(page.getByText('None saved on this phone')).toBeVisible();

@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
 import { HOURS } from '../support/market';
 import { expect, expectAccessible, test } from './fixtures';
-import { choosePhotos, openFromMenu } from './support/actions';
-
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { choosePhotos, openFromMenu, tap } from './support/actions';
 
 test('a seller edits the store, switches the assistant off, pauses and resumes', async ({
   context,

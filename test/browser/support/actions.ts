@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+export const tap = (page: Page, name: string | RegExp) =>
+  button(page, name).click();
+
 export function openTab(page: Page, name: string) {
   return page
     .getByRole('tablist', { name: 'Main' })
