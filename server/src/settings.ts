@@ -12,7 +12,6 @@ import {
   requiredSetting,
   secretSetting,
   textSetting,
-  urlSetting,
   type Variables,
 } from './settingKinds';
 
