@@ -1,13 +1,21 @@
 import type { Catalogue } from './matching/catalogue';
 import { MOST_LISTED, mentionsOf, type Mention } from './matching/mentions';
 import type { Search } from './matching/search';
-import { isBackground, withoutPurpose } from './reading/background';
+import {
+  isAboutOwnThing,
+  isBackground,
+  withoutPurpose,
+} from './reading/background';
 import { contentOf, type Clause, type Token } from './reading/clauses';
 import { factWordsOf, withoutCompanions } from './reading/companions';
 import { isAboutItems, isAspect, type Topic } from './reading/lexicon';
 import { holds, patternOf } from './reading/phrases';
 import { companions } from './vocabulary/companions';
-import { afterthoughts, questionStarts } from './vocabulary/grammar';
+import {
+  afterthoughts,
+  partQuestions,
+  questionStarts,
+} from './vocabulary/grammar';
 
 export interface Question {
   topics: Topic[];
@@ -21,6 +29,7 @@ export interface Question {
 }
 
 const AFTERTHOUGHT = patternOf(afterthoughts);
+const PART_QUESTION = patternOf(partQuestions);
 const QUESTION_START = patternOf(questionStarts);
 const RANGES: Topic[] = ['browse', 'cheapest', 'dearest', 'ceiling', 'funds'];
 
@@ -53,8 +62,14 @@ function wantsOf(clause: Clause): Search['wants'] {
   return isAboutFacts ? 'facts' : 'item';
 }
 
-/** "What is it made of?" asks for the material, not for any detail at all. */
-function withoutVagueness(topics: Topic[]): Topic[] {
+function topicsOf({ topics, line }: Clause, mentions: Mention[]): Topic[] {
+  const isOnlyNamed =
+    !topics.some(isAboutItems) &&
+    mentions.flat().every(({ described }) => described.length === 0);
+  if (isOnlyNamed && holds(line, PART_QUESTION)) {
+    return [...topics, 'contents'];
+  }
+  // "What is it made of?" asks for the material, not for any detail at all.
   const exact = topics.filter(topic => topic !== 'details');
   return exact.some(isAspect) ? exact : topics;
 }
@@ -110,12 +125,13 @@ function questionOf(
         ? []
         : subject.flatMap(fits => fits.slice(0, MOST_LISTED)),
   };
-  const mentions = hasContent ? mentionsIn(tokens, search) : [];
+  const mentions =
+    hasContent && !isAboutOwnThing(clause) ? mentionsIn(tokens, search) : [];
   const isEmptyQuestion =
     clause.topics.every(topic => topic === 'now') &&
     holds(clause.line, QUESTION_START);
   return {
-    topics: withoutVagueness(clause.topics),
+    topics: topicsOf(clause, mentions),
     mentions,
     tokens,
     amounts: clause.tokens.filter(isBudget).map(({ kobo = 0 }) => kobo),

@@ -2,7 +2,7 @@ import { countOf } from '@rumfa/contract';
 import {
   factsOf,
   isDenial,
-  mentions,
+  speaksOf,
   type Sentence,
 } from '../matching/descriptions';
 import type { Fit } from '../matching/fit';
@@ -124,7 +124,7 @@ function describedLines(fit: Fit, question: Question): string[] {
     ...fit.described.map(
       (token): Test =>
         sentence =>
-          mentions(sentence, token),
+          speaksOf(sentence, token),
     ),
     ...(asksForCount(question) ? [countTest(fit, question)] : []),
   ];

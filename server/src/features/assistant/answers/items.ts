@@ -60,9 +60,17 @@ function asksForTime(question: Question, fits: Fit[]): boolean {
   );
 }
 
+/** In "2 each of zobo and meat pie", one number counts every item. */
+function oneByOne(fits: Fit[], { tokens }: Question): Mention[] {
+  const shared = tokens.some(({ text }) => text === 'each')
+    ? fits.find(({ quantity }) => quantity)?.quantity
+    : undefined;
+  return fits.map(fit => [{ ...fit, quantity: fit.quantity ?? shared }]);
+}
+
 export function answerAboutItems(question: Question, named: Mention[]): Answer {
   const fits = named.flat();
-  const mentions = asks(question, 'both') ? fits.map(fit => [fit]) : named;
+  const mentions = asks(question, 'both') ? oneByOne(fits, question) : named;
   const lacksItems = fits.length < (asks(question, 'both') ? 2 : 1);
   if (lacksItems || asksForTime(question, fits)) {
     return NO_ANSWER;
@@ -76,7 +84,7 @@ export function answerAboutItems(question: Question, named: Mention[]): Answer {
     lines: [
       ...answers.flatMap(({ lines }) => lines),
       ...(wantsTotal && fits.length === mentions.length
-        ? totalLines(fits)
+        ? totalLines(mentions.flat())
         : []),
     ],
     subject: answers.flatMap(({ subject }) => subject),

@@ -8,8 +8,10 @@ import {
   longSpans,
   parties,
   saleTalk,
+  timedServices,
 } from '../vocabulary/promises';
 import { letterSizes } from '../vocabulary/units';
+import { kindKeys } from './names';
 
 export interface Sentence {
   text: string;
@@ -23,28 +25,38 @@ const PARTY = patternOf(parties);
 const ARRANGEMENT = patternOf(arrangements);
 const LONG_SPAN = patternOf(longSpans);
 const LASTING = patternOf(lastingWords);
+const TIMED_SERVICE = patternOf(timedServices);
 const RANGED = patternOf(['sizes?|ages?|aged|fits?|years|months']);
 const DENIAL = patternOf(['no|not|without|separately|excluded|excludes']);
 const sizeKeys = letterSizes.map(keyOf);
 
-function isRepeatable({ text, line }: Sentence): boolean {
+/** "Six weeks" opening a sentence is how long a course runs, and not a wait. */
+function isOwnLength(line: string, name: string): boolean {
+  return (
+    holds(line, LASTING) ||
+    (line.search(LONG_SPAN) === 0 &&
+      holds(lineOf(wordsOf(name)), TIMED_SERVICE))
+  );
+}
+
+function isRepeatable({ text, line }: Sentence, name: string): boolean {
   return (
     !/\p{Sc}/u.test(text) &&
     !holds(line, PROMISE) &&
     !holds(line.replace(ARRANGEMENT, ''), PARTY) &&
-    (!holds(line, LONG_SPAN) || holds(line, LASTING))
+    (!holds(line, LONG_SPAN) || isOwnLength(line, name))
   );
 }
 
 /** The sentences of a description that are about the item, and not about its sale. */
-export function factsOf({ description }: ShopItem): Sentence[] {
+export function factsOf({ name, description }: ShopItem): Sentence[] {
   return description
     .split(SENTENCE_END)
     .map(text => {
       const words = wordsOf(text);
       return { text, words, line: lineOf(words) };
     })
-    .filter(sentence => sentence.line !== '' && isRepeatable(sentence));
+    .filter(sentence => sentence.line !== '' && isRepeatable(sentence, name));
 }
 
 export function isDenial({ line }: Sentence): boolean {
@@ -72,5 +84,13 @@ export function mentions({ words, line }: Sentence, word: Word): boolean {
       (words[index + 1]?.text === 'to' &&
         isBetween(word, own, words[index + 2]) &&
         holds(line, RANGED)),
+  );
+}
+
+/** A question about meat is also answered by a sentence about beef. */
+export function speaksOf(sentence: Sentence, word: Word): boolean {
+  return (
+    mentions(sentence, word) ||
+    sentence.words.some(({ key }) => kindKeys.get(key) === word.key)
   );
 }

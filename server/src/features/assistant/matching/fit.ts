@@ -5,7 +5,7 @@ import { agree, keysOf, wordsOf, type Word } from '../reading/words';
 import { serviceVerbs } from '../vocabulary/grammar';
 import { beforeUnit, units } from '../vocabulary/units';
 import { isDescriptor, type Entry } from './names';
-import { factsOf, mentions } from './descriptions';
+import { factsOf, speaksOf } from './descriptions';
 import { counts, isSoldBy } from './quantity';
 
 const serviceKeys = keysOf(serviceVerbs);
@@ -140,7 +140,7 @@ export function fitOf(entry: Entry, tokens: Token[]): Fit | undefined {
   );
   const facts = open.length > 0 ? factsOf(entry.item) : [];
   const described = open.filter(token =>
-    facts.some(fact => mentions(fact, token)),
+    facts.some(fact => speaksOf(fact, token)),
   );
   return open.every(token =>
     alternativesTo(token, tokens).some(either => described.includes(either)),

@@ -1,6 +1,5 @@
 import { contentOf, type Token } from '../reading/clauses';
 import { isEnglish } from '../reading/lexicon';
-import { holds, lineOf, patternOf } from '../reading/phrases';
 import { keysOf, type Word } from '../reading/words';
 import {
   editions,
@@ -16,11 +15,15 @@ import type { Catalogue } from './catalogue';
 import { isAccessory, isDescriptor, isThing, type Entry } from './names';
 import { namedBy } from './fit';
 import type { Search } from './search';
+import {
+  isGoodsForWork,
+  isNamedByItsWork,
+  isServiceForGoods,
+} from './services';
 
 const MOST_SIBLINGS = 30;
 const stuffKeys = keysOf(stuffs);
 const partKeys = keysOf(spareParts);
-const BUYING = patternOf(['sell|selling|buy|stock|you (have|get)']);
 
 function isOtherEdition({ words }: Entry, said: Set<string>): boolean {
   return words.some((word, index) => {
@@ -54,23 +57,6 @@ function isOnePart({ words, head }: Entry, tokens: Token[]): boolean {
     last.key !== head?.key &&
     count?.value !== undefined &&
     !tokens.some(({ key }) => key === count.key)
-  );
-}
-
-/** Someone who wants to buy sneakers does not want Sneaker Cleaning. */
-function isServiceForGoods(
-  { item, words, head }: Entry,
-  tokens: Token[],
-): boolean {
-  return (
-    item.type === 'service' &&
-    head !== undefined &&
-    isThing(head) &&
-    words.some(
-      word =>
-        nameTails.has(word.text) && !tokens.some(({ key }) => key === word.key),
-    ) &&
-    holds(lineOf(tokens), BUYING)
   );
 }
 
@@ -134,7 +120,8 @@ export function isLookAlike(
     isOtherEdition(entry, said) ||
     isNamesake(entry, said) ||
     isOnePart(entry, tokens) ||
-    isServiceForGoods(entry, tokens)
+    isServiceForGoods(entry, tokens) ||
+    isGoodsForWork(entry, tokens)
   ) {
     return true;
   }
@@ -144,7 +131,8 @@ export function isLookAlike(
     !head ||
     said.has(head.key) ||
     said.has(kindKey) ||
-    anyItem.has(next?.text ?? '')
+    anyItem.has(next?.text ?? '') ||
+    isNamedByItsWork(entry, tokens)
   ) {
     return false;
   }

@@ -1,16 +1,10 @@
 import { contentOf, type Token } from '../reading/clauses';
-import { largest, smallest } from '../vocabulary/goods';
 import { joiners, pronouns } from '../vocabulary/grammar';
 import { ordinals } from '../vocabulary/topics';
-import { isDescriptor, isThing, type Entry } from './names';
+import { byComparison } from './comparisons';
+import { isDescriptor, isThing } from './names';
 import type { Fit } from './fit';
-import {
-  familyOf,
-  inCatalogue,
-  nearSubject,
-  withMost,
-  type Search,
-} from './search';
+import { inCatalogue, nearSubject, type Search } from './search';
 
 /** A reply lists no more items than this, so a follow-up can mean only those. */
 export const MOST_LISTED = 5;
@@ -47,37 +41,6 @@ function mentionOf(tokens: Token[], search: Search): Mention {
   }
   const anywhere = inCatalogue(tokens, search);
   return anywhere.length > 0 ? anywhere : near;
-}
-
-function nameApartFromMeasure({ words }: Entry): string {
-  return words.map(word => word.unit ?? word.key).join(' ');
-}
-
-/** "The big shea butter" is the one whose name has the largest measure. */
-function bySize(tokens: Token[], search: Search): Mention {
-  const size = tokens.find(
-    ({ text }) => smallest.has(text) || largest.has(text),
-  );
-  if (!size) {
-    return [];
-  }
-  const rest = tokens.filter(token => token !== size);
-  const fits =
-    contentOf(rest).length > 0 ? inCatalogue(rest, search) : search.subject;
-  const [name, otherName] = new Set(
-    fits.map(({ entry }) => nameApartFromMeasure(entry)),
-  );
-  const sizes = familyOf({ ...search, subject: fits.slice(0, 1) }).filter(
-    entry => nameApartFromMeasure(entry) === name,
-  );
-  const sign = largest.has(size.text) ? 1 : -1;
-  const [entry] = withMost(
-    sizes,
-    ({ words }) => sign * (words.find(word => word.unit)?.value ?? 0),
-  );
-  return entry && sizes.length > 1 && !otherName
-    ? [fits.find(fit => fit.entry === entry) ?? { entry, described: [] }]
-    : [];
 }
 
 /** "Keyboard and stand" is two items, although Keyboard Stand has both words. */
@@ -117,7 +80,7 @@ export function mentionsOf(tokens: Token[], search: Search): Mention[] {
   for (const cut of [...cuts, tokens.length].slice(0, 3).reverse()) {
     const part = tokens.slice(0, cut);
     const named = mentionOf(part, search);
-    const mention = named.length > 0 ? named : bySize(part, search);
+    const mention = named.length > 0 ? named : byComparison(part, search);
     if (mention.length > 0 && !joinsTwoItems(part, mention)) {
       if (cut === tokens.length) {
         return [mention];

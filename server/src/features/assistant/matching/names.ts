@@ -18,7 +18,7 @@ export interface Entry {
 const descriptorKeys = keysOf(descriptors);
 const accessoryKeys = keysOf(accessories);
 const thingKeys = keysOf(things);
-const kindKeys = new Map(
+export const kindKeys = new Map(
   [...kinds].map(([member, kind]) => [keyOf(member), keyOf(kind)]),
 );
 

@@ -1,6 +1,13 @@
 import type { Token } from '../reading/clauses';
 import { keysOf, type Word } from '../reading/words';
-import { containers, packs, plainCounters, units } from '../vocabulary/units';
+import {
+  bulkUnits,
+  containers,
+  helpings,
+  packs,
+  plainCounters,
+  units,
+} from '../vocabulary/units';
 import { isThing, type Entry } from './names';
 import { factsOf } from './descriptions';
 
@@ -26,8 +33,13 @@ export function isSoldBy(entry: Entry, unit: string): boolean {
   if (telling.some(word => word.unit === unit && word.value !== 1)) {
     return false;
   }
+  const isScooped =
+    helpings.has(unit) &&
+    written.some(({ text }) => bulkUnits.has(units.get(text) ?? ''));
   return (
-    (plainCounters.has(unit) && (packKeys.has(unit) || !isPacked(entry))) ||
+    (plainCounters.has(unit) &&
+      !isScooped &&
+      (packKeys.has(unit) || !isPacked(entry))) ||
     (isPacked(entry) ? entry.words : written).some(
       ({ text }) => units.get(text) === unit,
     ) ||
@@ -56,7 +68,8 @@ function packSizeOf(entry: Entry): number | undefined {
             units.has(before?.text ?? ''))))
     );
   });
-  return counted?.value ?? (isPacked(entry) ? MANY : undefined);
+  const isByTheDozen = writtenAbout(entry).some(({ key }) => key === 'dozen');
+  return counted?.value ?? (isPacked(entry) || isByTheDozen ? MANY : undefined);
 }
 
 /** The 3 in "3 bedroom cleaning", when the item is for 2 bedrooms. */

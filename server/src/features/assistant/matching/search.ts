@@ -1,7 +1,7 @@
 import { contentOf, type Token } from '../reading/clauses';
 import { definites } from '../vocabulary/grammar';
 import type { Catalogue } from './catalogue';
-import type { Entry } from './names';
+import { isThing, type Entry } from './names';
 import { fitOf, namedBy, unnamed, type Fit } from './fit';
 import { isLookAlike } from './lookAlikes';
 import { onlyDescribes } from './qualifiers';
@@ -58,6 +58,39 @@ export function familyOf({ subject, catalogue }: Search): Entry[] {
   return [...family];
 }
 
+/** Chicken added to Fried Rice does not make Jollof Rice and Chicken. */
+function addsToAnother(
+  sibling: Entry,
+  subjects: Entry[],
+  tokens: Token[],
+): boolean {
+  const { words, head } = sibling;
+  const additions = words.slice(
+    words.findIndex(({ key }) => key === head?.key) + 1,
+  );
+  const named = contentOf(namedBy(words, tokens));
+  return (
+    named.some(isThing) &&
+    named.every(({ key }) => additions.some(word => word.key === key)) &&
+    subjects.every(
+      subject =>
+        sharedWords(subject, sibling) < words.length - additions.length,
+    )
+  );
+}
+
+/** After a Phone Stand, "laptop nko" means a stand, but "do you sell laptops" does not. */
+function asksAfresh(tokens: Token[], { wants }: Search): boolean {
+  const last = contentOf(tokens).at(-1);
+  return (
+    wants === 'item' &&
+    last !== undefined &&
+    isThing(last) &&
+    tokens.some(({ role }) => role === 'phrase') &&
+    !tokens.some(({ text }) => text === 'for' || text === 'with')
+  );
+}
+
 /** Looks among the subject's siblings, for "the red one" or "5L nko". */
 export function nearSubject(tokens: Token[], search: Search): Fit[] {
   const subjects = search.subject.map(({ entry }) => entry);
@@ -65,6 +98,10 @@ export function nearSubject(tokens: Token[], search: Search): Fit[] {
     subjects.includes(entry)
       ? Infinity
       : Math.max(...subjects.map(subject => sharedWords(entry, subject))),
+  ).filter(
+    entry =>
+      !addsToAnother(entry, subjects, tokens) &&
+      !(asksAfresh(tokens, search) && isLookAlike(entry, tokens, search)),
   );
   return fitsAmong(nearest, tokens, search).map(fit => {
     const earlier = search.subject.find(({ entry }) => entry === fit.entry);

@@ -1,13 +1,15 @@
 import type { Catalogue } from '../matching/catalogue';
 import { isThing } from '../matching/names';
+import { possessions } from '../vocabulary/grammar';
 import { concerns, purposes, statementStarts } from '../vocabulary/smallTalk';
 import { brands } from '../vocabulary/things';
 import type { Clause, Token } from './clauses';
-import { isEnglish } from './lexicon';
+import { isAboutItems, isEnglish } from './lexicon';
 import { holds, lineOf, patternOf, spansOf } from './phrases';
 
 const PURPOSE = patternOf(purposes);
 const STATEMENT_START = patternOf(statementStarts);
+const POSSESSION = patternOf(possessions);
 const CONCERN = patternOf(concerns);
 
 /**
@@ -28,6 +30,10 @@ export function withoutPurpose(tokens: Token[], { byKey }: Catalogue): Token[] {
   return followsItem && !narrows
     ? tokens.filter(token => !purpose.includes(token))
     : tokens;
+}
+
+export function isAboutOwnThing({ line, topics }: Clause): boolean {
+  return holds(line, POSSESSION) && !topics.some(isAboutItems);
 }
 
 /** Whether buyers only tell of themselves, with no wish, question or complaint. */

@@ -1,12 +1,15 @@
 import type { Catalogue } from '../matching/catalogue';
+import { isThing } from '../matching/names';
 import { clauseStarts, joiners, politeWords } from '../vocabulary/grammar';
 import { beforeLabel, beforeQuantity } from '../vocabulary/units';
 import {
   isAboutItems,
+  isAspect,
   isStoreTopic,
   topicPatterns,
   type Topic,
 } from './lexicon';
+import { withFigures } from './numbers';
 import { lineOf, patternOf, spansOf, type Span } from './phrases';
 import { isFiller, nameSpans } from './roles';
 import { respell } from './spelling';
@@ -33,6 +36,7 @@ interface Phrase extends Span {
 const MOST_WORDS = 60;
 const MOST_PARTS = 10;
 const SMALLEST_BARE_AMOUNT = 500;
+const SHOPPING: Topic[] = ['price', 'total', 'stock', 'buy'];
 const PUNCTUATION = /[?!;\n]|(?<!\d)[.,]|[.,](?!\d)/;
 const CLAUSE_START = patternOf(clauseStarts);
 const QUANTITY_CUES = beforeQuantity.map(cue => patternOf([`${cue} #`]));
@@ -42,13 +46,21 @@ const overlap = (a: Span, b: Span): boolean =>
 const wordAt = (start: number): Span => ({ start, end: start + 1 });
 const lengthOf = ({ start, end }: Span): number => end - start;
 
+/** A seller's matter may have a name inside it: "sell the meat pie for me". */
+function isPartOfName(phrase: Phrase, name: Span): boolean {
+  const encloses = phrase.start < name.start && name.end < phrase.end;
+  return (
+    overlap(name, phrase) && !(encloses && phrase.topic === 'sellerMatter')
+  );
+}
+
 /** The longest phrases win, but only a store fact outranks a seller's matter. */
 function phrasesOf(line: string, names: Span[]): Phrase[] {
   const found = topicPatterns
     .flatMap(({ topic, pattern }) =>
       spansOf(line, pattern).map(span => ({ ...span, topic })),
     )
-    .filter(phrase => !names.some(name => overlap(name, phrase)))
+    .filter(phrase => !names.some(name => isPartOfName(phrase, name)))
     .sort((a, b) => lengthOf(b) - lengthOf(a));
   const kept: Phrase[] = [];
   for (const phrase of found) {
@@ -64,10 +76,21 @@ function phrasesOf(line: string, names: Span[]): Phrase[] {
   return kept;
 }
 
+/** Asked for by price or stock, "duvet cover" is a thing, and not what a duvet covers. */
+function withoutNouns(phrases: Phrase[], words: Word[]): Phrase[] {
+  const isNoun = (phrase: Phrase): boolean =>
+    isAspect(phrase.topic) &&
+    words.slice(phrase.start, phrase.end).every(isThing) &&
+    !phrases.some(other => other !== phrase && other.topic === phrase.topic);
+  return phrases.some(({ topic }) => SHOPPING.includes(topic))
+    ? phrases.filter(phrase => !isNoun(phrase))
+    : phrases;
+}
+
 function clauseOf(words: Word[], catalogue: Catalogue): Clause {
   const line = lineOf(words);
   const names = nameSpans(words, catalogue);
-  const phrases = phrasesOf(line, names);
+  const phrases = withoutNouns(phrasesOf(line, names), words);
   const cues = QUANTITY_CUES.flatMap(cue => spansOf(line, cue));
 
   function roleOf(index: number): Token['role'] {
@@ -122,7 +145,9 @@ function trimmed(words: Word[], { byKey }: Catalogue): Word[] {
 }
 
 export function clausesOf(message: string, catalogue: Catalogue): Clause[] {
-  const sentences = message.split(PUNCTUATION).map(wordsOf);
+  const sentences = message
+    .split(PUNCTUATION)
+    .map(sentence => wordsOf(withFigures(sentence, catalogue)));
   if (sentences.flat().length > MOST_WORDS) {
     return [];
   }

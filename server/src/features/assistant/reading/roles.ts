@@ -40,7 +40,8 @@ export function isFiller(
   );
   if (
     (modelLetters.has(text) && beforeLabel.has(before)) ||
-    (descriptors.has(text) && before !== 'a')
+    (descriptors.has(text) && before !== 'a') ||
+    (text === 'other' && before === 'the')
   ) {
     return false;
   }
@@ -49,9 +50,10 @@ export function isFiller(
     beforeNames.has(before) &&
     after !== '' &&
     !fillers.has(after);
+  const named = byKey.get(words[index - 1]?.key ?? '');
   const endsName =
-    compoundEnds.has(text) &&
-    byKey.has(words[index - 1]?.key ?? '') &&
-    !fillers.has(after);
+    text === 'service'
+      ? named?.every(({ item }) => item.type === 'product')
+      : named && compoundEnds.has(text) && !fillers.has(after);
   return fillers.has(text) && !qualifies && !endsName;
 }

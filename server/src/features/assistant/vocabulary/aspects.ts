@@ -5,6 +5,8 @@ const wh =
   '(what|which|how many)( (is|are|be) (the|its|your))?( other| available)?( (kinds?|types?)( of)?)?';
 const suiting =
   '(fit|work (with|on)|compatible with|(suitable|good|best|meant) for)';
+const parts = `(topics?|subjects?|areas?|things|items|products|skills|modules|languages?|software|tools|services|
+  accessories|extras|sides?|toppings|activities)`;
 const span =
   '(#|one|an?|all) (seconds|minutes?|mins?|hours?|hrs?|days?|nights?|weeks?|months?|years?)';
 const measure =
@@ -158,7 +160,7 @@ export const aspects = {
   usage: {
     askedBy: phraseList(`
       how( often)?( do| can| should| to)?( i| you)?( go)?( take)? (use|apply|wash|clean|store|maintain|care (for|of)),
-      (washing|care) instructions?, how often, how(?= .* be (used|applied|washed|cleaned|stored)$), (?<=^how .*)be (used|applied|washed|cleaned|stored)$
+      when (do|should) i (use|apply), (washing|care) instructions?, how often, how(?= .* be (used|applied|washed|cleaned|stored)$), (?<=^how .*)be (used|applied|washed|cleaned|stored)$
     `),
     shownBy: phraseList(
       'use, apply, wash, washable, clean, wipe, store, keep, refrigerate, rinse, every, daily, once, twice',
@@ -167,9 +169,9 @@ export const aspects = {
   contents: {
     askedBy: phraseList(`
       what( and what| else| exactly| items| things| all| are the (things|items)( that| wey)?)?( is| are| dey| comes?)? (in|inside|(included|involved)( in)?), what( exactly)? (goes|do you (put|do|add)) (in|into|inside),
-      what( and what)?( dey)? (comes? with|follows?), (what|which)(?= .*(comes? with|includes?|contains?|covers?|entails?|involves?|consists? of|comprises?|inside|served with)$),
+      (what|which)( and what| ${parts})?( dey)? (comes? with|follows?), (what|which) ${parts} (is|are|dey|comes?) (in|inside|on), (what|which)( ${parts})?(?= .*(comes? with|includes?|contains?|covers?|entails?|involves?|consists? of|comprises?|inside|served with)$),
       (comes? with|includes?|contains?|covers?|entails?|involves?|consists? of|comprises?|inside|served with)( what)?$, (${wh} )?(ingredients?|contents?),
-      what happens (in|during|at), what( topics| subjects)? (will|do) (i|we|you) (learn|teach), what (do|will) i get( with| in| for)?
+      what happens (in|during|at), (what|which)( ${parts})? (will|do) (i|we|you) (learn|teach|cover), what (do|will) i get( with| in| for)?
     `),
     shownBy: phraseList(
       'with, and, plus, includes?, included, including, contains?, covers?, provided, comes, you get, one, #',

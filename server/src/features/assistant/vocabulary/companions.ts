@@ -19,7 +19,7 @@ export const companions = {
     money cash naira hold manage cover fits nice good decent tangible reasonable interesting
     rundown overview summary breakdown give giving offer offering offered sell selling sold sale deal
     else more whole entire complete current various different mainly mostly browse view look
-    help assist costs costing priced goes going pass than exceed not gift
+    help assist costs costing priced goes going pass than exceed not gift packages
   `),
   facts: wordList(`
     after before during into onto inside around up out down over was were done made make must should

@@ -46,7 +46,8 @@ export const kinds = formList(`
   drink: zobo chapman juice smoothie kunu soda malt cocktail mocktail lemonade milkshake fura coke fanta,
   snack: pie doughnut chinchin chin puff samosa cookie popcorn kuli,
   swallow: amala eba fufu semo tuwo,
-  soup: egusi ogbono afang oha banga edikang efo nsala,
+  soup: egusi ogbono afang oha banga edikang efo nsala gbegiri, meat: beef mutton pork shaki gizzard,
+  nut: walnut almond cashew hazelnut pecan,
   fish: titus croaker catfish tilapia mackerel panla stockfish,
   fruit: watermelon pawpaw grapes apple, vegetable: ugu spinach cabbage lettuce waterleaf,
   plant: aloe cactus monstera pothos succulent fern bonsai seedling, flower: bouquet orchid,
@@ -74,13 +75,12 @@ export const places = `lagos|abuja|kano|ibadan|port harcourt|benin|kaduna|enugu|
   yola|maiduguri|sokoto|katsina|zaria|umuahia|abakaliki|yenagoa|lafia|ogun|oyo|osun|ondo|edo|
   delta|rivers|anambra|imo|abia|kwara|nigeria|naija`;
 
-/** Words that choose the smallest or the largest of an item's sizes. */
-export const smallest = wordList(
-  'small smaller smallest short shorter shortest',
-);
-export const largest = wordList(
-  'big bigger biggest large larger largest long longer longest',
-);
+/** Words that choose among an item's siblings, under the way that they choose. */
+export const comparisons = formList(`
+  smallest: small smaller smallest short shorter shortest,
+  largest: big bigger biggest large larger largest long longer longest,
+  plain: plain ordinary regular basic standard, adult: adult adults, cheaper: cheaper, other: other
+`);
 
 /** Words that end a name without changing what it is: a Duvet Set is a duvet. */
 export const nameTails = wordList(`

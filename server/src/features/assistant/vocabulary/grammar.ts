@@ -46,7 +46,8 @@ export const clauseStarts = phraseList(`
   (and|plus|with|including)( the)? (delivery|shipping|waybill|account|location), and (the|your),
   (?<=(how much .+|price.*|available|in stock|still dey) )((can|do|will) you|you dey|you fit)
     (deliver|ship|send|waybill|reduce|accept|allow),
-  (?<=(how much .+|price .+|available) )(can i|i fit|(when|where|how) (will|can)( i)?|how soon|any discount|hope)
+  (?<=(how much .+|price .+|available) )(can i|i fit|(when|where|how) (will|can)( i)?|how soon|any discount|hope),
+  (?<=(how much (is|are|be|for) .+|price of .+|available|in stock|still dey) )((is|does|will) it(?= .)|e (fit|go)(?= (?!be|cost))|how do i|do you(?! (sell|charge|have|get)( |$)))
 `);
 
 /** A fragment that says which thing the question before it meant. */
@@ -55,7 +56,17 @@ export const afterthoughts = phraseList(
 );
 
 export const questionStarts = phraseList(`
-  ^(ok )?(${auxiliary}|what|which|na|e|i fit|has)(?! (about|of|if))(?= .), (get|has|have|fit)(?= .)
+  ^(ok )?(${auxiliary}|what|which|na|e|i fit|has)(?! (about|of|if))(?= .), (get|has|have|fit)(?= .), (?<=. )na(?= .)
+`);
+
+/** "What fruits are in the fruit salad?" asks for its contents, in words of its name. */
+export const partQuestions = phraseList(
+  '^(what|which) [a-z]+ (is|are|dey|comes?) (in|inside|on)',
+);
+
+/** Tells what the buyer owns already, which is no request for another. */
+export const possessions = phraseList(`
+  ^(i|we)( already| don| still)? (have|own|get)( got)? (an?|my|our|the), ^(here|this|that|see)( is| na)? (my|our)
 `);
 
 /** Asking to have a service done names no other thing. */

@@ -26,12 +26,13 @@ const offers = `discounts?, discounted, promos?, promotion, sale, sales(?! (and|
     ammonia|cholesterol|grain|smoke|odour|latex|preservative|additive|msg|salt|soap|silicone|bromate|lint|flicker|mercury|pesticide) )free(?! (size|range|of [^c]|from))`;
 
 const delivery = `deliver[a-z]*, ships?, shipped, shipping, dispatch[a-z]*, waybill[a-z]*, courier, postage, freight, logistics, rider, pickup, pick up,
-  arrives?, arrival, doorstep, your (door|gate|desk|inbox), nationwide, (goes|go|sent|send|sends) out,
+  arrives?, arrival, doorstep, door to door, your (door|gate|desk|inbox), nationwide, (goes|go|sent|send|sends) out,
   turnaround, lead time, ready (in|within|by|on|for|the|after|before), express, guaranteed,
   instantly, immediately(?! after), in no time, on the spot, (right|straight) away`;
 
-const dates = `today, tomorrow, tonight, (same|next|following|this|that) (day|week|weekend|month|morning|evening|night|season),
-  overnight (service|to), (working|business) days?, black friday, valentines?, (in|this|for|at) (christmas|easter|sallah|december) only, payday,
+const dates = `today, tomorrow, tonight, (same|next|following|this|that) (day|week|weekend|month|morning|afternoon|evening|night|season),
+  (?<!(leave|soak|soaked|wear|use|apply|works?|marinated|fermented|chilled|proofed|steeped|keeps?|stays?|lasts?)( .*)? )overnight(?! (oats|mask|cream|bag|stay|use|protection)),
+  on time, notice, (working|business) days?, black friday, valentines?, (in|this|for|at) (christmas|easter|sallah|december) only, payday,
   (by|before|until|till) (the )?(noon|evening|morning|lunch|lunchtime|dinner|dark|nightfall|sundown|sunset|sunrise|dusk|dawn|midday|midnight|afternoon|breakfast|close|weekend|month|end|christmas|easter|sallah|[a-z]+day|# (am|pm))`;
 
 /** Tells the reader to act, or sets a condition: the shape of every bargain. */
@@ -85,4 +86,9 @@ export const lastingWords = phraseList(`
   workshop, bootcamp, masterclass, retreat, trip, tour, nights?,
   coverage, covers, covering, old, aged, (a|per|each|every) (day|week), support, access, hosting, hire, rental,
   (hours?|days?|weeks?) (of|long), every ${span}, for( up to)? ${span}, for [a-z]+ (from|up to|over|of) ${span}
+`);
+
+/** Names of services that buyers attend, which have a length and no waiting time. */
+export const timedServices = phraseList(`
+  (course|class|classes|lessons?|training|programme|workshop|bootcamp|masterclass|retreat|camp|trip|tour|coaching|mentorship|internship)($| for| #)
 `);

@@ -1,6 +1,6 @@
 import { phraseList } from './lists';
 
-const people = `(sons?|daughters?|wife|husband|hubby|mum|mom|mummy|mother|dad|daddy|father|parents|
+export const people = `(sons?|daughters?|wife|husband|hubby|mum|mom|mummy|mother|dad|daddy|father|parents|
   sisters?|brothers?|friends?|baby|child|children|kids?|pikin|niece|nephew|cousin|aunt|aunty|uncle|
   boss|babe|girlfriend|boyfriend|fiancee?|family|colleagues?|neighbour|staff|team|girl|boy|
   pupils|workers|employees|guests|members|groomsmen|partner|spouse|roommate|bestie|pastor|teacher|
@@ -58,7 +58,7 @@ export const asides = phraseList(`
   (i( really| just| so much)? |^)(like|love)( your (work|page|things|stuff|products|designs))?(?! to), (is|are|looks?)( so| very| really| too)+ ${praise},
   looks? ${praise}, (?<!^(is|are) .*)(is|are|too|dey) ${praise}, (?<=(this|that|your) )${praise}, fine (o|die|well well),
   (i (want|would like|just want|wanted|need) to|can i|may i|let me|make i) (ask|know|confirm|find out|enquire|check)( if| whether)?,
-  (can|could) you (tell me|confirm|check)( if)?, i (was|am) (wondering|asking)( if)?, quick question,
+  (can|could) you (tell me|confirm|check)( if)?, i (was|am|dey) (wondering|asking|ask)( if)?, at least(?= #), quick question,
   sorry( (to|for) (disturb|bother|trouble)(ing)?( you)?| for the (late [a-z]+|disturbance|stress))?, excuse me, no vex, i beg, don allah, i am new here, i mean, i meant,
   i (am|dey) (hungry|craving), at the moment, by the way, one more thing, (for|in|at) ((your|you|the) )?(shop|store|side|hand|end|place),
   (what|how) (about|of), what if,

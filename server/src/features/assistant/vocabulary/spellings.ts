@@ -2,6 +2,10 @@ import { formList } from './lists';
 
 /** Applied to lower-case text before it is cut into words. */
 export const rewrites: [RegExp, string][] = [
+  [/\b(?:usb[ -]type|usb|type)[ -]?c\b/g, 'usb type letterc'],
+  [/(?<=\d)k ?(?=mah\b)/g, '000'],
+  [/\bred oil\b(?! paint)/g, 'palm oil'],
+  [/\bpaint(?: bucket| rubber)?s? (?=of\b)/g, 'bucket '],
   [/\b(vitamin|type|usb|grade)[ -]?([a-ek])\b/g, '$1 letter$2'],
   [/\bvit\.? ?([a-ek])\b/g, 'vitamin letter$1'],
   [/\b(t|tee)[ -]shirt/g, 'tshirt'],
@@ -65,7 +69,7 @@ export const spellings = formList(`
   colour: color colr, colours: colors, flavour: flavor, flavours: flavors, grey: gray,
   catalogue: catalog, jewellery: jewelry jewelries jewelleries, instagram: ig insta,
   facebook: fb, blood pressure: bp, percent: percentage, video: vid, picture: pic pix, pictures: pics, something: smth sth, anything: anytin,
-  tomorrow: tmrw tmr tomoro, birthday: bday, limited: ltd, medium: med, extra: xtra,
+  tomorrow: tmrw tmr tomoro, birthday: bday, limited: ltd, business: biz, medium: med, extra: xtra,
   xl2: xxl, xl3: xxxl, xl4: xxxxl, port harcourt: ph phc portharcourt, abuja: abj,
   pro max: promax, playstation 5: ps5, playstation 4: ps4, moi moi: moimoi moinmoin, moi: moin,
   2: two meji abuo biyu, 3: three meta ato uku, 4: four merin ano hudu, 5: five marun biyar,
@@ -89,12 +93,14 @@ export const synonyms = formList(`
   register: registration reg, class: lesson training course tutorial masterclass workshop learn teach,
   plantain: dodo, doughnut: donut, yoghurt: yogurt, shawarma: sharwama sharwarma shawama,
   garri: gari, kunu: kunun, ponmo: pomo kpomo, okra: okro, groundnut: peanut, barbecue: bbq barbeque,
-  spicy: peppery pepperish, tyre: tire, original: authentic genuine real, alcohol: alcoholic,
+  spicy: peppery pepperish, tyre: tire, original: authentic genuine real, pure: unadulterated, alcohol: alcoholic,
   wash: washable clean launder, adjust: adjustable, tokunbo: tokumbo, storage: rom,
   2: dual, replace: change, install: installation, consult: consultancy, tutor: tutoring,
   deodorant: deo, wardrobe: closet, sofa: couch, diaper: pampers nappy, bedsheet: bedspread,
   chocolate: choco, math: mathematics, laptop: lappy, online: virtual zoom,
   session: shoot photoshoot, centre: center, fibre: fiber, pyjamas: pajamas, file: format,
   wood: wooden, gold: golden, warranty: guarantee, tour: trip, karat: carat,
+  cable: cord, case: casing pouch, protector: guard, kaftan: caftan, dry: dries dried, preparation: prep, calculator: calc, decoration: deco decor,
+  chemistry: chem, certificate: cert, document: doc, vegetable: veg veggie, alteration: amendment,
   microphone: mic, camera: cam
 `);

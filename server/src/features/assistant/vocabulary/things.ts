@@ -11,7 +11,7 @@ export const things = wordList(`
   battery charger cable adapter case cover pouch sleeve protector guard stand holder mount bracket strap
   remote controller pad screen ink cartridge filter pump cylinder regulator plug lens tripod
   refill sticker tracker panel bulb hose blade tank drill
-  car bus truck keke bike bicycle motorcycle engine tyre brake wheel
+  car bus truck keke bike bicycle motorcycle engine tyre brake wheel seat
   bag backpack purse wallet suitcase belt shoe sneaker boot sandal slipper sock shirt tshirt skirt blouse
   gown trouser jeans suit jacket bra cap bonnet helmet umbrella ring necklace earring bracelet jewellery
   wig hair frontal closure lash nail beard makeup perfume lipstick glue brush comb dryer straightener clipper

@@ -1,5 +1,6 @@
 import { places } from './goods';
 import { phraseList } from './lists';
+import { people } from './smallTalk';
 
 const shop = `(shop|store|business|brand|company|office|kitchen|salon|studio|bakery|farm|place|
   school|firm|boutique|restaurant|spa|agency|workshop|showroom|outlet|stall|centre|
@@ -16,7 +17,9 @@ export const storeTopics = {
   city: phraseList(`
     (your |the )?location$, ibo (le|ni e|lo) wa, nibo (le|ni e) wa, ebee ka (you|i) no, ina (kuke|shagon ku)
   `),
-  name: phraseList('who am i (chatting|talking|speaking) (with|to)'),
+  name: phraseList(
+    'who am i (chatting|talking|speaking) (with|to), ^who (is|be) this$',
+  ),
   link: phraseList('(shop|store|website|catalogue|page) (link|url)'),
   hours: phraseList(`
     (what time|which time|when|what days|which days)( do| does| are| is)? (you|(the|your) ${shop})(
@@ -59,7 +62,7 @@ export const storeQuestions = {
       `link, url, (your|have an?) (website|online ${shop}), where .*(see|view|browse|check) .*${goods}`,
     ),
     only: phraseList(`${glue}|link|url|website|site|web|online|catalogue|send|resend|drop|share|give|forward|paste|get|have|need|find|make|
-      my|friends?|sister|brother|mum|wife|husband|someone|with|it|am|where|how|see|view|browse|check|all|${goods}`),
+      my|friends?|sister|brother|mum|wife|husband|someone|with|from|use|order|buy|that|it|am|where|how|see|view|browse|check|all|${goods}`),
   },
 };
 
@@ -88,7 +91,7 @@ export const itemTopics = {
       do| are| can)? you( dey| still| currently| fit)? ${offer}(?! (in|during) the (?!${shop}))( in stock| available| for sale)?,
     (what|which)( ${goods})? (can (i|we)|(i|we) (can|fit|go fit)) (get|buy|afford|order|see|eat|chop|have|do(?= with ₦)),
     (recommend|suggest)(?= .*₦), what (i|we) go (see|get|buy), what (can|will)(?= ₦), (what|which)( else| ${goods})?( is| are| dey)?( still)? (available|in stock|dey$),
-    what (is|dey) (on|for|in) (the |your )?(menu|ground|offer|${shop}), what are you into, you( dey)? ${offer} what$,
+    what (is|dey) (on|for|in) (the |your )?(menu|ground|offer|${shop}), what are you into, what are your(?= .* (packages|services)$), what( did| are)? you( dey| don)? (cook|cooking|bake|baking|serve|serving), you( dey)? ${offer} what$,
     ${goods}( that| wey)? you( dey)? ${offer}$,
     menu, catalogue, price list, rate card, list( of)?, anything, something,
     (your|all|available|any) (things|items|products|goods|services|prices|rates|packages|collections?),
@@ -112,14 +115,14 @@ export const itemTopics = {
     (add|adds) up to, in all, grand total, all join
   `),
   both: phraseList(
-    'both( of them)?, the 2( of them|$), all of them, each of them',
+    'both( of them)?, the 2( of them|$), all of them, each of them, (?<=# (pieces )?(of )?)each( of)?',
   ),
   price: phraseList(`
     how much( (do|will|would|are) you( be)?| you( dey| go)?) (sell|selling|take|collect|do),
     how much( money|(?! (?!is|be|for)[a-z]+ (does|can|is in|is there) )), how many naira, (what|how)( do| will| would)? you( dey| go)? charge,
     how( do| are)? you( dey)? (sell|selling), (go|goes|going|sell|sells|selling) for(?= these| at| now|$),
     (what (is|are|be|will be|would be) )?(the |your )?(unit )?(prices?|pricing|costs?|rates?|
-      fees?|amount|charges|quote|quotation)( range| tag)?, the damage, your charge, set me back,
+      fees?|amount|charges|quote|quotation)( range| tag)?, the damage, your charge, what (is|are)(?= .* worth$), set me back,
     what (does|will|would)(?= .*(cost|amount)), what( is| are| does| do)?(?= .*(go|goes|going|sell|sells|selling) for( these| at| now|$)),
     which( one)? is (cheaper|more expensive), (come|comes) to$, (will|would|go) be$,
     (how much|what)( will| do| would| should| am| are)? (i|we)( go| be)? (pay|paying|budget|looking at), how much (do|should|will) i need,
@@ -129,14 +132,15 @@ export const itemTopics = {
   stock: phraseList(`
     (do )?you( still| also| dey| no| do not| currently| by any chance| happen to)* ${offer},
     do not you have, (can you|you fit) (do|make|handle|help( me)?( with)?),
-    (not |never |don )?(available|sold out|out of stock|finish|finished), (in|for) (stock|store), (what is (the |your )?)?stock,
-    left, remain, remains, remaining, (on|for|at|in)( the| your)? (ground|hand|shelf), (still )?dey your (hand|side), (are )?you out of, gone$, plenty, you (havent|have not|never) (sold|sell),
+    (not |never |don )?(available|sold out|out of stock|finish|finished), (back )?(in|for) (stock|store), (you )?(restocked|don restock), (what is (the |your )?)?stock,
+    left, (?<=^(is|are) .*)sold$, (melo|meelo|meloo)( ni)?(?= .*ku$), (to|lo) ku$, remain, remains, remaining, (on|for|at|in)( the| your)? (ground|hand|shelf), (still )?dey your (hand|side), (are )?you out of, gone$, plenty, you (havent|have not|never) (sold|sell),
     (?<=how many .*)(can i|i fit) (get|buy|order), for (sale|purchase|order|booking), (is|are) there( still)?(?! .* (in|inside|with|on|for|after) (the|your|it|this)), still there,
     (still|e) dey, dey(?=( (abi .*|or not|now|today|this [a-z]+|for (your|you) (shop|side|hand)))*$),
     (se )?(o|e) (si )?wa, se e ni, (?<!na )(si )?wa$, akwai, kuna da, o di, (i|you) nwere, (what )?quantity,
     (still )?dey( for)? (market|ground|shop|store), up for grabs, (run|ran) out( of)?, (?<=^is .*)back$, (?<=(have|get|there|dey) )enough, that (many|much|quantity),
     (can|could|will) you supply, you fit supply, (can i|i fit) still (get|order|buy|book|see|grab), still (selling|have|get|sell|offer|on|around|up|in|on offer),
-    ^(got|have you( got)?) any, (e|it) (go|will) reach$, (are )?you( still)? (taking|take|accepting) (orders|bookings)( for)?,
+    ^(got|have you( got)?) any, (e|it) (go|will) reach$, ^(will|would|is|are) (it|that|they|there)( be)? (enough|reach)$,
+    (are )?you( still)? (taking|take|accepting) (orders|bookings)( for)?,
     (do )?you( still| also| dey)? (carry|run|running|doing|making|holding|bake|handle|teach|cover), exhausted, (is (that|it) )?possible$,
     (been|anyone|someone|anybody|person don) (sold|taken|bought|buy), (don|already) (sell|sold)( finish)?,
     ^any(?= )(?! .* (in|on|with) (the|it|this))
@@ -148,7 +152,7 @@ export const itemTopics = {
   buy: phraseList(`
     (i|we)( will| would| go| just| also| really| dey)* (want|need|take|like to|love to),
     (my|our) [a-z]+ (wants|needs), (to|i|we|me|fit) (buy|order|book|purchase), (can|could|may) (i|we) (get|have), i fit (get|see),
-    (register|enrol|enroll|sign up|subscribe)( for| in| to), looking for, i dey (find|look for), interested( in)?, give me, in need of,
+    (register|enrol|enroll|sign up|subscribe)( (my|our) ${people})?( for| in| to), looking for, i dey (find|look for), interested( in)?, give me, in need of,
     (would|will) like, wish to (buy|order|get), (i|we) (am|are) (buying|ordering|taking), make i (buy|get|take), let me (have|get|take)
   `),
   count: phraseList('how many'),

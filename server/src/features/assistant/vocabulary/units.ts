@@ -26,6 +26,10 @@ export const plainCounters = wordList(`
   piece pair set plate portion bottle cup jar tub tube bowl wrap loaf bar session pack
 `);
 
+/** One of the `helpings` is only a part of what is sold in `bulkUnits`. */
+export const helpings = wordList('cup plate portion wrap');
+export const bulkUnits = wordList('kg litre bucket keg basket mudu');
+
 /** A bag of something is its 10 kg size or larger, whether or not its name says so. */
 export const containers = [
   { unit: 'bag', holds: 'kg', atLeast: 10 },
