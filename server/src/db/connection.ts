@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import {
   CamelCasePlugin,
   Kysely,
@@ -53,8 +54,12 @@ function preparing(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
+      // pg's own promise keeps each result alive until a full garbage collection.
+      const send = promisify<pg.QueryConfig, unknown>((config, done) =>
+        client.query(config, done),
+      );
       const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({
+        send({
           text,
           values,
           name: values.length > 0 ? nameOf(text) : undefined,
