@@ -75,6 +75,18 @@ export function splitOwnLinks(
   return pieces;
 }
 
+/** An item that the seller sends has its name as the body, which the card repeats. */
+export function isOnlyCard(message: {
+  author: string;
+  body: string;
+  items: readonly { name: string }[];
+}): boolean {
+  return message.author === 'seller' && message.body === message.items[0]?.name;
+}
+
+/** Heads the card on a buyer's message: the item whose page they wrote from. */
+export const VIEWED_ITEM_LABEL = 'While viewing';
+
 /** What a buyer is told about who answers. */
 export const chatModeWords = {
   assistant: {

@@ -59,6 +59,27 @@ describe('the assistant in a chat', () => {
     expect(await ask()).toBe(DEFERRAL_LINE);
   });
 
+  test('shows the seller which item a question left for them came from, once', async () => {
+    const { seller, item, chat } = await scarfStall();
+    const bag = await seller.addItem({ name: 'Leather Bag' });
+    const hidden = await seller.addItem({ name: 'Cap', active: false });
+    const foreign = (await scarfStall()).item;
+    const cardsFrom = async ({ id }: { id: string }) => {
+      const [asked] = await chat.buyerSays('Can I return it?', { itemId: id });
+      return asked.items.map((card: any) => card.name);
+    };
+
+    expect(await cardsFrom(item)).toEqual(['Silk Scarf']);
+    expect(await cardsFrom(item)).toEqual([]);
+    await chat.sellerSays('Yes, within a week');
+    expect(await cardsFrom(bag)).toEqual(['Leather Bag']);
+    expect(await cardsFrom(hidden)).toEqual([]);
+    expect(await cardsFrom(foreign)).toEqual([]);
+
+    const [first] = (await seller.get(`${chat.sellerPath}/messages`)).data;
+    expect(first).toMatchObject({ author: 'buyer', items: [{ id: item.id }] });
+  });
+
   test('remembers the subject from one message to the next', async () => {
     const { chat } = await scarfStall();
     await chat.buyerSays('u get scarf?');

@@ -17,8 +17,11 @@ import { modeNow } from './handOver';
 import { knowledgeOf } from './knowledge';
 import { appendMessages, findSent, type Draft } from './messages';
 import { findChat, lockChat, type Chat, type SellerKey } from './records';
+import { viewedItemCards } from './viewedItem';
 
 const ALERT_LENGTH = 140;
+
+const needsSeller = (reply: Reply | null): boolean => reply?.deferred ?? true;
 
 function callSeller(tx: Tx, chat: Chat, body: string): Promise<EventAlert> {
   const buyer = chat.buyerName ?? formatPhone(chat.buyerPhone);
@@ -49,8 +52,7 @@ async function recordExchange(
     unread,
     assistantMemory: reply?.memory ?? freshMemory(),
   });
-  const needsSeller = reply?.deferred ?? true;
-  const alert = needsSeller
+  const alert = needsSeller(reply)
     ? await callSeller(tx, chat, question.body)
     : undefined;
   await announceUnread(tx, chat, unread, alert);
@@ -90,7 +92,10 @@ export async function sendAsBuyer(
             viewedItemId: itemId,
           })
         : null;
-    return recordExchange(tx, chat, question, reply);
+    const items = needsSeller(reply)
+      ? await viewedItemCards(tx, chat, itemId)
+      : [];
+    return recordExchange(tx, chat, { ...question, items }, reply);
   });
 }
 

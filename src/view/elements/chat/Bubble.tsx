@@ -1,4 +1,10 @@
-import { colors, formatTime, type Message } from '@rumfa/contract';
+import {
+  VIEWED_ITEM_LABEL,
+  colors,
+  formatTime,
+  isOnlyCard,
+  type Message,
+} from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Side } from '../../../shared/chat';
@@ -24,16 +30,17 @@ interface BubbleProps {
 }
 
 export const Bubble = memo(function MessageBubble({
-  message: { author, body, items, createdAt },
+  message,
   side,
   handle,
   inRun,
 }: BubbleProps): ReactElement {
+  const { author, body, items, createdAt } = message;
   const byPerson = author === side ? 'own' : 'other';
   const look = author === 'assistant' ? author : byPerson;
   // The assistant speaks for the store, so it sits on the seller's side.
   const isOurs = (author === 'buyer') === (side === 'buyer');
-  const pieces = useOwnLinks(body === items[0]?.name ? '' : body);
+  const pieces = useOwnLinks(isOnlyCard(message) ? '' : body);
   const hasCards = items.length > 0 || pieces.some(({ isLink }) => isLink);
   const time = formatTime(createdAt);
   return (
@@ -63,6 +70,11 @@ export const Bubble = memo(function MessageBubble({
             {text}
           </Text>
         ),
+      )}
+      {author === 'buyer' && items.length > 0 && (
+        <Text variant="label" color={inks[look].time}>
+          {VIEWED_ITEM_LABEL}
+        </Text>
       )}
       {items.map(item => (
         <ItemCard key={item.id} item={item} handle={handle} />

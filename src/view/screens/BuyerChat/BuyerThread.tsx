@@ -48,8 +48,7 @@ export function BuyerThread({
       subtitle={status}
       footer={
         <>
-          {/* Only the assistant is told the item; the seller is not. */}
-          {itemId !== undefined && opened.mode === 'assistant' && (
+          {itemId !== undefined && (
             <AskingAbout handle={opened.storeHandle} itemId={itemId} />
           )}
           <Composer chat={chat} itemId={itemId} />

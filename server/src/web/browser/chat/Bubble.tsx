@@ -1,4 +1,10 @@
-import { formatNaira, splitOwnLinks, type Message } from '@rumfa/contract';
+import {
+  VIEWED_ITEM_LABEL,
+  formatNaira,
+  isOnlyCard,
+  splitOwnLinks,
+  type Message,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
 import { Thumb } from '../../parts/Thumb';
@@ -22,11 +28,16 @@ export function Bubble({ message }: { message: Message }): VNode {
         {author === 'assistant' && <Icon name="assistant" />}
         {authorNames[author]}
       </b>
-      <p class="written">
-        {splitOwnLinks(body, location.origin).map(({ text, isLink }) =>
-          isLink ? <a href={text}>{text}</a> : text,
-        )}
-      </p>
+      {!isOnlyCard(message) && (
+        <p class="written">
+          {splitOwnLinks(body, location.origin).map(({ text, isLink }) =>
+            isLink ? <a href={text}>{text}</a> : text,
+          )}
+        </p>
+      )}
+      {author === 'buyer' && items.length > 0 && (
+        <b class="label">{VIEWED_ITEM_LABEL}</b>
+      )}
       {items.map(item => (
         <a class="item-card" key={item.id} href={item.url}>
           <Thumb url={item.photoUrl} />

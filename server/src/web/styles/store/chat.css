@@ -93,6 +93,11 @@
   gap: var(--space-xs);
 }
 
+.bubble.buyer .label {
+  margin-top: var(--space-sm);
+  color: inherit;
+}
+
 .assistant .label {
   color: var(--indigo);
 }
@@ -120,6 +125,7 @@
   border: 1px solid var(--line);
   border-radius: var(--radius-card);
   background: var(--white);
+  color: var(--ink);
   font-size: var(--text-support);
   line-height: 1.35;
 }
