@@ -204,4 +204,5 @@ test('deletion waits for held money, can be withdrawn, and ends at sign-in', asy
   await market.advance(HOURS);
   await market.advance(HOURS);
   await expect(page.getByLabel('Phone number')).toBeVisible();
+  await expect(page.getByText('Your account is closed')).toBeVisible();
 });

@@ -13,6 +13,8 @@ interface SessionState {
   token: string | null;
   account: Account | null;
   expired: boolean;
+  /** The session that expired was of an account being deleted. */
+  deleted: boolean;
   storeIsNew: boolean;
 }
 
@@ -21,6 +23,7 @@ const initialState: SessionState = {
   token: null,
   account: null,
   expired: false,
+  deleted: false,
   storeIsNew: false,
 };
 
@@ -43,12 +46,11 @@ export const sessionSlice = createSlice({
     ) {
       return { ...initialState, launched: true, token, account };
     },
-    sessionEnded(_state, { payload }: PayloadAction<'signedOut' | 'expired'>) {
-      return {
-        ...initialState,
-        launched: true,
-        expired: payload === 'expired',
-      };
+    sessionEnded(state, { payload }: PayloadAction<'signedOut' | 'expired'>) {
+      const expired = payload === 'expired';
+      const deleted =
+        expired && Boolean(state.account?.store?.deletionRequestedAt);
+      return { ...initialState, launched: true, expired, deleted };
     },
   },
   extraReducers: builder =>

@@ -8,14 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
-import { useAppSelector } from '../../../shared/redux/hooks';
-import {
-  Button,
-  Notice,
-  Segmented,
-  TextField,
-  useSchemaForm,
-} from '../../elements';
+import { Button, Segmented, TextField, useSchemaForm } from '../../elements';
+import { EndedNotice } from './EndedNotice';
 import { SignInFrame } from './SignInFrame';
 import { SubmitRow } from './SubmitRow';
 
@@ -54,7 +48,6 @@ interface ContactStepProps {
 
 export function ContactStep({ last, onSend }: ContactStepProps): ReactElement {
   const navigation = useNavigation();
-  const expired = useAppSelector(({ session }) => session.expired);
   const form = useSchemaForm(
     contactForm,
     {
@@ -74,13 +67,7 @@ export function ContactStep({ last, onSend }: ContactStepProps): ReactElement {
         'Sell from your phone and get paid safely.\nSign in or start a store with a code.'
       }
     >
-      {expired && (
-        <Notice
-          tone="waiting"
-          title="Your sign-in has ended"
-          detail="Sign in again. Any unsent changes are still on this phone."
-        />
-      )}
+      <EndedNotice />
       <Segmented
         onDark
         label="Send the code by"
