@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { colors, radii, space } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../assets/styles/layout';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { FadeUp } from './Motion';
 import { Text } from './Text';
 
@@ -35,10 +36,8 @@ export function Sheet({
   // A link or notification can open another screen, which a modal would cover.
   const inFront = useIsFocused();
   return (
-    <Modal
+    <Layer
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       visible={visible && inFront}
       aria-label={title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
@@ -86,7 +85,7 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </FadeUp>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

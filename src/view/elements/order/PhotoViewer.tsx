@@ -1,15 +1,10 @@
 import { colors, space } from '@rumfa/contract';
 import { useCallback, useState, type ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  Image,
-  Modal,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../assets/styles/layout';
 import { IconButton } from '../IconButton';
+import { Layer } from '../Layer';
 import { Text } from '../Text';
 
 function WholePhoto({
@@ -63,12 +58,7 @@ export function PhotoViewer({
   const uri = uris[index];
   const place = `${index + 1} of ${uris.length}`;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer aria-label={title} onRequestClose={onClose}>
       <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={[layout.row, styles.bar]}>
           <Text
@@ -114,7 +104,7 @@ export function PhotoViewer({
           </View>
         )}
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,0 +1,37 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Modal, type ModalProps } from 'react-native';
+
+const CoverBelow = createContext<((covered: boolean) => void) | null>(null);
+
+/** An edge-to-edge modal, hidden from screen readers while another opens over it. */
+export function Layer({
+  visible = true,
+  children,
+  ...rest
+}: ModalProps): ReactElement {
+  const coverBelow = useContext(CoverBelow);
+  const [covered, setCovered] = useState(false);
+  useEffect(() => {
+    if (visible && coverBelow) {
+      coverBelow(true);
+      return () => coverBelow(false);
+    }
+  }, [coverBelow, visible]);
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      aria-hidden={covered}
+      {...rest}
+    >
+      <CoverBelow value={setCovered}>{children}</CoverBelow>
+    </Modal>
+  );
+}
