@@ -10,12 +10,13 @@ const BELOW_HEADER = 72;
 
 let shown: unknown;
 
-function show(
+async function show(
   message: string,
   icon: IconName,
   color: string,
   duration: number,
-): void {
+): Promise<void> {
+  const animation = !(await AccessibilityInfo.isReduceMotionEnabled());
   if (shown) {
     Toast.hide(shown);
   }
@@ -28,6 +29,7 @@ function show(
       </Text>
     </View>,
     {
+      animation,
       duration,
       position: BELOW_HEADER,
       opacity: 1,
@@ -38,16 +40,18 @@ function show(
 }
 
 export const toast = {
-  done: (message: string): void =>
-    show(message, 'check', colors.greenOnDark, 2500),
+  done: (message: string): void => {
+    void show(message, 'check', colors.greenOnDark, 2500);
+  },
   /** Takes a sentence, or anything caught. */
-  failed: (cause: unknown): void =>
-    show(
+  failed: (cause: unknown): void => {
+    void show(
       typeof cause === 'string' ? cause : problemOf(cause).message,
       'alert',
       colors.redOnDark,
       5000,
-    ),
+    );
+  },
 };
 
 const styles = StyleSheet.create({
