@@ -131,7 +131,7 @@ test('a cart outlasts the app, and what changed is named before any payment', as
 
   await seller.patch(`/api/items/${cap.id}`, { priceKobo: 1200_00 });
   await seller.patch(`/api/items/${scarf.id}`, { active: false });
-  await page.reload();
+  await phoneOf(page).relaunch();
   await screenButton(page, 'View cart').click();
   await expect(screen(page)).toContainText(
     'Cap was ₦1,000.00 and is now ₦1,200.00. Silk Scarf is no longer for sale. The total is now ₦1,200.00.',
@@ -148,7 +148,7 @@ test('a cart outlasts the app, and what changed is named before any payment', as
   expect((await seller.get('/api/orders')).data).toEqual([]);
 
   await seller.patch('/api/store', { paused: true });
-  await page.reload();
+  await phoneOf(page).relaunch();
   await expect(screen(page)).toContainText('You can look around');
   await screenButton(page, 'View cart').click();
   await expect(screenButton(page, 'Check out')).toBeDisabled();
@@ -178,7 +178,7 @@ test('a lost reply makes no second order, and an open order is offered to pay or
   await expect(orderSummary(page)).toContainText('Awaiting payment');
   expect(await statuses()).toEqual(['awaiting_payment']);
 
-  await page.reload();
+  await phoneOf(page).relaunch();
   await expect(screen(page)).toContainText(
     'You have an unpaid order for ₦5,000.00',
   );
@@ -193,7 +193,7 @@ test('a lost reply makes no second order, and an open order is offered to pay or
   await loseReply();
   await screenButton(page, 'Place order').click();
   await expect(screen(page)).toContainText('We could not reach Rumfa');
-  await page.reload();
+  await phoneOf(page).relaunch();
   await screenButton(page, 'Go on with it').click();
   await payInBrowser(page, 'Pay ₦5,000.00');
   await expect(orderSummary(page)).toContainText('held by Rumfa');

@@ -118,7 +118,7 @@ test('when every request times out, the edit waits and the seller stays signed i
   await page.route(`${market.url}/**`, route => route.abort('timedout'));
   await edit(page, 'Silk Scarf', 'Price', '5500');
 
-  await page.reload();
+  await phoneOf(page).relaunch();
   await openTab(page, 'Catalogue');
   await expect(card(page, 'Silk Scarf')).toContainText('₦5,500.00');
   await expect(shown(page, 'Offline — changes will sync')).toBeVisible();

@@ -203,7 +203,7 @@ test('chats can be searched and read offline, where the send box keeps its text 
   const whileAway = await absences(app);
   await whileAway(async () => {
     await app.route(`${market.url}/**`, route => route.abort());
-    await app.reload();
+    await phoneOf(app).relaunch();
     await openThread(app, 'Another buyer');
     await expectThread(app, ['Never opened', 'Another buyer']);
     await button(app, 'Back').click();

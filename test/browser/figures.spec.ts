@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAYS, type Market } from '../support/market';
-import { expect, expectAccessible, test as shared } from './fixtures';
+import { expect, expectAccessible, phoneOf, test as shared } from './fixtures';
 import { openTab } from './support/actions';
 
 // A fixture of its own gives this file its own server, whose clock it moves by months.
@@ -42,7 +42,7 @@ test('a sale at 23:30 UTC on 31 December counts on 1 January, and on no later da
     await page.clock.fastForward(DAYS * 1000);
     await market.advance(DAYS);
     await expect(screen).toContainText(/7 days to \w+ 1 Jan₦5,000.00/);
-    await page.reload();
+    await phoneOf(page).relaunch();
     await expect(reading).toHaveText(/^Sales on \w+ 1 Jan₦5,000.00/);
     await openTab(page, 'Insights');
     await expect(screen).toContainText(/7 days to \w+ 1 Jan₦5,000.00/);

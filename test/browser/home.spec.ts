@@ -94,7 +94,7 @@ test('with notifications denied, the badge counts what is new until it is seen',
   const button = (name: string | RegExp) =>
     page.getByRole('button', { name, exact: true });
   await phone.deny('notifications');
-  await page.reload();
+  await phoneOf(page).relaunch();
   await expect(page.getByText('Notifications are off')).toBeVisible();
 
   const { ref } = await seller.paidOrder(item);

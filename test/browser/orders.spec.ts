@@ -107,7 +107,7 @@ test('orders are found by tab, search and scrolling, and read offline', async ({
     )
     .toContain('9 Dye Pit Lane');
   await page.route(`${market.url}/**`, route => route.abort());
-  await page.reload();
+  await phoneOf(page).relaunch();
   await openTab(page, 'Orders');
   await statusTab(page, 'Paid').click();
   await expect(orderCard(page, ANY_REF)).toHaveText([/Oníbàárà Ɗaya/]);

@@ -1,5 +1,5 @@
 import { newPhone } from '../support/market';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { choosePhotos } from './support/actions';
 import {
   field,
@@ -76,7 +76,7 @@ test('offline, an order can be read but not acted on, and it catches up afterwar
   await expectAccessible(page);
 
   await page.route(`${market.url}/**`, route => route.abort());
-  await page.reload();
+  await phoneOf(page).relaunch();
   await expect(orderSummary(page)).toContainText('Awaiting payment');
   await expect(screenButton(page, 'Pay ₦5,000.00')).toBeDisabled();
   await expect(screenButton(page, 'Drop this order')).toBeDisabled();

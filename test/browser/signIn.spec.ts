@@ -103,7 +103,7 @@ test('signing out ends the session on the phone and on the server', async ({
   await expect
     .poll(async () => (await seller.send('GET', '/api/account')).status)
     .toBe(401);
-  await page.reload();
+  await phoneOf(page).relaunch();
   await expect(page.getByLabel('Phone number')).toBeVisible();
 });
 

@@ -24,6 +24,8 @@ export const linkListeners = new Set<(url: string) => void>();
 
 export const phone = {
   log,
+  /** Reads and writes under way. */
+  storageCalls: 0,
   get: (feature: Feature): Permission =>
     (localStorage.getItem(`phone.${feature}`) as Permission | null) ??
     'unasked',

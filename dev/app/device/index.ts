@@ -1,9 +1,9 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../../../src/shared/device';
 import { phone } from './controls';
 import { documents, download, files, photos } from './files';
 import { push } from './push';
 import { links, share } from './sharing';
+import { storage } from './storage';
 
 const TOKEN_KEY = 'phone.keychain';
 
@@ -14,7 +14,7 @@ export const browserDevice: Device = {
   photos,
   push,
   share,
-  storage: createAsyncStorage('rumfa'),
+  storage,
   keychain: {
     read: async () => localStorage.getItem(TOKEN_KEY),
     write: async token => localStorage.setItem(TOKEN_KEY, token),

@@ -10,6 +10,11 @@ export function phoneOf(page: Page) {
       page.evaluate(name => window.phone.set(name, 'granted'), feature),
     openLink: (url: string) =>
       page.evaluate(link => window.phone.openLink(link), url),
+    /** Closes the app once it has finished saving, and opens it again. */
+    async relaunch() {
+      await page.waitForFunction(() => window.phone.storageCalls === 0);
+      await page.reload();
+    },
     log: (): Promise<PhoneLog> => page.evaluate(() => window.phone.log),
     notification: (text: string | RegExp) =>
       page
