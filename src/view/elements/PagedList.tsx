@@ -73,6 +73,7 @@ export function PagedList<Row>({
   return (
     <FlatList
       data={rows}
+      tabIndex={0}
       initialNumToRender={6}
       maxToRenderPerBatch={6}
       windowSize={7}

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingHorizontal: 10,
     paddingVertical: space.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.control,
   },
   dot: { width: 6, height: 6, borderRadius: radii.pill },
 });

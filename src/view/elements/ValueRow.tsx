@@ -6,23 +6,26 @@ import { Text } from './Text';
 /** A label facing its value: text, or an element such as an amount or a pill. */
 export function ValueRow({
   label,
+  typedLabel,
   value,
 }: {
   label: string;
+  typedLabel?: boolean;
   value: ReactNode;
 }): ReactElement {
+  const isText = typeof value !== 'object';
   return (
-    <View style={styles.row}>
-      <Text variant="support" style={styles.label}>
+    <View style={[styles.row, isText && styles.fromFirstLine]}>
+      <Text variant="support" typed={typedLabel} style={styles.label}>
         {label}
       </Text>
       <View style={styles.value}>
-        {typeof value === 'object' ? (
-          value
-        ) : (
+        {isText ? (
           <Text typed weight="Medium" style={styles.text}>
             {value}
           </Text>
+        ) : (
+          value
         )}
       </View>
     </View>
@@ -31,7 +34,14 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  label: { maxWidth: '55%' },
-  value: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  text: { flexShrink: 1, textAlign: 'right' },
+  fromFirstLine: { alignItems: 'flex-start' },
+  label: { maxWidth: '55%', flexShrink: 1, minWidth: 0 },
+  // Wide enough for the largest amount.
+  value: {
+    flex: 1,
+    minWidth: 120,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+  },
+  text: { flexShrink: 1, minWidth: 0, textAlign: 'right' },
 });

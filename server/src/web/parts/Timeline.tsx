@@ -14,6 +14,11 @@ const setbackIcons: Partial<Record<OrderStatus, IconName>> = {
   expired: 'close',
 };
 
+/** An entry that moves the order no further, such as a wrong payment, gets no tick. */
+function iconOf(status: OrderStatus, before?: OrderStatus): IconName {
+  return setbackIcons[status] ?? (status === before ? 'info' : 'check');
+}
+
 export function Timeline({
   order,
 }: {
@@ -29,7 +34,7 @@ export function Timeline({
           }
         >
           <span class="marker">
-            <Icon name={setbackIcons[status] ?? 'check'} />
+            <Icon name={iconOf(status, order.timeline[index - 1]?.status)} />
           </span>
           <b>{title}</b>
           {note && <p class="written">{note}</p>}

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: {
     flexDirection: 'row',
@@ -22,6 +22,15 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  /** A price field beside a count, or above it where the largest price would not fit. */
+  priceAndCount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: space.md,
+  },
+  price: { flex: 2, minWidth: 182 },
+  count: { flex: 1, minWidth: 96 },
   stack: { gap: space.md },
   /** Keeps content readable on a tablet. */
   column,

@@ -4,6 +4,6 @@ import { ValueRow } from '../ValueRow';
 
 export function Facts({ rows }: { rows: Fact[] }): ReactElement[] {
   return rows.map(([label, value], position) => (
-    <ValueRow key={position} label={label} value={value} />
+    <ValueRow key={position} typedLabel label={label} value={value} />
   ));
 }

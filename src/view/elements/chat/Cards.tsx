@@ -42,13 +42,13 @@ export function ItemCard({
   const navigation = useNavigation();
   return (
     <Frame
-      picture={<Thumbnail uri={item.photoUrl} size={48} />}
+      picture={<Thumbnail uri={item.photoUrl} size={42} />}
       onPress={() => navigation.navigate('Shop', { handle, itemId: item.id })}
     >
       <Text variant="support" color="ink" typed numberOfLines={2}>
         {item.name}
       </Text>
-      <Amount kobo={item.priceKobo} />
+      <Amount kobo={item.priceKobo} variant="support" color="ink" />
     </Frame>
   );
 }

@@ -27,12 +27,16 @@ export interface FieldFrameProps {
 
 export function FieldFrame({
   label,
+  typedLabel,
   hint,
   problem,
   onDark,
   style,
   children,
-}: FieldFrameProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps & {
+  typedLabel?: boolean;
+  children: ReactNode;
+}): ReactElement {
   const quiet = onDark ? 'muted' : 'grey';
   useEffect(() => {
     // iOS has no live regions.
@@ -43,7 +47,7 @@ export function FieldFrame({
   return (
     <View style={[styles.field, style]}>
       {label !== undefined && (
-        <Text variant="label" color={quiet}>
+        <Text variant="label" typed={typedLabel} color={quiet}>
           {label}
         </Text>
       )}

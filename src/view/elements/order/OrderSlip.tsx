@@ -20,6 +20,9 @@ import { Amount, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ProtectedMark, StatusPill } from './StatusPill';
 
+/** From here a long status goes under the total on a narrow phone. */
+const LARGE_TOTAL_KOBO = 1_000_000_00;
+
 /** The one thing to know next about an order, such as when it is due. */
 export interface OrderHint {
   icon: IconName;
@@ -65,6 +68,7 @@ export function OrderSlip({
   onPress,
 }: OrderSlipProps): ReactElement {
   const { lines } = order;
+  const isLarge = order.totalKobo >= LARGE_TOTAL_KOBO;
   return (
     <Touchable onPress={onPress} style={styles.card}>
       <View style={[styles.strip, layout.facing, styles.head]}>
@@ -91,8 +95,8 @@ export function OrderSlip({
             )}
           </View>
         </View>
-        <View style={layout.row}>
-          <View style={styles.worth}>
+        <View style={layout.wrap}>
+          <View style={[styles.worth, isLarge && styles.largeWorth]}>
             <Amount
               kobo={order.totalKobo}
               variant="cardTitle"
@@ -149,5 +153,6 @@ const styles = StyleSheet.create({
   head: { backgroundColor: colors.inset, borderBottomWidth: 1 },
   hint: { borderTopWidth: 1 },
   worth: { ...layout.wrap, flex: 1, rowGap: 0 },
+  largeWorth: { minWidth: 128 },
   body: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: 10 },
 });

@@ -21,7 +21,7 @@ export function OnlineSubmit<Values extends FieldValues, Output>({
         <FormProblem form={form} />
       ) : (
         <Text variant="caption" color="amber" role="alert" centered>
-          Not saved yet. This needs a connection.
+          Connect to save changes
         </Text>
       )}
       <Button

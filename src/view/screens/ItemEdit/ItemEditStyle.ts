@@ -3,8 +3,6 @@ import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
   pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  price: { flex: 3 },
-  stock: { flex: 2 },
   besideField: { marginTop: space.xxl },
   extras: {
     flexDirection: 'row',

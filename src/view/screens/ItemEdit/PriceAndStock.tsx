@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { stockInWords } from '../../../shared/catalogue';
-import { MoneyField, NumberField } from '../../elements';
-import { styles } from './ItemEditStyle';
+import { MoneyField, NumberField, layout } from '../../elements';
 import type { ItemForm } from './itemForm';
 
 interface PriceAndStockProps {
@@ -25,13 +24,13 @@ export function PriceAndStock({
   const typed = useWatch({ control, name: `${path}stock` });
   const differs = typeof stockNow === 'number' && stockNow !== typed;
   return (
-    <View style={styles.pair}>
+    <View style={layout.priceAndCount}>
       <MoneyField
         control={control}
         name={`${path}priceKobo`}
         label="Price"
         aria-label={spoken('Price')}
-        style={styles.price}
+        style={layout.price}
       />
       <NumberField
         control={control}
@@ -39,7 +38,7 @@ export function PriceAndStock({
         label="Stock"
         aria-label={spoken('Stock')}
         hint={differs ? `${stockInWords(stockNow)} now` : undefined}
-        style={styles.stock}
+        style={layout.count}
       />
     </View>
   );

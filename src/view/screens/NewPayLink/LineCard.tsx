@@ -19,7 +19,6 @@ import {
 import { itemTypes } from '../ItemEdit/itemTypes';
 import type { DraftForm } from './draft';
 import { LineNote } from './LineNote';
-import { styles } from './NewPayLinkStyle';
 
 interface LineCardProps {
   form: DraftForm;
@@ -92,8 +91,8 @@ export function LineCard({
             />
           </>
         )}
-        <View style={styles.pair}>
-          <View style={styles.price}>
+        <View style={layout.priceAndCount}>
+          <View style={layout.price}>
             <MoneyField
               control={control}
               name={`${line}.unitKobo`}
@@ -101,7 +100,7 @@ export function LineCard({
               selectTextOnFocus
             />
           </View>
-          <View style={layout.fill}>
+          <View style={layout.count}>
             <NumberField
               control={control}
               name={`${line}.qty`}

@@ -2,8 +2,6 @@ import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  price: { flex: 2 },
   ready: { alignItems: 'center', gap: space.sm, paddingVertical: space.md },
   address: {
     padding: space.md,

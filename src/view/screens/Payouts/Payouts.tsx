@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@rumfa/contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useKept } from '../../../shared/redux/keptQueries';
 import { useRows } from '../../../shared/services/paging';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../../../shared/services/payoutService';
 import { EmptyNotice, PagedList, Screen } from '../../elements';
 import { PayoutCard } from './PayoutCard';
+import { styles } from './PayoutsStyle';
 import { Standing } from './Standing';
 
 // No event tells of a change in why a payout is waiting.
@@ -25,7 +27,12 @@ export function PayoutsScreen(): ReactElement {
       <PagedList
         rows={useRows(query.data)}
         query={query}
-        renderItem={({ item }) => <PayoutCard payout={item} />}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <View style={styles.column}>
+            <PayoutCard payout={item} />
+          </View>
+        )}
         ListHeaderComponent={first && <Standing page={first} />}
         empty={
           <EmptyNotice

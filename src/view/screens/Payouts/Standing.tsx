@@ -39,32 +39,34 @@ export function Standing({ page }: { page: PayoutsPage }): ReactElement {
           </Text>
         </Hero>
       </View>
-      {page.notes.map(note => (
-        <Notice key={note.detail} {...note} />
-      ))}
-      {pausedUntil && (
-        <Notice
-          tone="waiting"
-          title="Payouts are paused"
-          detail={`Your payout account was changed, so for your safety they wait until ${formatDateAndTime(
-            pausedUntil,
-          )}.`}
-        />
-      )}
-      <MenuGroup label="Paid into">
-        <MenuEntry
-          typed
-          icon="bank"
-          title={store.accountName}
-          detail={`${store.bankName}\n${store.accountNumber}`}
-          onPress={() => navigation.navigate('PayoutAccount')}
-        />
-      </MenuGroup>
-      {page.data.length > 0 && (
-        <Text variant="label" role="heading" style={styles.historyLabel}>
-          History
-        </Text>
-      )}
+      <View style={[layout.stack, styles.column]}>
+        {page.notes.map(note => (
+          <Notice key={note.detail} {...note} />
+        ))}
+        {pausedUntil && (
+          <Notice
+            tone="waiting"
+            title="Payouts are paused"
+            detail={`Your payout account was changed, so for your safety they wait until ${formatDateAndTime(
+              pausedUntil,
+            )}.`}
+          />
+        )}
+        <MenuGroup label="Paid into">
+          <MenuEntry
+            typed
+            icon="bank"
+            title={store.accountName}
+            detail={`${store.bankName}\n${store.accountNumber}`}
+            onPress={() => navigation.navigate('PayoutAccount')}
+          />
+        </MenuGroup>
+        {page.data.length > 0 && (
+          <Text variant="label" role="heading" style={styles.historyLabel}>
+            History
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function OptionField({
     };
   });
   return (
-    <FieldFrame label={label} problem={fieldState.error?.message}>
+    <FieldFrame typedLabel label={label} problem={fieldState.error?.message}>
       <Chips
         typed
         label={label}

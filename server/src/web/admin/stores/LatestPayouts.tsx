@@ -25,7 +25,8 @@ export function LatestPayouts({ payouts }: { payouts: Payout[] }): VNode {
             <p class="typed">The seller reads: {payout.note}</p>
             <p class="spread quiet">
               <span>
-                {countOf(payout.orderRefs.length, 'order')} ·{' '}
+                {payout.orderRefs.length > 0 &&
+                  `${countOf(payout.orderRefs.length, 'order')} · `}
                 {stampOf(payout.sentAt ?? payout.createdAt)}
               </span>
               <span>{payout.providerRef}</span>
