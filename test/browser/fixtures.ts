@@ -86,6 +86,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 /** Fails on any WCAG 2.2 A or AA violation that axe finds on the page. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // No page has frames, so axe need not open a second tab to finish in.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   const found = violations.flatMap(({ id, nodes }) =>

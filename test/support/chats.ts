@@ -13,10 +13,11 @@ export async function chatWith(
   const path = `/api/conversations/${id}`;
   return {
     id: id as string,
-    buyerSays: (body: string) =>
+    buyerSays: (body: string, itemId?: string) =>
       anyone.post(`/api/chats/${chatToken}/messages`, {
         id: randomUUID(),
         body,
+        itemId,
       }),
     sellerSays: (body: string) =>
       seller.post(`${path}/messages`, { id: randomUUID(), body }),
