@@ -41,9 +41,9 @@ export type StackParams = {
 
   FindShop: undefined;
   Shop: { handle: string; itemId?: string };
-  Cart: { handle: string };
+  ShopCart: { handle: string };
   Checkout: { handle: string; buyNow?: true };
-  MyOrders: undefined;
+  Purchases: undefined;
   Purchase: { buyerToken: string };
   BuyerChat: { handle: string; buyerToken?: string; itemId?: string };
 };

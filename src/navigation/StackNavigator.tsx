@@ -7,7 +7,7 @@ import { selectStage } from '../shared/redux/slices/session';
 import { layout } from '../view/elements';
 import { AlertsScreen } from '../view/screens/Alerts';
 import { BuyerChatScreen } from '../view/screens/BuyerChat';
-import { CartScreen } from '../view/screens/Cart';
+import { ShopCartScreen } from '../view/screens/ShopCart';
 import { CatalogueFeedScreen } from '../view/screens/CatalogueFeed';
 import { ChatThreadScreen } from '../view/screens/ChatThread';
 import { CheckoutScreen } from '../view/screens/Checkout';
@@ -17,7 +17,7 @@ import { EditStoreScreen } from '../view/screens/EditStore';
 import { FindShopScreen } from '../view/screens/FindShop';
 import { GoogleProfileScreen } from '../view/screens/GoogleProfile';
 import { ItemEditScreen } from '../view/screens/ItemEdit';
-import { MyOrdersScreen } from '../view/screens/MyOrders';
+import { PurchasesScreen } from '../view/screens/Purchases';
 import { NewPayLinkScreen } from '../view/screens/NewPayLink';
 import { OpeningHoursScreen } from '../view/screens/OpeningHours';
 import { OrderDetailScreen } from '../view/screens/OrderDetail';
@@ -76,9 +76,9 @@ const buyerScreens = (
   <>
     <Stack.Screen name="FindShop" getComponent={() => FindShopScreen} />
     <Stack.Screen name="Shop" getComponent={() => ShopScreen} />
-    <Stack.Screen name="Cart" getComponent={() => CartScreen} />
+    <Stack.Screen name="ShopCart" getComponent={() => ShopCartScreen} />
     <Stack.Screen name="Checkout" getComponent={() => CheckoutScreen} />
-    <Stack.Screen name="MyOrders" getComponent={() => MyOrdersScreen} />
+    <Stack.Screen name="Purchases" getComponent={() => PurchasesScreen} />
     <Stack.Screen name="Purchase" getComponent={() => PurchaseScreen} />
     <Stack.Screen name="BuyerChat" getComponent={() => BuyerChatScreen} />
   </>

@@ -54,7 +54,7 @@ export const buyerScreens: Record<string, Screen> = {
       photo: tapping('Enlarge photo 1', '1 of 2'),
     },
   },
-  Cart: {
+  ShopCart: {
     open: cart,
     shows: 'Check out',
     views: { empty: tapping(/^Remove/, 'Your cart is empty') },
@@ -67,7 +67,7 @@ export const buyerScreens: Record<string, Screen> = {
       booking: inTurn(item('service'), tapping('Buy now', 'Date (optional)')),
     },
   },
-  MyOrders: {
+  Purchases: {
     open: inTurn(shop, tapping('My orders')),
     shows: 'No orders on this phone',
     views: {

@@ -55,7 +55,7 @@ function useShowOrder(): (buyerToken: string) => void {
       };
       const kept = state.routes.filter(
         ({ key, name }) =>
-          name !== 'Cart' && name !== 'Checkout' && key !== order.key,
+          name !== 'ShopCart' && name !== 'Checkout' && key !== order.key,
       );
       return CommonActions.reset({
         ...state,

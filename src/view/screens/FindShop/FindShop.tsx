@@ -49,7 +49,7 @@ export function FindShopScreen({
               ? `${countOf(orders, 'order')} on this phone`
               : 'Follow an order, or find one'
           }
-          onPress={() => navigation.navigate('MyOrders')}
+          onPress={() => navigation.navigate('Purchases')}
         />
       </MenuGroup>
       <RecentShops />

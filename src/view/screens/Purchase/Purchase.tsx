@@ -102,7 +102,7 @@ export function PurchaseScreen({
             'The link may be cut short. Find the order with your phone number instead.',
           action: {
             label: 'My orders',
-            onPress: () => navigation.popTo('MyOrders'),
+            onPress: () => navigation.popTo('Purchases'),
           },
         }}
       />

@@ -26,7 +26,7 @@ export function CartBar({ handle }: { handle: string }): ReactElement | null {
           aria-label={`View cart, ${countOf(units, 'item')}, ${formatNaira(
             totalKobo,
           )}`}
-          onPress={() => navigation.navigate('Cart', { handle })}
+          onPress={() => navigation.navigate('ShopCart', { handle })}
           style={[layout.row, styles.cartBar]}
         >
           <View style={styles.units}>

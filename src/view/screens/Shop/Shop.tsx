@@ -60,7 +60,7 @@ function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactElement {
           <IconButton
             icon="receipt"
             label="My orders"
-            onPress={() => navigation.push('MyOrders')}
+            onPress={() => navigation.push('Purchases')}
           />
           <IconButton
             icon="chat"

@@ -13,10 +13,10 @@ import {
 } from '../../elements/buyer';
 import { CartRow } from './CartRow';
 
-export function CartScreen({
+export function ShopCartScreen({
   navigation,
   route,
-}: ScreenProps<'Cart'>): ReactElement {
+}: ScreenProps<'ShopCart'>): ReactElement {
   const { handle } = route.params;
   const dispatch = useAppDispatch();
   const online = useOnline();

@@ -12,7 +12,7 @@ import {
 import { FindOrderSheet } from './FindOrderSheet';
 import { MyOrderRow } from './MyOrderRow';
 
-export function MyOrdersScreen(): ReactElement {
+export function PurchasesScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const orders = useAppSelector(selectMyOrders);
   const [finding, setFinding] = useState(false);

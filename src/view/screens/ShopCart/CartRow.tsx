@@ -18,7 +18,7 @@ import {
   layout,
 } from '../../elements';
 import { LineProblem } from '../../elements/buyer';
-import { styles } from './CartStyle';
+import { styles } from './ShopCartStyle';
 
 interface CartRowProps {
   line: OrderLine;

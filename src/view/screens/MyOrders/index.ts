@@ -1,1 +1,0 @@
-export { MyOrdersScreen } from './MyOrders';

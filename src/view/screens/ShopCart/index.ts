@@ -1,0 +1,1 @@
+export { ShopCartScreen } from './ShopCart';
