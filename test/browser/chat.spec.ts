@@ -117,10 +117,10 @@ test("an item and a pay link sent from an order's chat reach a buyer who was awa
     await app.getByLabel('Price for one').fill('800');
     await button(app, 'Send in chat').click();
     await expectThread(app, ['Silk Scarf₦5,000.00', /₦800.00.*Pay link/]);
-    await expect(widgetBodies(buyer)).toHaveCount(0);
+    await expect(buyer.locator('.bubble')).toHaveCount(0);
   });
-  await expect(widgetBodies(buyer)).toHaveText([
-    'Silk Scarf',
+  await expect(buyer.locator('.bubble')).toHaveText([
+    /^SellerSilk Scarf ₦5,000.00/,
     /₦800.00 for Gift wrap/,
   ]);
   await expectAccessible(app);
