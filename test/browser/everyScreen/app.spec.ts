@@ -9,11 +9,7 @@ import { attempt, inspect, see, test as base } from './tour';
 
 const WIDTHS = [320, 390, 768];
 const OFFLINE = 'Offline — changes will sync';
-const groups = {
-  selling: sellerScreens,
-  account: accountScreens,
-  buying: buyerScreens,
-};
+const screens = { ...sellerScreens, ...accountScreens, ...buyerScreens };
 
 async function resetPhone(token?: string) {
   localStorage.clear();
@@ -48,7 +44,7 @@ const test = base.extend<{ tour: AppTour }>({
 
 // With a mouse, a wide window would show the app in a phone-sized frame.
 test.use({ hasTouch: true });
-test.describe.configure({ timeout: 600_000 });
+test.describe.configure({ timeout: 300_000 });
 
 const skeletons = (page: Page) =>
   page.getByRole('progressbar', { name: 'Loading', exact: true });
@@ -114,21 +110,17 @@ test('the tour has every screen of the app', () => {
       ).matchAll(/\sname="(\w+)"/g),
     ].map(([, name]) => name),
   );
-  expect(Object.values(groups).flatMap(Object.keys).sort()).toEqual(
-    registered.sort(),
-  );
+  expect(Object.keys(screens).sort()).toEqual(registered.sort());
 });
 
-for (const [group, screens] of Object.entries(groups)) {
-  test(`the ${group} screens fit and are accessible in every state`, async ({
+for (const [name, screen] of Object.entries(screens)) {
+  test(`the ${name} screen fits and is accessible in every state`, async ({
     tour,
   }) => {
-    for (const [name, screen] of Object.entries(screens)) {
-      for (const visit of [visitFilled, visitEmpty, visitUnanswered]) {
-        await attempt(name, () => visit(tour, `app ${name}`, screen));
-        await tour.page.unrouteAll({ behavior: 'ignoreErrors' });
-        await tour.page.context().setOffline(false);
-      }
+    for (const visit of [visitFilled, visitEmpty, visitUnanswered]) {
+      await attempt(name, () => visit(tour, `app ${name}`, screen));
+      await tour.page.unrouteAll({ behavior: 'ignoreErrors' });
+      await tour.page.context().setOffline(false);
     }
   });
 }
