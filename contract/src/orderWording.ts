@@ -1,5 +1,6 @@
 import type { IconName } from './icons';
 import type {
+  Escrow,
   Fulfilment,
   OrderLine,
   OrderStatus,
@@ -57,12 +58,27 @@ export const lineIcons: Record<OrderLine['kind'], IconName> = {
   delivery: 'truck',
 };
 
+/** Nobody reads "Refunded" until the money has gone back. */
 export function statusLabel(
-  order: Pick<SharedOrder, 'status' | 'fulfilment'>,
+  order: Pick<SharedOrder, 'status' | 'fulfilment' | 'refundUnderWay'>,
 ): string {
+  if (order.refundUnderWay) {
+    return 'Refund started';
+  }
   return order.status === 'shipped'
     ? fulfilmentWords[order.fulfilment].done
     : statusLooks[order.status].label;
+}
+
+export function escrowLabel(order: SharedOrder): string {
+  const labels: Record<Escrow, string> = {
+    none:
+      order.status === 'awaiting_payment' ? 'Held once paid' : 'Nothing held',
+    held: 'Held',
+    released: 'Released',
+    refunded: statusLabel(order),
+  };
+  return order.protected ? labels[order.escrow] : 'Not protected';
 }
 
 export const HOW_PROTECTION_WORKS =

@@ -76,6 +76,8 @@ export const sharedOrderSchema = z.object({
   escrow: escrowSchema,
   protected: z.boolean(),
   flagged: z.boolean(),
+  /** The status is `refunded`, but the buyer has not had it all back yet. */
+  refundUnderWay: z.boolean().optional(),
   method: paymentMethodSchema,
   fulfilment: fulfilmentSchema,
   buyerName: z.string(),

@@ -24,17 +24,6 @@ export const purchaseWords = {
   },
 };
 
-/** A buyer reads "Refunded" only once the money is known to have gone back. */
-export function purchaseStatusLabel(
-  purchase: Pick<Purchase, 'status' | 'fulfilment'> &
-    Partial<Pick<Purchase, 'refunds'>>,
-): string {
-  const returned = purchase.refunds?.every(one => one.status === 'refunded');
-  return purchase.status === 'refunded' && !returned
-    ? 'Refund started'
-    : statusLabel(purchase);
-}
-
 const statusIcons: Record<OrderStatus, IconName> = {
   awaiting_payment: 'clock',
   paid: 'check',
@@ -117,6 +106,6 @@ export function receiptFacts(purchase: Purchase, paidAt: string): Fact[] {
     ['Order', purchase.ref],
     ['Seller', `${name}, ${city}`],
     ['Paid on', `${formatDate(paidAt)}, ${formatTime(paidAt)}`],
-    ['Status', purchaseStatusLabel(purchase)],
+    ['Status', statusLabel(purchase)],
   ];
 }

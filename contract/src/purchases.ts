@@ -54,6 +54,7 @@ export const purchaseSummarySchema = sharedOrderSchema
   .pick({
     ref: true,
     status: true,
+    refundUnderWay: true,
     fulfilment: true,
     totalKobo: true,
     createdAt: true,

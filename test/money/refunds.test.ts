@@ -1,4 +1,6 @@
+import { escrowLabel, statusLabel } from '@rumfa/contract';
 import { describe, expect, test } from 'vitest';
+import { searchOrders } from '../../server/src/features/desk';
 import { decideOrder } from '../../server/src/features/orders';
 import {
   recordRefundByHand,
@@ -27,9 +29,18 @@ async function paidOutSale() {
 }
 
 describe('refunds', () => {
-  test('the buyer reads "refunded" only once the processor says so', async () => {
+  test('every side reads "refunded" only once the processor says so', async () => {
     paystack.behaviour.refunds = 'pending';
     const { stall, order, status } = await refundedSale();
+    const labels = async () =>
+      [
+        await stall.buyerView(order),
+        await stall.view(order),
+        ...(await stall.get('/api/orders')).data,
+        ...(await searchOrders(server.ctx, { q: order.ref, limit: 1 })).data,
+      ].map(statusLabel);
+    expect(await labels()).toEqual(Array(4).fill('Refund started'));
+    expect(escrowLabel(await stall.view(order))).toBe('Refund started');
     expect(await stall.buyerView(order)).toMatchObject({
       escrow: 'refunded',
       money: { title: '₦5,000.00 is on its way back to you' },
@@ -43,6 +54,7 @@ describe('refunds', () => {
     await server.advance(6 * HOURS);
 
     expect(await status()).toBe('refunded');
+    expect(await labels()).toEqual(Array(4).fill('Refunded'));
   });
 
   test('a refund that fails reads as delayed, pays no seller, and staff send it again', async () => {

@@ -90,9 +90,16 @@ test('each option has its own price, claims and count', async () => {
     optionLabel: 'Size',
     options: [small, large],
   });
-  expect((await buy(stall)).body.error.message).toBe(
-    'Choose the size for Silk Scarf',
-  );
+  expect(await buy(stall)).toMatchObject({
+    status: 400,
+    body: {
+      error: {
+        code: 'invalid',
+        field: 'lines.0.optionId',
+        message: 'Choose the size for Silk Scarf',
+      },
+    },
+  });
 
   const order = (
     await buy(stall, { optionId: large.id, qty: 2, note: 'Waist 32' })

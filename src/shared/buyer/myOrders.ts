@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
-  buyerRefundSchema,
   orderLineSchema,
   purchaseSummarySchema,
   type Purchase,
@@ -14,7 +13,6 @@ export const myOrderSchema = purchaseSummarySchema.extend({
   handle: z.string().optional(),
   lines: z.array(orderLineSchema).optional(),
   protected: z.boolean().optional(),
-  refunds: z.array(buyerRefundSchema).optional(),
   /** What the order waits for the buyer to do. */
   task: z.enum(['pay', 'confirm', 'collectRefund']).nullish(),
 });

@@ -87,9 +87,9 @@ export function checkOrder(
   if (priced.changes.length > 0) {
     refuseChanged(priced);
   }
-  for (const [position, { problem }] of priced.lines.entries()) {
-    if (problem) {
-      throw conflict('out_of_stock', problem, `lines.${position}.qty`);
+  for (const { refusal } of priced.lines) {
+    if (refusal) {
+      throw refusal;
     }
   }
   if (priced.fulfilment === 'delivery') {

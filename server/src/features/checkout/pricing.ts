@@ -8,10 +8,11 @@ import {
 } from '@rumfa/contract';
 import type { Context } from '../../context';
 import type { LineSnapshot } from '../../db/tables/orders';
+import { conflict, invalid, type Refusal } from '../../http/refusal';
 import { findItems, type ItemRecord } from '../catalogue';
 import { presentLine } from '../orders';
 import { paymentMethodsOf } from '../payments';
-import { findShortages, needsOf, sameUnit } from '../stock';
+import { findShortages, needsOf, sameUnit, type Shortage } from '../stock';
 import { getStorefront } from '../stores';
 import {
   missingChoice,
@@ -31,7 +32,23 @@ export interface Basket {
 }
 
 export interface PricedBasket extends Omit<Quote, 'lines'> {
-  lines: (LineSnapshot & { problem: string | null })[];
+  lines: (LineSnapshot & { refusal: Refusal | null })[];
+}
+
+function refusalOf(
+  line: LineSnapshot,
+  field: string,
+  item: ItemRecord | undefined,
+  shortages: Shortage[],
+): Refusal | null {
+  const choice = missingChoice(item, line.optionId);
+  if (choice) {
+    return invalid(choice, `${field}.optionId`);
+  }
+  const shortage = shortages.find(one => sameUnit(one, line));
+  return shortage
+    ? conflict('out_of_stock', shortage.message, `${field}.qty`)
+    : null;
 }
 
 function withDelivery(
@@ -81,12 +98,9 @@ export async function priceBasket(
   const delivered = withDelivery(basket, goods);
   return {
     ...delivered,
-    lines: delivered.lines.map(line => ({
+    lines: delivered.lines.map((line, position) => ({
       ...line,
-      problem:
-        missingChoice(itemOf(line), line.optionId) ??
-        shortages.find(shortage => sameUnit(shortage, line))?.message ??
-        null,
+      refusal: refusalOf(line, `lines.${position}`, itemOf(line), shortages),
     })),
     totalKobo: totalOf(delivered.lines),
     daysToShip: Math.max(1, ...days),
@@ -103,7 +117,7 @@ export async function quoteBasket(
     ...priced,
     lines: priced.lines.map(line => ({
       ...presentLine(ctx, line),
-      problem: line.problem,
+      problem: line.refusal?.message ?? null,
     })),
   };
 }

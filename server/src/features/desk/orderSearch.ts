@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { pageOf, seqBefore } from '../../db/paging';
+import { refundUnderWay } from '../orders';
 import { getStoreCard, searchStores, type StoreCard } from './storeSearch';
 
 // A payment's reference at the processor is its order's, and eight more.
@@ -24,6 +25,7 @@ const shown = [
 
 export interface FoundOrder extends Pick<Order, (typeof shown)[number]> {
   storeName: string;
+  refundUnderWay: boolean;
   createdAt: Date;
 }
 
@@ -57,7 +59,7 @@ async function ordersWith(
 ): Promise<Page<FoundOrder>> {
   const rows = await ctx.db
     .selectFrom('orders')
-    .select([...shown, 'seq', 'createdAt'])
+    .select([...shown, 'seq', 'createdAt', refundUnderWay])
     .select(
       sql<string>`(select name from stores where id = store_id)`.as(
         'storeName',

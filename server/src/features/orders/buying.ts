@@ -19,7 +19,7 @@ import { getStore } from '../stores';
 import { findOrder } from '../timeline';
 import { cancelUnpaid, catchUp, withOrder } from './actions';
 import { moveOrder } from './moveOrder';
-import { readOrder } from './reading';
+import { readOrder, refundUnderWay } from './reading';
 import { saveOrder } from './saving';
 import { obstacleToPaying } from './stateTable';
 import { buyerView } from './views';
@@ -110,7 +110,7 @@ export async function findPurchases(
     .selectFrom('orders')
     .innerJoin('stores', 'stores.id', 'orders.storeId')
     .select(['ref', 'status', 'fulfilment', 'totalKobo', 'buyerToken'])
-    .select(['orders.createdAt', 'stores.name as storeName'])
+    .select(['orders.createdAt', 'stores.name as storeName', refundUnderWay])
     .where(
       contact.phone ? 'buyerPhone' : 'buyerEmail',
       '=',

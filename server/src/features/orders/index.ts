@@ -17,6 +17,7 @@ export {
 } from './buying';
 export { hearOfChargeback } from './chargebacks';
 export { moveOrder } from './moveOrder';
+export { refundUnderWay } from './reading';
 export { closePayLink, receivePayment } from './receiving';
 export { saveOrder } from './saving';
 export { orderRoute, ownOrder } from './sellerRoutes';

@@ -113,7 +113,7 @@ function refunded(order: OrderRow, actor: Actor): News {
   const total = formatNaira(order.totalKobo);
   const seller: SellerAlert = {
     kind: 'order',
-    title: `Order ${order.ref} was refunded`,
+    title: `Order ${order.ref} has ended in a refund`,
     body: refundReasonOf(actor),
   };
   if (actor === 'processor') {

@@ -24,6 +24,7 @@ export interface ShareStanding
 /** An order with all that either side's view of it needs. */
 export interface FullOrder extends OrderRow {
   seq: number;
+  refundUnderWay: boolean;
   store: Payee & {
     handle: string;
     city: string;
@@ -40,8 +41,14 @@ export interface FullOrder extends OrderRow {
   clashes: Order['clashes'];
 }
 
+/** A column for any list of `orders`. Only a refunded one costs a look-up. */
+export const refundUnderWay = sql<boolean>`(orders.status = 'refunded' and (
+  select bool_or(received_kobo > returned_kobo) from payments
+  where order_id = orders.id and payments.status = 'success'
+) is true)`.as('refundUnderWay');
+
 const PARTS = sql`
-  stores.name as store_name,
+  stores.name as store_name, ${refundUnderWay},
   json_build_object(
     'handle', handle, 'city', city, 'logoPhotoId', logo_photo_id,
     'pickupAddress', pickup_address, 'suspended', suspended_at is not null,

@@ -75,6 +75,7 @@ function sharedView(
     escrow: order.escrow,
     protected: order.protected,
     flagged: order.flagged,
+    refundUnderWay: order.refundUnderWay,
     method: order.method,
     fulfilment: order.fulfilment,
     buyerName: order.buyerName,

@@ -3,6 +3,7 @@ import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import { pageOf, seqBefore } from '../../db/paging';
 import type { Database } from '../../db/tables';
+import { refundUnderWay } from '../orders';
 
 // The buyer's token is never read here: with it, a seller could confirm receipt.
 const COLUMNS = [
@@ -28,6 +29,7 @@ export type ExportedOrder = Pick<
   Selectable<Database['orders']>,
   (typeof COLUMNS)[number]
 > & {
+  refundUnderWay: boolean;
   bought: string | null;
 };
 
@@ -46,7 +48,7 @@ export async function listExportedOrders(
 ): Promise<Page<ExportedOrder>> {
   const orders = await ctx.db
     .selectFrom('orders')
-    .select([...COLUMNS, bought.as('bought')])
+    .select([...COLUMNS, refundUnderWay, bought.as('bought')])
     .where('storeId', '=', storeId)
     .where('seq', '<', seqBefore(query))
     .orderBy('seq', 'desc')

@@ -1,2 +1,2 @@
 export { newClaims, releaseStock, renewClaims, takeStock } from './claims';
-export { findShortages, needsOf, sameUnit } from './shortages';
+export { findShortages, needsOf, sameUnit, type Shortage } from './shortages';

@@ -12,10 +12,10 @@ export function Pill({ tone, label }: { tone: Tone; label: string }): VNode {
 
 export function StatusPill({
   order,
-  label = statusLabel(order),
 }: {
-  order: Pick<SharedOrder, 'status' | 'fulfilment'>;
-  label?: string;
+  order: Pick<SharedOrder, 'status' | 'fulfilment' | 'refundUnderWay'>;
 }): VNode {
-  return <Pill tone={statusLooks[order.status].tone} label={label} />;
+  return (
+    <Pill tone={statusLooks[order.status].tone} label={statusLabel(order)} />
+  );
 }

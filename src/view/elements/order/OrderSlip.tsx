@@ -36,10 +36,9 @@ interface OrderSlipProps {
     SharedOrder,
     'ref' | 'status' | 'fulfilment' | 'totalKobo' | 'createdAt'
   > &
-    Partial<Pick<SharedOrder, 'lines' | 'protected'>>;
+    Partial<Pick<SharedOrder, 'lines' | 'protected' | 'refundUnderWay'>>;
   /** The other side: the buyer's name, or the store's. */
   name: string;
-  statusLabel?: string;
   hint?: OrderHint;
   onPress(): void;
 }
@@ -63,7 +62,6 @@ function HintStrip({ icon, label, tone }: OrderHint): ReactElement {
 export function OrderSlip({
   order,
   name,
-  statusLabel,
   hint,
   onPress,
 }: OrderSlipProps): ReactElement {
@@ -104,7 +102,7 @@ export function OrderSlip({
             />
             {order.protected && <ProtectedMark />}
           </View>
-          <StatusPill order={order} label={statusLabel} />
+          <StatusPill order={order} />
         </View>
       </View>
       {hint && <HintStrip {...hint} />}

@@ -13,14 +13,16 @@ import { Text } from '../Text';
 
 export function StatusPill({
   order,
-  label = statusLabel(order),
 }: {
-  order: Pick<SharedOrder, 'status' | 'fulfilment'>;
-  label?: string;
+  order: Pick<SharedOrder, 'status' | 'fulfilment' | 'refundUnderWay'>;
 }): ReactElement {
   return (
     <View>
-      <Pill dot label={label} tone={statusLooks[order.status].tone} />
+      <Pill
+        dot
+        label={statusLabel(order)}
+        tone={statusLooks[order.status].tone}
+      />
     </View>
   );
 }

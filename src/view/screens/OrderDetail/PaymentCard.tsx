@@ -1,27 +1,11 @@
 import {
+  escrowLabel,
   formatDateAndTime,
   methodLabels,
-  type Escrow,
   type Order,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { Pill, SectionPanel, ValueRow } from '../../elements';
-
-const escrowLabels: Record<Escrow, string> = {
-  none: 'Nothing held',
-  held: 'Held',
-  released: 'Released',
-  refunded: 'Refunded',
-};
-
-function escrowLabel(order: Order): string {
-  if (!order.protected) {
-    return 'Not protected';
-  }
-  return order.status === 'awaiting_payment'
-    ? 'Held once paid'
-    : escrowLabels[order.escrow];
-}
 
 export function PaymentCard({ order }: { order: Order }): ReactElement {
   const releasing = order.status === 'shipped' && order.escrow === 'held';

@@ -1,7 +1,6 @@
 import {
   isHeadlineRefund,
   purchaseIcon,
-  purchaseStatusLabel,
   tones,
   type BuyerRefund,
 } from '@rumfa/contract';
@@ -70,7 +69,7 @@ export function MoneyCard(props: OpensSheets): ReactElement {
           {detail}
         </Text>
         <View style={styles.status}>
-          <StatusPill order={purchase} label={purchaseStatusLabel(purchase)} />
+          <StatusPill order={purchase} />
         </View>
       </View>
       {purchase.refunds.map(refund => (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { purchaseStatusLabel } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import type { MyOrder } from '../../../shared/buyer';
 import { usePurchaseQuery } from '../../../shared/services/purchaseService';
@@ -27,7 +26,6 @@ export const MyOrderRow = memo(
       <OrderSlip
         order={order}
         name={storeName}
-        statusLabel={purchaseStatusLabel(order)}
         hint={task ? hints[task] : undefined}
         onPress={() => navigation.navigate('Purchase', { buyerToken })}
       />

@@ -1,4 +1,4 @@
-import { formatNaira, methodLabels, type Escrow } from '@rumfa/contract';
+import { escrowLabel, formatNaira, methodLabels } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { OrderFile } from '../../../features/desk';
 import { StatusPill } from '../../parts/Pill';
@@ -15,13 +15,6 @@ import { Listing } from './Listing';
 import { Parties } from './Parties';
 import { Payments } from './Payments';
 import { Postings } from './Postings';
-
-const escrowLabels: Record<Escrow, string> = {
-  none: 'None',
-  held: 'Held',
-  released: 'Released',
-  refunded: 'Refunded',
-};
 
 function Summary({ order }: OrderFile): VNode {
   const fellThrough = ['refunded', 'cancelled', 'expired'].includes(
@@ -42,7 +35,7 @@ function Summary({ order }: OrderFile): VNode {
       <Figures
         figures={{
           Total: formatNaira(order.totalKobo),
-          Escrow: escrowLabels[order.escrow],
+          Escrow: escrowLabel(order),
           'Seller’s share': formatNaira(
             fellThrough ? 0 : order.sellerShareKobo,
           ),

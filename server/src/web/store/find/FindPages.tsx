@@ -1,7 +1,6 @@
 import {
   formatDate,
   formatNaira,
-  purchaseStatusLabel,
   purchaseWords,
   type PurchaseSummary,
 } from '@rumfa/contract';
@@ -119,7 +118,7 @@ function FoundOrder({ order }: { order: PurchaseSummary }): VNode {
       <b>{order.storeName}</b>
       <span class="spread">
         <b class="amount">{formatNaira(order.totalKobo)}</b>
-        <StatusPill order={order} label={purchaseStatusLabel(order)} />
+        <StatusPill order={order} />
       </span>
     </a>
   );

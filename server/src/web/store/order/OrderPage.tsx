@@ -1,10 +1,5 @@
 import { createHash } from 'node:crypto';
-import {
-  purchaseFacts,
-  purchaseIcon,
-  purchaseStatusLabel,
-  type Purchase,
-} from '@rumfa/contract';
+import { purchaseFacts, purchaseIcon, type Purchase } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { DisputeSides } from '../../parts/DisputeSides';
@@ -44,7 +39,7 @@ function Progress(props: OrderProps & { form: Form }): VNode {
       <FormErrors form={form} beside={['method']} />
       <div class="card stack">
         <Headline icon={purchaseIcon(purchase)} {...money}>
-          <StatusPill order={purchase} label={purchaseStatusLabel(purchase)} />
+          <StatusPill order={purchase} />
         </Headline>
         <Refunds {...props} />
         <OrderActions {...props} />
