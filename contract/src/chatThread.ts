@@ -57,24 +57,6 @@ export function hasGap(thread: readonly Placed[]): boolean {
   return caughtUpTo(thread) !== (thread[thread.length - 1]?.position ?? 0);
 }
 
-/** Only Rumfa's addresses, such as a pay link, can be tapped. Others stay text. */
-export function splitOwnLinks(
-  body: string,
-  origin: string,
-): { text: string; isLink: boolean }[] {
-  const pieces: ReturnType<typeof splitOwnLinks> = [];
-  for (const [index, text] of body.split(/(https?:\/\/\S*[\w-])/).entries()) {
-    const isLink = index % 2 === 1 && text.startsWith(`${origin}/`);
-    const last = pieces[pieces.length - 1];
-    if (last && !last.isLink && !isLink) {
-      last.text += text;
-    } else if (text) {
-      pieces.push({ text, isLink });
-    }
-  }
-  return pieces;
-}
-
 /** An item that the seller sends has its name as the body, which the card repeats. */
 export function isOnlyCard(message: {
   author: string;

@@ -4,6 +4,7 @@ export * from './banks';
 export * from './cart';
 export * from './channels';
 export * from './chat';
+export * from './chatLinks';
 export * from './chatThread';
 export * from './checkout';
 export * from './contact';

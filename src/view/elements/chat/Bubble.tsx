@@ -3,16 +3,17 @@ import {
   colors,
   formatTime,
   isOnlyCard,
+  messageBlocks,
   type Message,
 } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Side } from '../../../shared/chat';
+import { useServices } from '../../../shared/context/ServicesContext';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { bubbleStyles as styles } from './bubbleStyles';
 import { ItemCard, LinkCard } from './Cards';
-import { useOwnLinks } from './useOwnLinks';
 
 const inks = {
   own: { body: 'white', time: 'tint' },
@@ -40,8 +41,10 @@ export const Bubble = memo(function MessageBubble({
   const look = author === 'assistant' ? author : byPerson;
   // The assistant speaks for the store, so it sits on the seller's side.
   const isOurs = (author === 'buyer') === (side === 'buyer');
-  const pieces = useOwnLinks(isOnlyCard(message) ? '' : body);
-  const hasCards = items.length > 0 || pieces.some(({ isLink }) => isLink);
+  const { serverUrl } = useServices();
+  const blocks = isOnlyCard(message) ? [] : messageBlocks(body, serverUrl);
+  const hasCards =
+    items.length > 0 || blocks.some(block => typeof block !== 'string');
   const time = formatTime(createdAt);
   return (
     <View
@@ -62,13 +65,13 @@ export const Bubble = memo(function MessageBubble({
           </Text>
         </View>
       )}
-      {pieces.map(({ text, isLink }, index) =>
-        isLink ? (
-          <LinkCard key={index} url={text} />
-        ) : (
+      {blocks.map((block, index) =>
+        typeof block === 'string' ? (
           <Text key={index} typed selectable color={inks[look].body}>
-            {text}
+            {block}
           </Text>
+        ) : (
+          <LinkCard key={index} {...block} />
         ),
       )}
       {author === 'buyer' && items.length > 0 && (

@@ -4,6 +4,7 @@ import {
   radii,
   space,
   type ItemCard as SentItem,
+  type OwnLink,
 } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -53,11 +54,9 @@ export function ItemCard({
   );
 }
 
-export function LinkCard({ url }: { url: string }): ReactElement {
+export function LinkCard({ url, icon, title, detail }: OwnLink): ReactElement {
   const navigation = useNavigation();
   const { device, serverUrl } = useServices();
-  const path = url.slice(serverUrl.length);
-  const isPayLink = /^\/p\/[\w-]+$/.test(path);
 
   function open(): void {
     const screen = destinationOfLink(url, serverUrl);
@@ -69,13 +68,10 @@ export function LinkCard({ url }: { url: string }): ReactElement {
   }
 
   return (
-    <Frame
-      picture={<IconTile name={isPayLink ? 'card' : 'link'} />}
-      onPress={open}
-    >
-      <Text weight="Bold">{isPayLink ? 'Pay link' : 'Rumfa link'}</Text>
-      <Text variant="caption" typed={!isPayLink} numberOfLines={1}>
-        {isPayLink ? 'See the bill' : path}
+    <Frame picture={<IconTile name={icon} />} onPress={open}>
+      <Text weight="Bold">{title}</Text>
+      <Text variant="caption" typed numberOfLines={1}>
+        {detail}
       </Text>
     </Frame>
   );

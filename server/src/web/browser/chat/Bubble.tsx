@@ -2,10 +2,10 @@ import {
   VIEWED_ITEM_LABEL,
   formatNaira,
   isOnlyCard,
-  splitOwnLinks,
+  messageBlocks,
   type Message,
 } from '@rumfa/contract';
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 import { Icon } from '../../parts/Icon';
 import { Thumb } from '../../parts/Thumb';
 
@@ -20,6 +20,22 @@ const sentAt = new Intl.DateTimeFormat('en-GB', {
   hourCycle: 'h12',
 });
 
+interface CardProps {
+  url: string;
+  picture: VNode;
+  children: ComponentChildren;
+}
+
+function Card({ url, picture, children }: CardProps): VNode {
+  return (
+    <a class="chat-card" href={url}>
+      {picture}
+      <span>{children}</span>
+      <Icon name="forward" />
+    </a>
+  );
+}
+
 export function Bubble({ message }: { message: Message }): VNode {
   const { author, body, items, createdAt } = message;
   return (
@@ -28,24 +44,30 @@ export function Bubble({ message }: { message: Message }): VNode {
         {author === 'assistant' && <Icon name="assistant" />}
         {authorNames[author]}
       </b>
-      {!isOnlyCard(message) && (
-        <p class="written">
-          {splitOwnLinks(body, location.origin).map(({ text, isLink }) =>
-            isLink ? <a href={text}>{text}</a> : text,
-          )}
-        </p>
-      )}
+      {!isOnlyCard(message) &&
+        messageBlocks(body, location.origin).map(block =>
+          typeof block === 'string' ? (
+            <p class="written">{block}</p>
+          ) : (
+            <Card
+              url={block.url}
+              picture={<Thumb url={null} icon={block.icon} />}
+            >
+              {block.title} <b>{block.detail}</b>
+            </Card>
+          ),
+        )}
       {author === 'buyer' && items.length > 0 && (
         <b class="label">{VIEWED_ITEM_LABEL}</b>
       )}
       {items.map(item => (
-        <a class="item-card" key={item.id} href={item.url}>
-          <Thumb url={item.photoUrl} />
-          <span>
-            {item.name} <b class="amount">{formatNaira(item.priceKobo)}</b>
-          </span>
-          <Icon name="forward" />
-        </a>
+        <Card
+          key={item.id}
+          url={item.url}
+          picture={<Thumb url={item.photoUrl} />}
+        >
+          {item.name} <b class="amount">{formatNaira(item.priceKobo)}</b>
+        </Card>
       ))}
       <time dateTime={createdAt}>{sentAt.format(new Date(createdAt))}</time>
     </div>

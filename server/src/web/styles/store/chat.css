@@ -102,11 +102,6 @@
   color: var(--indigo);
 }
 
-.bubble p a {
-  font-weight: 700;
-  text-decoration: underline;
-}
-
 .bubble time {
   display: block;
   margin-top: 2px;
@@ -115,7 +110,7 @@
   opacity: 0.9;
 }
 
-.item-card {
+.chat-card {
   --thumb: var(--touch);
   display: flex;
   align-items: center;
@@ -130,16 +125,16 @@
   line-height: 1.35;
 }
 
-.item-card:hover {
+.chat-card:hover {
   border-color: var(--deep-pink);
 }
 
-.item-card b {
+.chat-card b {
   display: block;
   color: var(--deep-pink);
 }
 
-.item-card > .icon {
+.chat-card > .icon {
   --icon: 16px;
   margin-left: auto;
 }
