@@ -1,3 +1,5 @@
+const { join } = require('node:path');
+
 // A feature may import only from the rows above its own.
 const featureLayers = [
   ['notices', 'photos', 'assistant'],
@@ -50,6 +52,17 @@ const plumbing = [
 ];
 const tests = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
 
+/** Allows only the packages that one of these folders' package.json names. */
+const packagesOf = (folders, { devDependencies }) => ({
+  'import/no-extraneous-dependencies': [
+    'error',
+    {
+      packageDir: folders.map(folder => join(__dirname, folder)),
+      devDependencies,
+    },
+  ],
+});
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -93,6 +106,27 @@ module.exports = {
           },
         ],
       },
+    },
+    {
+      files: ['index.js', 'src/**'],
+      rules: packagesOf(['.'], { devDependencies: false }),
+    },
+    {
+      files: ['contract/**'],
+      rules: packagesOf(['contract'], { devDependencies: false }),
+    },
+    {
+      files: ['server/**'],
+      rules: packagesOf(['server'], { devDependencies: false }),
+    },
+    {
+      files: ['server/scripts/**', 'server/src/web/browser/**'],
+      rules: packagesOf(['server'], { devDependencies: true }),
+    },
+    {
+      // These run the server's code, so they must share its copy of each package.
+      files: ['{dev,bench,.ci}/**', ...tests],
+      rules: packagesOf(['.', 'server'], { devDependencies: true }),
     },
   ],
 };

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { bundleAssets } from '../../server/scripts/bundleAssets';
 import type { Settings } from '../../server/src/context';
 import type { Gateways } from '../../server/src/gateways';
@@ -71,6 +72,11 @@ function settingsFrom(options: DevServerOptions, publicUrl: string): Settings {
     proxyHops: 0,
     logLevel: options.logLevel ?? 'warn',
     rateLimits: options.rateLimits ?? standardRateLimits,
+    workbookReader: [
+      '--import',
+      'tsx',
+      join(import.meta.dirname, '../../server/src/workbookReader.ts'),
+    ],
   };
 }
 

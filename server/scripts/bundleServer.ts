@@ -33,13 +33,16 @@ export async function bundleCode(
   });
 }
 
-/** Replaces `folder` with the entry's bundle, `main.js`, and the pages' assets. */
+/** Replaces `folder` with `main.js`, the programs beside it and the pages' assets. */
 export async function bundleServer(
   entry: string,
   folder: string,
 ): Promise<void> {
   await rm(folder, { recursive: true, force: true });
   await bundleCode(entry, join(folder, 'main.js'));
+  for (const program of ['audit', 'workbookReader']) {
+    await bundleCode(`src/${program}.ts`, join(folder, `${program}.js`));
+  }
   await mkdir(join(folder, 'assets'));
   for (const [name, bytes] of await bundleAssets()) {
     await writeFile(join(folder, 'assets', name), bytes);

@@ -22,6 +22,8 @@ export interface Settings {
   proxyHops: number;
   logLevel: string;
   rateLimits: RateLimits;
+  /** The arguments with which Node runs `workbookReader.ts`. */
+  workbookReader: string[];
 }
 
 /** Everything an operation needs from outside itself. */

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { z } from 'zod';
 import type { Settings } from './context';
 import type { Gateways } from './gateways';
@@ -79,6 +80,8 @@ function readServer(given: Variables): Omit<Configuration, 'gateways'> {
       proxyHops: env.PROXY_HOPS,
       logLevel: env.LOG_LEVEL,
       rateLimits: standardRateLimits,
+      // The build puts it beside the bundled server.
+      workbookReader: [join(import.meta.dirname, 'workbookReader.js')],
     },
   };
 }

@@ -4,6 +4,7 @@ import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 import { clientFor } from '../support/client';
 import { startTestServer } from '../support/testServer';
 import { leastSettings } from './leastSettings';
@@ -11,8 +12,8 @@ import { closedPort } from './scriptedServer';
 
 const dev = await startTestServer();
 
-function run(entry: string, env: object) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
+function run(nodeArguments: string[], env: object) {
+  const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, TSX_TSCONFIG_PATH: 'server/tsconfig.json', ...env },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
@@ -25,9 +26,14 @@ function run(entry: string, env: object) {
   return { child, ended };
 }
 
-function runProduction(env: object) {
-  return run('server/dist/main.js', {
+async function runProduction(env: object) {
+  return run(['server/dist/main.js'], {
     ...leastSettings,
+    DATABASE_URL: dev.ctx.settings.databaseUrl,
+    SERVER_SECRET: dev.ctx.settings.secret,
+    PAYSTACK_BASE_URL: dev.standIns.paystack.url,
+    PAYSTACK_SECRET_KEY: dev.standIns.paystack.secretKey,
+    SMTP_URL: `smtp://127.0.0.1:${await closedPort()}`,
     PHOTO_FOLDER: tmpdir(),
     ...env,
   });
@@ -50,12 +56,9 @@ test('production has no /dev, keeps metrics apart, and finishes a checkout when 
   await dev.settle();
   const port = await closedPort();
   const metricsPort = await closedPort();
-  const { child, ended } = runProduction({
+  const { child, ended } = await runProduction({
     METRICS_PORT: metricsPort,
     PORT: port,
-    DATABASE_URL: dev.ctx.settings.databaseUrl,
-    PAYSTACK_BASE_URL: paystack.url,
-    PAYSTACK_SECRET_KEY: paystack.secretKey,
   });
   const buyer = clientFor(`http://127.0.0.1:${port}`);
   await vi.waitFor(() => buyer.get('/ready'), 40_000);
@@ -86,14 +89,45 @@ test('production has no /dev, keeps metrics apart, and finishes a checkout when 
   expect(await ended).toEqual({ code: 0, complaint: '' });
 });
 
+test('production reads a workbook', async () => {
+  const port = await closedPort();
+  const { token } = await dev.newSeller();
+  await runProduction({ PORT: port });
+  const seller = clientFor(`http://127.0.0.1:${port}`, token);
+  await vi.waitFor(() => seller.get('/ready'), 40_000);
+  const file = await writeExcelFile([
+    ['Name', 'Price', 'Qty'],
+    ['Rice', 1800, 4],
+  ]).toBuffer();
+
+  const { sample } = await seller.post('/api/items/import?preview=true', file, {
+    'content-type': 'application/octet-stream',
+  });
+
+  expect(sample).toMatchObject([
+    { name: 'Rice', priceKobo: 1800_00, stock: 4 },
+  ]);
+});
+
+test('the built audit command reads the books', () => {
+  const printed = execFileSync(process.execPath, ['server/dist/audit.js'], {
+    env: { ...process.env, DATABASE_URL: dev.ctx.settings.databaseUrl },
+  });
+
+  expect(String(printed)).toBe('The books balance.\n');
+});
+
 test.each([
-  ['the dev entry', (env: object) => run('dev/server/main.ts', env)],
+  [
+    'the dev entry',
+    (env: object) => run(['--import', 'tsx', 'dev/server/main.ts'], env),
+  ],
   ['production', runProduction],
 ])(
   '%s says in one line that the database cannot be reached',
   async (_entry, start) => {
     const place = `127.0.0.1:${await closedPort()}/rumfa`;
-    const { ended } = start({
+    const { ended } = await start({
       DATABASE_URL: `postgres://me:hidden@${place}`,
     });
     const { code, complaint } = await ended;

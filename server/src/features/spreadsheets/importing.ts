@@ -140,7 +140,7 @@ export async function importItems(
   query: ImportQuery,
 ): Promise<ImportResult> {
   await countUse(ctx, 'spreadsheetsPerSeller', storeId);
-  const table = await readTable(bytes);
+  const table = await readTable(ctx, bytes);
   const rows = await mapInTurns(table.lines, line => readRow(table, line));
   const result = await inTransaction(ctx, tx =>
     importRows(tx, storeId, rows, query),

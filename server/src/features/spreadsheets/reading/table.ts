@@ -1,4 +1,5 @@
 import { MAX_IMPORT_ROWS } from '@rumfa/contract';
+import type { Context } from '../../../context';
 import { invalid } from '../../../http/refusal';
 import { findHeader, readColumns, titleOf, type Columns } from './columns';
 import { readCsv } from './csv';
@@ -39,12 +40,12 @@ function withoutCategories(
 }
 
 /** Finds the table of items in a CSV file or an Excel workbook. */
-export async function readTable(bytes: Buffer): Promise<Table> {
+export async function readTable(ctx: Context, bytes: Buffer): Promise<Table> {
   if (bytes.length === 0) {
     throw invalid('That file is empty');
   }
   const sheets = isWorkbook(bytes)
-    ? await readWorkbook(bytes)
+    ? await readWorkbook(ctx, bytes)
     : [{ name: '', rows: readCsv(bytes) }];
   const sheet = sheets.find(({ rows }) => findHeader(rows) >= 0);
   if (!sheet) {
