@@ -12,6 +12,7 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { ServicesContext } from './shared/context/ServicesContext';
 import type { Device } from './shared/device';
 import { createRuntime } from './shared/redux/store';
+import { EditOutcomeToasts } from './view/elements/EditOutcomeToasts';
 
 interface AppProps {
   device: Device;
@@ -32,6 +33,7 @@ export function App({ device, serverUrl }: AppProps): ReactElement {
               <RootSiblingParent>
                 <StatusBar barStyle="light-content" />
                 <AppNavigation />
+                <EditOutcomeToasts />
               </RootSiblingParent>
             </Provider>
           </ServicesContext>

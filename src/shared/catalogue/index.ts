@@ -16,5 +16,6 @@ export {
   selectItems,
   selectItemsOnSale,
 } from './selectors';
+export { editAccepted, editRefused } from './sending';
 export { useItems } from './useItems';
 export { stockInWords } from './wording';

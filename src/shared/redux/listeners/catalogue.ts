@@ -1,16 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { toast } from '../../../view/elements/toast';
 import { editQueued } from '../../catalogue/editing';
 import { itemsChanged } from '../../catalogue/fetching';
 import { photosIn } from '../../catalogue/queue';
-import { editAccepted, editRefused } from '../../catalogue/sending';
 import { discardPhotos, restoreCatalogue } from '../../catalogue/storage';
 import { syncCatalogue } from '../../catalogue/sync';
 import { itemApi } from '../../services/itemService';
 import { importEnded } from '../../services/spreadsheetService';
 import { appResumed, orderUpdated, socketConnected } from '../events';
 import { cameOnline, selectOnline } from '../slices/connection';
-import { selectQueue, selectRefusal } from '../slices/editQueue';
+import { selectQueue } from '../slices/editQueue';
 import { selectStore } from '../slices/session';
 import type { Area, Listen } from '../types';
 import { refetchOn } from './refetchOn';
@@ -55,31 +53,10 @@ function keepInSync(listen: Listen): void {
   });
 }
 
-function tellOutcomes(listen: Listen): void {
-  listen({
-    actionCreator: editAccepted,
-    effect({ payload: { edit, item } }) {
-      if (edit.kind === 'delete' && item) {
-        toast.failed(`${item.name} has open orders, so it was hidden instead`);
-      }
-    },
-  });
-  listen({
-    actionCreator: editRefused,
-    effect({ payload }, { getState }) {
-      const refusal = selectRefusal(getState(), payload.itemId);
-      if (refusal) {
-        toast.failed(`${refusal.itemName} was not saved. Fix it in Catalogue`);
-      }
-    },
-  });
-}
-
 export const catalogueArea: Area = {
   kept: [{ owner: 'seller', restore: restoreCatalogue }],
   listen(listen) {
     keepInSync(listen);
-    tellOutcomes(listen);
     refetchOn(listen, [itemsChanged], ['Home', 'Alerts', 'Shop']);
   },
   beforeSignOut: (dispatch, getState) =>
