@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { signOut } from '../../src/shared/redux/sessionThunks';
+import { openSession, signOut } from '../../src/shared/redux/sessionThunks';
 import { selectStage } from '../../src/shared/redux/slices/session';
+import { accountApi } from '../../src/shared/services/accountService';
 import { bearer } from '../../src/shared/services/http';
 import { account } from './support/account';
 import { refusal, scriptedServer, silence } from './support/scriptedServer';
@@ -43,6 +44,17 @@ test('signing out leaves nothing of the seller on the phone', async () => {
 
   expect(await device.keychain.read()).toBeNull();
   expect(JSON.stringify([...device.stored])).not.toContain(sellerId);
+});
+
+test("the next seller sees none of the last one's answers", async () => {
+  const { store } = await startRuntime(await scriptedServer());
+  await store.dispatch(accountApi.endpoints.account.initiate()).unwrap();
+  await store.dispatch(signOut);
+
+  const seller = { ...account.seller, id: 'next' };
+  await store.dispatch(openSession({ token: 'next', seller, store: null }));
+
+  expect(JSON.stringify(store.getState())).not.toContain(sellerId);
 });
 
 test('a time-out means offline whatever the phone claims, until a probe is answered', async () => {

@@ -90,6 +90,12 @@ test('signing out ends the session on the phone and on the server', async ({
 }) => {
   const seller = await market.newSeller();
   const page = await openApp(seller);
+  const refused: string[] = [];
+  page.on('response', response => {
+    if (response.status() === 401) {
+      refused.push(response.url());
+    }
+  });
 
   await openFromMenu(page, 'Payouts');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -103,6 +109,7 @@ test('signing out ends the session on the phone and on the server', async ({
   await expect
     .poll(async () => (await seller.send('GET', '/api/account')).status)
     .toBe(401);
+  expect(refused).toEqual([]);
   await phoneOf(page).relaunch();
   await expect(page.getByLabel('Phone number')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import type { Account, SignedIn } from '@rumfa/contract';
+import { api } from '../services/api';
 import { bearer } from '../services/http';
 import { THIS_PHONE } from '../services/records';
 import { areas } from './listeners';
@@ -40,6 +41,8 @@ export function saveSession({
 export function openSession(signedIn: SignedIn): AppThunk<Promise<void>> {
   return async dispatch => {
     dispatch(sessionOpening());
+    // Not at sign-out, when the screens sliding away would all fetch again.
+    dispatch(api.util.resetApiState());
     await dispatch(restoreKept('seller', signedIn.seller.id));
     dispatch(sessionOpened(signedIn));
   };

@@ -1,5 +1,4 @@
 import { accountSchema, type Account } from '@rumfa/contract';
-import { api } from '../../services/api';
 import { THIS_PHONE, type RecordSpec } from '../../services/records';
 import { sessionEnded } from '../slices/session';
 import type { Area } from '../types';
@@ -25,10 +24,7 @@ export const sessionArea: Area = {
     });
     listen({
       actionCreator: sessionEnded,
-      async effect(_action, { dispatch, extra }) {
-        dispatch(api.util.resetApiState());
-        await extra.device.keychain.clear();
-      },
+      effect: (_action, { extra }) => extra.device.keychain.clear(),
     });
   },
 };
