@@ -8,6 +8,7 @@ import {
 } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { isOpenOrder } from '../../db/conditions';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
 import { photoIdsOf } from '../photos';
@@ -104,7 +105,7 @@ async function hasOpenOrders(
   const { rows } = await sql`
     select from orders join order_lines on order_id = orders.id
     where orders.store_id = ${storeId} and item_id = ${itemId}
-      and status in ('awaiting_payment', 'paid', 'shipped', 'disputed')
+      and ${isOpenOrder}
     limit 1
   `.execute(tx.db);
   return rows.length > 0;

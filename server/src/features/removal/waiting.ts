@@ -1,6 +1,7 @@
 import { countOf, formatNaira } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { isOpenOrder, isOpenRefund } from '../../db/conditions';
 import { readBalances } from '../ledger';
 
 const wordsFor = {
@@ -9,7 +10,7 @@ const wordsFor = {
   paid: n => `${countOf(n, 'paid order')} for you to send or refund`,
   shipped: n => `${countOf(n, 'sent order')} for the buyer to confirm`,
   disputed: n => `${countOf(n, 'dispute')} to be settled`,
-  chargeback: n => `${countOf(n, 'bank chargeback')} to be decided`,
+  frozen: n => `${countOf(n, 'frozen order')} to be settled`,
   refund: n => `${countOf(n, 'refund')} to reach the buyer`,
   unfunded: n => `${countOf(n, 'crypto payment')} to be changed into naira`,
 } satisfies Record<string, (count: number) => string>;
@@ -21,16 +22,16 @@ export async function unfinishedBusiness(
 ): Promise<string[]> {
   const { rows } = await sql<{ kind: string; count: number }>`
     select kind, count(*) from (
-      select status as kind from orders where store_id = ${storeId}
-        and status in ('awaiting_payment', 'paid', 'shipped', 'disputed')
+      select status as kind from orders
+      where store_id = ${storeId} and ${isOpenOrder}
       union all
-      select 'chargeback' from orders where store_id = ${storeId} and frozen
+      select 'frozen' from orders where store_id = ${storeId} and frozen
       union all
       select 'unfunded' from orders
       where store_id = ${storeId} and unfunded and status = 'completed'
       union all
       select 'refund' from refunds join orders on orders.id = refunds.order_id
-      where store_id = ${storeId} and stage not in ('processed', 'charged_back')
+      where store_id = ${storeId} and ${isOpenRefund}
     ) unfinished group by kind`.execute(ctx.db);
   return Object.entries(wordsFor).flatMap(([kind, words]) =>
     rows.filter(row => row.kind === kind).map(row => words(row.count)),
