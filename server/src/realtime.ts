@@ -16,6 +16,8 @@ export const rooms = {
   store: (id: string): string => `store:${id}`,
   order: (id: string): string => `order:${id}`,
   conversation: (id: string): string => `conversation:${id}`,
+  /** Every buyer who has a chat with the store open. */
+  storeChats: (id: string): string => `store-chats:${id}`,
 };
 
 /** Keeps queries in order without making each wait for the reply to the last. */

@@ -122,6 +122,31 @@ describe('hand-over', () => {
       .toEqual(['seller', 'assistant']);
   });
 
+  test('switching the assistant tells the open chats that it changes, and no others', async () => {
+    const { seller, chat } = await scarfStall();
+    const joined = await openChat(server, seller);
+    await joined.sellerSays('Good afternoon');
+    const elsewhere = (await scarfStall()).chat;
+    const [buyer, ...others] = await Promise.all(
+      [chat, joined, elsewhere].map(({ chatToken }) =>
+        listen(server, { chatToken }),
+      ),
+    );
+
+    for (const assistantEnabled of [false, true]) {
+      await seller.patch('/api/store', { assistantEnabled });
+      await server.drain();
+    }
+
+    await expect
+      .poll(() => buyer.heard('conversation:mode'))
+      .toEqual([
+        { conversationId: chat.id, mode: 'seller' },
+        { conversationId: chat.id, mode: 'assistant' },
+      ]);
+    expect(others.flatMap(other => other.events)).toEqual([]);
+  });
+
   test("the assistant returns 30 minutes after the seller's last message", async () => {
     const { seller, chat } = await scarfStall();
     const phone = await listen(server, { token: seller.token });

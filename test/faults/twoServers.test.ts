@@ -45,6 +45,23 @@ test('events and sign-outs reach a socket on the other server', async () => {
   await soon(socket.isConnected).toBe(false);
 });
 
+test('buyers on both servers hear that the assistant is off', async () => {
+  const seller = await one.newSeller();
+  const buyers = await Promise.all(
+    [one, two].map(async server =>
+      listen(server, { chatToken: (await openChat(server, seller)).chatToken }),
+    ),
+  );
+
+  await seller.patch('/api/store', { assistantEnabled: false });
+
+  for (const buyer of buyers) {
+    await soon(() => buyer.heard('conversation:mode')).toMatchObject([
+      { mode: 'seller' },
+    ]);
+  }
+});
+
 test('limits on codes and on guesses are shared', async () => {
   const phone = newPhone();
   const replies: any[] = [];

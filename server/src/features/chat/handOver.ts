@@ -3,7 +3,9 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { conflict } from '../../http/refusal';
+import { rooms } from '../../realtime';
 import { announceMode } from './events';
+import { modeOf } from './present';
 import { lockChat, type Chat, type SellerKey } from './records';
 
 const CHATS_AT_ONCE = 200;
@@ -55,4 +57,26 @@ export function returnSilentChats(ctx: Context): Promise<number> {
     }
     return rows.length;
   });
+}
+
+/**
+ * Says who replies now that the store's assistant is on or off. A store may
+ * have thousands of chats, so only those that a buyer has open are told.
+ */
+export async function announceSwitch(
+  ctx: Context,
+  storeId: string,
+): Promise<void> {
+  const buyers = await ctx.sockets.in(rooms.storeChats(storeId)).fetchSockets();
+  const chatTokens = new Set<string>(
+    buyers.map(({ handshake }) => handshake.auth.chatToken),
+  );
+  for (const chatToken of chatTokens) {
+    await inTransaction(ctx, async tx => {
+      const chat = await lockChat(tx, { chatToken });
+      if (chat.mode === 'assistant') {
+        announceMode(tx, chat, modeOf(chat));
+      }
+    });
+  }
 }

@@ -1,7 +1,9 @@
+import { handleJob } from '../../db/jobs';
 import type { Feature } from '../../feature';
 import { rooms } from '../../realtime';
+import { assistantSwitched } from '../stores';
 import { addBuyerRoutes } from './buyerRoutes';
-import { returnSilentChats } from './handOver';
+import { announceSwitch, returnSilentChats } from './handOver';
 import { addSellerRoutes } from './sellerRoutes';
 
 export { countUnreadChats } from './events';
@@ -14,10 +16,17 @@ export const chatFeature: Feature = {
       chatToken &&
       (await ctx.db
         .selectFrom('conversations')
-        .select('id')
+        .select(['id', 'storeId'])
         .where('chatToken', '=', chatToken)
         .executeTakeFirst());
-    return chat ? [rooms.conversation(chat.id)] : [];
+    return chat
+      ? [rooms.conversation(chat.id), rooms.storeChats(chat.storeId)]
+      : [];
   },
+  jobs: [
+    handleJob(assistantSwitched, (ctx, { storeId }) =>
+      announceSwitch(ctx, storeId),
+    ),
+  ],
   sweeps: [{ name: 'silent chats', everySeconds: 15, run: returnSilentChats }],
 };

@@ -5,7 +5,7 @@ import type { StoresTable } from '../../db/tables/stores';
 import { inTransaction } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
 import { checkHandle, explainHandleClash } from './handles';
-import { announceChange } from './jobs';
+import { announceChange, assistantSwitched } from './jobs';
 import { logoIdOf } from './logo';
 import { approveAccountChange, switchPayoutAccount } from './payoutAccount';
 import { presentStore } from './present';
@@ -59,6 +59,9 @@ export async function changeStore(
       .returningAll()
       .executeTakeFirstOrThrow(() => notFound('store'));
     announceChange(tx, row);
+    if (changes.assistantEnabled !== undefined) {
+      tx.enqueue(assistantSwitched, { storeId });
+    }
     return presentStore(tx, row);
   }).catch(explainHandleClash);
 }

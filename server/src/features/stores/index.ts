@@ -4,7 +4,12 @@ import { bankRoutes, storeRoutes } from './routes';
 
 export { listBanks, resolveAccountName } from './banks';
 export { standingOf, storeIdByHandle } from './handles';
-export { announceChange, payoutAccountChanged, storeChanged } from './jobs';
+export {
+  announceChange,
+  assistantSwitched,
+  payoutAccountChanged,
+  storeChanged,
+} from './jobs';
 export { getStore, getStorefront, getStorefrontById } from './reading';
 
 export const storesFeature: Feature = {

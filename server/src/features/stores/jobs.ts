@@ -9,6 +9,11 @@ export const payoutAccountChanged: StoreJob = {
   keyOf: ({ storeId }) => storeId,
 };
 
+export const assistantSwitched: StoreJob = {
+  name: 'assistant_switched',
+  keyOf: ({ storeId }) => storeId,
+};
+
 export const storeChanged: StoreJob = {
   name: 'store_changed',
   keyOf: ({ storeId }) => storeId,
