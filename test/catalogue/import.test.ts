@@ -62,6 +62,16 @@ describe('files as people save them', async () => {
     expect(await itemsOf(previewer)).toEqual([]);
   });
 
+  test('with a full stop after a word', async () => {
+    const seller = await market.newSeller();
+
+    await load(seller, 'Name,Price,Type,Active\nFitting,500,Service.,No.');
+
+    expect(await itemsOf(seller)).toMatchObject([
+      { type: 'service', active: false },
+    ]);
+  });
+
   test('columns and sheets that were not read are named', async () => {
     const file = await workbook([
       { sheet: 'Cover', data: [['My shop']] },
@@ -102,6 +112,16 @@ describe('rows that cannot be read for certain', () => {
     expect(result).toMatchObject({ created: 1, skipped: 1 });
     expect(result.problems).toEqual([
       { row: 6, message: expect.stringContaining(cause) },
+    ]);
+  });
+
+  test('a word that is no type is named', async () => {
+    const { problems } = await preview(
+      'Name,Price,Qty,Type\nRice,900,1,Product\nOil,500,1,Liquid',
+    );
+
+    expect(problems).toEqual([
+      { row: 3, message: 'Type is “Liquid”. Choose product or service' },
     ]);
   });
 
@@ -159,6 +179,22 @@ describe('importing again', () => {
       unchanged: 2,
     });
     expect((await itemsOf(seller))[2].stock).toBe(50);
+  });
+
+  test('names typed on a phone match, and other tone marks do not', async () => {
+    const seller = await market.newSeller();
+    const header = 'Name,Size,Price,Qty\n';
+    await load(seller, `${header}Men's cap,8-10,900,1\nỌkọ̀,,500,1`);
+
+    const result = await load(
+      seller,
+      `${header}Men’s cap,8–10,950,1\nỌkọ́,,700,1`,
+    );
+
+    expect(result.sample).toMatchObject([
+      { outcome: 'updated', priceKobo: 950_00, optionNames: ['8-10'] },
+      { outcome: 'created', priceKobo: 700_00 },
+    ]);
   });
 
   test('imports at the same moment double nothing', async () => {

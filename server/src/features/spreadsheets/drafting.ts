@@ -3,6 +3,7 @@ import { settleItem, type ItemOption } from '@rumfa/contract';
 import type { ItemDraft } from '../catalogue';
 import type { RowGroup } from './matching';
 import type { ItemRow } from './reading/rows';
+import { sameText } from './sameText';
 
 export interface ItemImport {
   rows: RowGroup['rows'];
@@ -40,7 +41,7 @@ function blankItem(): ItemDraft {
 }
 
 function isFor(row: ItemRow, option: ItemOption): boolean {
-  return row.option?.toLowerCase() === option.name.toLowerCase();
+  return sameText(row.option, option.name);
 }
 
 /** The count that the store already keeps for a row's item or option. */

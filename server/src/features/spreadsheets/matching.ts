@@ -1,4 +1,5 @@
 import type { ItemRow } from './reading/rows';
+import { matchKey } from './sameText';
 
 interface Listed {
   id: string;
@@ -12,10 +13,13 @@ export interface RowGroup {
 }
 
 function idsByName(listed: Listed[]): Map<string, string[]> {
-  const ids = new Map(
-    listed.map(({ name }) => [name.toLowerCase(), [] as string[]]),
-  );
-  listed.forEach(({ id, name }) => ids.get(name.toLowerCase())?.push(id));
+  const ids = new Map<string, string[]>();
+  for (const { id, name } of listed) {
+    const key = matchKey(name);
+    const namesakes = ids.get(key) ?? [];
+    namesakes.push(id);
+    ids.set(key, namesakes);
+  }
   return ids;
 }
 
@@ -25,7 +29,7 @@ export function groupRows(rows: ItemRow[], listed: Listed[]): RowGroup[] {
   const named = idsByName(listed);
   const groups = new Map<string | number, RowGroup>();
   for (const row of rows) {
-    const name = row.name?.toLowerCase();
+    const name = row.name && matchKey(row.name);
     const matches =
       row.id && listedIds.has(row.id) ? [row.id] : named.get(name ?? '') ?? [];
     const problem =

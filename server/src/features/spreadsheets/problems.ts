@@ -1,12 +1,9 @@
 import { MAX_ITEM_OPTIONS, type ImportProblem } from '@rumfa/contract';
 import { countKept, sharedFields, type ItemImport } from './drafting';
 import type { ItemRow } from './reading/rows';
+import { sameText } from './sameText';
 
 type Check = (item: ItemImport, row: ItemRow) => string | undefined;
-
-function same(one: unknown, other: unknown): boolean {
-  return String(one).toLowerCase() === String(other).toLowerCase();
-}
 
 function isService({ rows, existing }: ItemImport): boolean {
   return (rows.find(row => row.type) ?? existing)?.type === 'service';
@@ -14,7 +11,8 @@ function isService({ rows, existing }: ItemImport): boolean {
 
 const repeatsAnotherRow: Check = ({ rows }, row) => {
   const twin = rows.find(
-    other => other !== row && (!row.option || same(other.option, row.option)),
+    other =>
+      other !== row && (!row.option || sameText(other.option, row.option)),
   );
   return (
     twin &&
@@ -25,7 +23,7 @@ const repeatsAnotherRow: Check = ({ rows }, row) => {
 const contradictsAnotherRow: Check = ({ rows }, row) => {
   for (const [field, words] of sharedFields) {
     const first = rows.find(other => other[field] !== undefined);
-    if (first && !same(first[field], row[field] ?? first[field])) {
+    if (first && !sameText(first[field], row[field] ?? first[field])) {
       return `Row ${first.row} gives this item a different ${words}. Make them agree`;
     }
   }

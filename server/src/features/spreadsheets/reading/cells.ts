@@ -4,9 +4,11 @@ import {
   parseNaira,
   priceSchema,
   stockSchema,
+  type Item,
 } from '@rumfa/contract';
 import { z } from 'zod';
 
+const MAX_SHORT_CELL = 40;
 const EXPONENT_FORM = /^\d(?:\.\d+)?e[+-]?\d+$/i;
 // At most two zeros may follow a point, as 1.000 is a thousand to some people.
 const COUNT =
@@ -15,7 +17,7 @@ const EXCEL_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 const figure = z
   .string()
-  .max(40, { error: 'That is too long for a number', abort: true })
+  .max(MAX_SHORT_CELL, { error: 'That is too long for a number', abort: true })
   .normalize('NFKC')
   .overwrite(cell => (EXPONENT_FORM.test(cell) ? String(Number(cell)) : cell));
 
@@ -35,7 +37,25 @@ const text = z
     'Excel made this a date. Format the cell as Text and type it again',
   );
 
-const yesOrNo = z.stringbool('Write Yes or No');
+/** A cell that should hold one word, without the full stop that phones add. */
+function wordIn(cell: string): string {
+  return cell
+    .trim()
+    .slice(0, MAX_SHORT_CELL)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\.$/, '');
+}
+
+export function typeIn(cell: string): Item['type'] | undefined {
+  const word = wordIn(cell).replace(/s$/, '');
+  return itemFields.type.options.find(type => type === word);
+}
+
+const yesOrNo = z
+  .string()
+  .overwrite(wordIn)
+  .pipe(z.stringbool('Write Yes or No'));
 
 /** What the filled cells of one row mean. */
 export const cellsSchema = z
@@ -48,7 +68,7 @@ export const cellsSchema = z
     optionLabel: text.pipe(itemFields.optionLabel.unwrap()),
     type: z
       .string()
-      .transform((cell): unknown => cell.toLowerCase().replace(/s$/, ''))
+      .transform((cell): unknown => typeIn(cell))
       .pipe(itemFields.type),
     description: text.pipe(itemFields.description),
     daysToMake: count.pipe(itemFields.daysToMake.unwrap()),

@@ -1,6 +1,7 @@
 import { MAX_IMPORT_ROWS } from '@rumfa/contract';
 import type { Context } from '../../../context';
 import { invalid } from '../../../http/refusal';
+import { typeIn } from './cells';
 import { findHeader, readColumns, titleOf, type Columns } from './columns';
 import { readCsv } from './csv';
 import { isWorkbook, readWorkbook } from './excel';
@@ -32,9 +33,7 @@ function withoutCategories(
   lines: Line[],
 ): Columns {
   const isOurs = type?.some(at =>
-    lines.some(({ cells }) =>
-      /^\s*(?:product|service)s?\s*$/i.test(cells[at] ?? ''),
-    ),
+    lines.some(({ cells }) => typeIn(cells[at] ?? '')),
   );
   return isOurs ? { ...others, type } : others;
 }
