@@ -17,7 +17,7 @@ export interface StandInOptions {
   pagesUrl?: string;
 }
 
-type Part = (scope: FastifyInstance) => Promise<void>;
+export type Part = (scope: FastifyInstance) => Promise<void>;
 type Route = readonly [method: 'GET' | 'POST', url: string, status?: number];
 
 interface WireApi<Call extends string> {

@@ -5,7 +5,7 @@ import {
   later,
   startOfLagosDay,
 } from '@rumfa/contract';
-import { sql } from 'kysely';
+import { oneProcessAtATime } from '../../../server/src/db/locks';
 import type { Routes } from '../../../server/src/http/app';
 import type { DevServer, Guide } from '../devServer';
 import { DEMO_HEADER } from './caller';
@@ -65,23 +65,16 @@ function leaveThePast({ clock }: DevServer): void {
 /** Fills a database that has no sellers. Servers that share one take turns. */
 export async function seedDemo(server: DevServer): Promise<void> {
   const { db } = server.ctx;
-  await db
-    .transaction()
-    .execute(async turn => {
-      await sql`select pg_advisory_xact_lock(hashtext('rumfa demo'))`.execute(
-        turn,
-      );
-      if (
-        !(await db
-          .selectFrom('sellers')
-          .select('id')
-          .limit(1)
-          .executeTakeFirst())
-      ) {
-        await playHistory(server);
-      }
-    })
-    .finally(() => leaveThePast(server));
+  await oneProcessAtATime(db, 'rumfa demo', async () => {
+    const sellers = await db
+      .selectFrom('sellers')
+      .select('id')
+      .limit(1)
+      .execute();
+    if (sellers.length === 0) {
+      await playHistory(server);
+    }
+  }).finally(() => leaveThePast(server));
   const present = await db
     .selectFrom('sellers')
     .select('authId')

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { newToken } from '../../../server/src/secrets';
 import { Choices } from '../../pages/HostedPage';
 import { sendPage } from '../../pages/page';
-import type { Part } from './wire';
+import type { Part } from '../loopback';
 
 interface ConsentOptions<Query> {
   path: string;

@@ -3,9 +3,10 @@ import { countOf } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { notFound } from '../../../server/src/http/refusal';
 import { sendPage } from '../../pages/page';
+import type { Part } from '../loopback';
 import type { GoogleStandIn } from './google';
 import type { MetaStandIn } from './meta';
-import type { ChannelStandIn, Part } from './wire';
+import type { ChannelStandIn } from './wire';
 
 interface StandIns {
   meta: MetaStandIn;
@@ -57,7 +58,7 @@ function holdingsOf({ meta, google }: StandIns): Record<string, VNode[]> {
           <strong>{fields.title}</strong>: {standing},{' '}
           {countOf(fields.serviceItems?.length ?? 0, 'service')}
         </p>
-        {pin && <span class="code accent">{pin.code}</span>}
+        {pin && <span class="code tone-accent">{pin.code}</span>}
       </li>
     )),
   };

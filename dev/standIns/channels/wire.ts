@@ -3,8 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../../../server/src/http/refusal';
 import { Faults } from '../faults';
-
-export type Part = (scope: FastifyInstance) => Promise<void>;
+import type { Part } from '../loopback';
 
 /** A refusal, in the wire format of the service being played. */
 export class WireError extends Error {

@@ -2,6 +2,7 @@ import { runMigrations } from 'graphile-worker';
 import { Migrator, sql, type Migration } from 'kysely';
 import type { Pool } from 'pg';
 import type { Db } from './connection';
+import { oneProcessAtATime } from './locks';
 import { migrations } from './migrations';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
@@ -19,11 +20,7 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 
 /** Brings the schema up to date. Processes that start together take turns. */
 export async function migrate(db: Db, pool: Pool): Promise<void> {
-  await db.transaction().execute(async turn => {
-    await sql`set local idle_in_transaction_session_timeout = 0`.execute(turn);
-    await sql`select pg_advisory_xact_lock(hashtext('rumfa migrations'))`.execute(
-      turn,
-    );
+  await oneProcessAtATime(db, 'rumfa migrations', async () => {
     await runMigrations({ pgPool: pool });
     const { error } = await new Migrator({
       db: db.withoutPlugins(),

@@ -1,8 +1,20 @@
 import type { Page, PageQuery } from '@rumfa/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
-/** Lists run newest first: select `seq < seqBefore(query)`, one row extra. */
+/** Lists run newest first, so a page holds only rows below this `seq`. */
 export function seqBefore({ cursor }: PageQuery): number {
   return cursor ? Number(cursor) : Number.MAX_SAFE_INTEGER;
+}
+
+/** For `$call`: narrows a select to the rows that `pageOf` takes. */
+export function newestFirst(query: PageQuery, seqColumn = 'seq') {
+  return <Tables, From extends keyof Tables, Row extends { seq: number }>(
+    select: SelectQueryBuilder<Tables, From, Row>,
+  ): SelectQueryBuilder<Tables, From, Row> =>
+    select
+      .where(sql.ref(seqColumn), '<', seqBefore(query))
+      .orderBy(sql.ref(seqColumn), 'desc')
+      .limit(query.limit + 1);
 }
 
 /** Makes a page from up to `limit + 1` rows; the extra one shows there is more. */

@@ -1,5 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { Agent, request } from 'undici';
+import type { z } from 'zod';
 import { GatewayError, type GatewayFault } from './gatewayError';
 
 export interface HttpCall {
@@ -106,4 +107,18 @@ export function unusableReply(call: HttpCall, reply: HttpReply): GatewayError {
       ? Number(headers['retry-after'] ?? headers['x-ratelimit-reset']) || 60
       : undefined,
   );
+}
+
+/** The JSON of a successful reply. Any other is thrown as `errorOf` reads it. */
+export function answerIn<Answer>(
+  call: HttpCall,
+  reply: HttpReply,
+  schema: z.ZodType<Answer>,
+  errorOf: typeof unusableReply = unusableReply,
+): Answer {
+  const answer = schema.safeParse(jsonIn(reply.bytes));
+  if (reply.status >= 300 || !answer.success) {
+    throw errorOf(call, reply);
+  }
+  return answer.data;
 }

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 import type { GatewayError } from './gatewayError';
 import {
+  answerIn,
   isRefusal,
   jsonIn,
   sendHttpCall,
-  unusableReply,
   type HttpCall,
 } from './httpCall';
 
@@ -35,15 +35,10 @@ export async function sendJsonCall<Data>({
     body: body && JSON.stringify(body),
   };
   const reply = await sendHttpCall(call);
-  const json = jsonIn(reply.bytes);
-
-  const refusal = isRefusal(reply) && refusalSchema.safeParse(json).data;
+  const refusal =
+    isRefusal(reply) && refusalSchema.safeParse(jsonIn(reply.bytes)).data;
   if (refusal) {
     throw refusal;
   }
-  const answer = answerSchema.safeParse(json);
-  if (reply.status >= 300 || !answer.success) {
-    throw unusableReply(call, reply);
-  }
-  return answer.data;
+  return answerIn(call, reply, answerSchema);
 }

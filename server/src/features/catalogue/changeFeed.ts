@@ -1,7 +1,7 @@
 import type { CatalogueChanges, CatalogueChangesQuery } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import { presentItem } from './present';
 import { selectItems } from './records';
 
@@ -16,14 +16,13 @@ export async function catalogueVersion(
   ctx: Context,
   storeId: string,
 ): Promise<number> {
+  const nowMs = ctx.clock.now().getTime();
   const unstamped = sql`
     select id from items where store_id = ${storeId} and version is null`;
   const { rows } = await sql<{ version: number | null }>`
     with raised as (
       insert into catalogue_versions as known (store_id, version)
-      select ${storeId}, ${ctx.clock
-    .now()
-    .getTime()} where exists (${unstamped})
+      select ${storeId}, ${nowMs} where exists (${unstamped})
       on conflict (store_id) do update
       set version = greatest(known.version + 1, excluded.version)
       returning version
@@ -53,9 +52,7 @@ export async function listChanges(
         ? sql<boolean>`(version is null or version > ${since})`
         : sql<boolean>`deleted_at is null`,
     )
-    .where('seq', '<', seqBefore(query))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .execute();
   const { data, nextCursor } = pageOf(items, query, item => item);
   return {

@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { isOpenOrder } from '../../db/conditions';
+import { lockName } from '../../db/locks';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
 import { photoIdsOf } from '../photos';
@@ -28,9 +29,7 @@ export interface Editor {
 
 /** Whether any store has the id. Creates that share one take turns. */
 async function isIdTaken(tx: Tx, itemId: string): Promise<boolean> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${itemId}, 0))`.execute(
-    tx.db,
-  );
+  await lockName(tx, itemId);
   const taken = await tx.db
     .selectFrom('items')
     .select('id')

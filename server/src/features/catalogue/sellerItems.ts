@@ -1,6 +1,6 @@
 import type { Item, ItemQuery, Page } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import { notFound } from '../../http/refusal';
 import { presentItem } from './present';
 import { findItems, selectItems } from './records';
@@ -13,13 +13,11 @@ export async function listItems(
 ): Promise<Page<Item>> {
   const items = await selectItems(ctx, storeId)
     .where('deletedAt', 'is', null)
-    .where('seq', '<', seqBefore(query))
     .where(matchesSearch(searchPatternsOf(query.q)))
     .$if(query.stocked !== undefined, listed =>
       listed.where('type', '=', query.stocked ? 'product' : 'service'),
     )
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .execute();
   return pageOf(items, query, item => presentItem(ctx, item));
 }

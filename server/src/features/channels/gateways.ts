@@ -1,8 +1,7 @@
 import { channelNames, type Channel } from '@rumfa/contract';
 import type { Context } from '../../context';
 import type { ChannelGateways } from '../../gateways/channels';
-import { GatewayError } from '../../gateways/gatewayError';
-import { conflict, unavailable, type Refusal } from '../../http/refusal';
+import { conflict, type Refusal } from '../../http/refusal';
 
 export function gatewayOf<Name extends Channel>(
   ctx: Context,
@@ -20,17 +19,4 @@ export function gatewayOf<Name extends Channel>(
 
 export function notLinked(channel: Channel): Refusal {
   return conflict('not_linked', `Link ${channelNames[channel]} first`);
-}
-
-/** Logs a channel's fault and puts it in words for the seller who is waiting. */
-export function noAnswerFrom(
-  ctx: Context,
-  error: unknown,
-  message: string,
-): unknown {
-  if (!(error instanceof GatewayError)) {
-    return error;
-  }
-  ctx.log.warn({ err: error }, 'channel call failed');
-  return unavailable(message);
 }

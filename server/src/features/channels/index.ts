@@ -3,9 +3,9 @@ import type { Feature } from '../../feature';
 import { catalogueChanged } from '../catalogue';
 import { storeChanged } from '../stores';
 import { channelSweep } from './links/sweep';
+import { wakeLinks } from './links/waking';
 import { addPublicRoutes } from './publicRoutes';
 import { addActionRoutes, addLinkRoutes } from './sellerRoutes';
-import { wakeLinks } from './turn';
 
 export { eraseChannels } from './links/linking';
 export { isStillListed } from './listings';

@@ -3,7 +3,6 @@ import { MINUTE_MS, later, type Channel } from '@rumfa/contract';
 import { sql, type NotNull } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
-import { notLinked } from './gateways';
 
 const LEASE_MS = 5 * MINUTE_MS;
 
@@ -99,32 +98,4 @@ export async function endTurn(
     })
     .where(eb => eb.and({ storeId, channel, leaseId }))
     .execute();
-}
-
-/** Asks for a turn on each linked channel, once any pause is over. */
-export async function wakeLinks(ctx: Context, storeId: string): Promise<void> {
-  await ctx.db
-    .updateTable('channelLinks')
-    .set({ dueAt: sql`least(due_at, ${ctx.clock.now()})`, woken: true })
-    .where(eb => eb.and({ storeId, state: 'linked' }))
-    .execute();
-}
-
-/** Asks for a turn for a seller who is waiting, ending a failure's pause. */
-export async function hurryLink(
-  tx: Tx,
-  storeId: string,
-  channel: Channel,
-): Promise<void> {
-  await tx.db
-    .updateTable('channelLinks')
-    .set({
-      dueAt: tx.now,
-      woken: true,
-      failure: null,
-      pausedUntil: sql`case when failure is null then paused_until else ${tx.now} end`,
-    })
-    .where(eb => eb.and({ storeId, channel, state: 'linked' }))
-    .returning('storeId')
-    .executeTakeFirstOrThrow(() => notLinked(channel));
 }

@@ -6,7 +6,7 @@ import {
 } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import { inTransaction } from '../../db/transaction';
 import { markAlertsSeen } from '../notices';
 import { announceUnread } from './events';
@@ -56,10 +56,8 @@ export async function listConversations(
     .select(chatColumns)
     .where('storeId', '=', storeId)
     .where('lastPosition', '>', sql.lit(0))
-    .where('conversations.seq', '<', seqBefore(query))
     .where('searchText', 'like', sql<string>`all(${patterns})`)
-    .orderBy('conversations.seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query, 'conversations.seq'))
     .execute();
   return pageOf(chats, query, await presenterFor(ctx, chats));
 }

@@ -2,6 +2,7 @@ import { LOW_STOCK, nameWithOption, type Home } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 
+const LOW = sql.lit(LOW_STOCK);
 const SHOWN = sql.lit(5);
 // A badge cannot show more, so counting stops here.
 const MOST_ALERTS = sql.lit(100);
@@ -51,14 +52,12 @@ function stockRunningLow(storeId: string): RawBuilder<unknown> {
   return sql`
     with low as (
       select id as "itemId", name, null as option, stock from items
-      where ${onSale} and option_label is null and stock <= ${sql.lit(
-    LOW_STOCK,
-  )}
+      where ${onSale} and option_label is null and stock <= ${LOW}
       union all
       select items.id, items.name, choice.name, choice.stock
       from items join item_options choice on choice.item_id = items.id
       where ${onSale} and option_label is not null
-        and choice.stock <= ${sql.lit(LOW_STOCK)}
+        and choice.stock <= ${LOW}
     ), lowest as (
       select * from low order by stock, name, option limit ${SHOWN}
     )

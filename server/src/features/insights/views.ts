@@ -1,5 +1,6 @@
 import { isbot } from 'isbot';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
 import { notFound } from '../../http/refusal';
@@ -15,7 +16,7 @@ interface View {
 
 interface Backlog {
   rows: object[];
-  saving: Promise<unknown>;
+  oneAtATime: ReturnType<typeof pLimit>;
 }
 
 // Bounds memory while the database is away.
@@ -24,7 +25,7 @@ const MAX_WAITING_VIEWS = 50_000;
 const backlogs = new WeakMap<Db, Backlog>();
 
 function backlogOf({ db }: Context): Backlog {
-  const backlog = backlogs.get(db) ?? { rows: [], saving: Promise.resolve() };
+  const backlog = backlogs.get(db) ?? { rows: [], oneAtATime: pLimit(1) };
   backlogs.set(db, backlog);
   return backlog;
 }
@@ -78,11 +79,8 @@ async function saveWaiting(db: Db, rows: object[]): Promise<void> {
 
 /** Saves every view that this process has recorded so far. */
 export function flushViews(ctx: Context): Promise<void> {
-  const backlog = backlogOf(ctx);
-  const save = (): Promise<void> => saveWaiting(ctx.db, backlog.rows);
-  const saved = backlog.saving.then(save, save);
-  backlog.saving = saved;
-  return saved;
+  const { rows, oneAtATime } = backlogOf(ctx);
+  return oneAtATime(saveWaiting, ctx.db, rows);
 }
 
 export async function hasVisitors(

@@ -9,7 +9,7 @@ import {
   type SeenAlerts,
 } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import type { Tx } from '../../db/transaction';
 import { isUrgent } from './reminderWording';
 
@@ -74,9 +74,7 @@ export async function listAlerts(
     .selectFrom('alerts')
     .selectAll()
     .where('storeId', '=', storeId)
-    .where('seq', '<', seqBefore(query))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .execute();
   return pageOf(rows, query, row => ({
     id: row.id,

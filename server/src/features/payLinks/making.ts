@@ -8,7 +8,7 @@ import {
 } from '@rumfa/contract';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import type { Database } from '../../db/tables';
 import type { LineSnapshot } from '../../db/tables/orders';
 import { inTransaction } from '../../db/transaction';
@@ -108,9 +108,7 @@ export async function listPayLinks(
     .selectFrom('payLinks')
     .selectAll()
     .where('storeId', '=', storeId)
-    .where('seq', '<', seqBefore(query))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .execute();
   return pageOf(rows, query, link => presentPayLink(ctx, link));
 }

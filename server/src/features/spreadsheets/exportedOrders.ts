@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@rumfa/contract';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import type { Database } from '../../db/tables';
 import { refundUnderWay } from '../orders';
 
@@ -50,9 +50,7 @@ export async function listExportedOrders(
     .selectFrom('orders')
     .select([...COLUMNS, refundUnderWay, bought.as('bought')])
     .where('storeId', '=', storeId)
-    .where('seq', '<', seqBefore(query))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .execute();
   return pageOf(orders, query, order => order);
 }

@@ -1,8 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportQuery, ImportResult, ImportedItem } from '@rumfa/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { lockName } from '../../db/locks';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { countUse } from '../../http/rateLimits';
 import {
@@ -80,9 +80,7 @@ async function matchItems(
   { preview, overwriteStock }: ImportQuery,
 ): Promise<ItemImport[]> {
   // Imports take turns, or two at once would each create the same new items.
-  await sql`select pg_advisory_xact_lock(hashtext('import'), hashtext(${storeId}))`.execute(
-    tx.db,
-  );
+  await lockName(tx, `import:${storeId}`);
   const listed = await tx.db
     .selectFrom('items')
     .select(['id', 'name'])

@@ -1,8 +1,9 @@
 import type { Bank, BankAccount } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { GatewayError, wasRefused } from '../../gateways/gatewayError';
+import { wasRefused } from '../../gateways/gatewayError';
+import { asOutage } from '../../http/outage';
 import { countUse } from '../../http/rateLimits';
-import { Refusal, invalid, unavailable } from '../../http/refusal';
+import { Refusal, invalid } from '../../http/refusal';
 
 export interface PayoutAccount extends BankAccount {
   bankName: string;
@@ -10,28 +11,15 @@ export interface PayoutAccount extends BankAccount {
   payoutRecipientCode: string;
 }
 
-function outage(ctx: Context, err: unknown, refusal: Refusal): unknown {
-  if (!(err instanceof GatewayError)) {
-    return err;
-  }
-  ctx.log.warn({ err }, 'a bank call failed');
-  return refusal;
-}
-
-function bankUnreachable(): Refusal {
-  return unavailable(
-    'We could not reach the bank to check this account. Try again',
-    'accountNumber',
-  );
+function bankOutage(ctx: Context, err: unknown): unknown {
+  const message =
+    'We could not reach the bank to check this account. Try again';
+  return asOutage(ctx, err, message, 'accountNumber');
 }
 
 export function listBanks(ctx: Context): Promise<Bank[]> {
   return ctx.gateways.processor.listBanks().catch(err => {
-    throw outage(
-      ctx,
-      err,
-      unavailable('We could not load the banks. Try again'),
-    );
+    throw asOutage(ctx, err, 'We could not load the banks. Try again');
   });
 }
 
@@ -45,7 +33,7 @@ export async function resolveAccountName(
   const accountName = await ctx.gateways.processor
     .resolveAccount({ bankCode, accountNumber })
     .catch(err => {
-      throw outage(ctx, err, bankUnreachable());
+      throw bankOutage(ctx, err);
     });
   if (!accountName) {
     throw new Refusal(
@@ -78,7 +66,7 @@ export async function preparePayoutAccount(
             'That account cannot receive payouts. Use another',
             'accountNumber',
           )
-        : outage(ctx, err, bankUnreachable());
+        : bankOutage(ctx, err);
     });
   return { ...account, bankName: bank.name, accountName, payoutRecipientCode };
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import smpp from 'smpp';
 import { GatewayError, type GatewayFault } from '../gatewayError';
 import type { Sms, SmsSender } from '../senders';
@@ -70,20 +71,18 @@ async function submit(
 /** Gateways cap how many binds an account holds, so messages take turns. */
 export function createSmppSender(settings: SmppSettings): SmsSender {
   const { url, timeoutMs = 10_000 } = settings;
-  let lastInLine: Promise<unknown> = Promise.resolve();
+  const oneAtATime = pLimit(1);
   return {
     async send(sms) {
       requireOneSegment(sms.text);
       const giveUpAt = performance.now() + timeoutMs;
-      const turn = lastInLine.then(() => {
+      await oneAtATime(() => {
         if (performance.now() > giveUpAt) {
           throw new GatewayError('unavailable', 'The SMS gateway is too slow');
         }
         const link = openLink(url, timeoutMs);
         return submit(link, settings, sms).finally(link.close);
       });
-      lastInLine = turn.catch(() => {});
-      await turn;
     },
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { GoogleDetails } from '@rumfa/contract';
 import type { Tx } from '../../../db/transaction';
 import { conflict, type Refusal } from '../../../http/refusal';
-import { hurryLink } from '../turn';
+import { hurryLink } from '../links/waking';
 import {
   changeProfile,
   findProfile,

@@ -3,8 +3,9 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/transaction';
 import { channelCodes, type GoogleAccount } from '../../../gateways/channels';
 import { codeOf } from '../../../gateways/gatewayError';
+import { asOutage } from '../../../http/outage';
 import { invalid, type Refusal } from '../../../http/refusal';
-import { gatewayOf, noAnswerFrom, notLinked } from '../gateways';
+import { gatewayOf, notLinked } from '../gateways';
 import { unseal } from '../links/sealing';
 import {
   changeProfile,
@@ -46,7 +47,7 @@ async function askGoogle(
     await inTransaction(ctx, tx => retryGoogle(tx, profile.storeId));
     throw codeOf(error) === channelCodes.rejected
       ? whenRejected
-      : noAnswerFrom(ctx, error, 'Google did not answer. Try again');
+      : asOutage(ctx, error, 'Google did not answer. Try again');
   });
   await inTransaction(ctx, async tx => {
     await retryGoogle(tx, profile.storeId);

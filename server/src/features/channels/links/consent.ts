@@ -9,10 +9,11 @@ import type { Context } from '../../../context';
 import { inTransaction } from '../../../db/transaction';
 import { channelCodes, type Grant } from '../../../gateways/channels';
 import { codeOf } from '../../../gateways/gatewayError';
+import { asOutage } from '../../../http/outage';
 import { countUse } from '../../../http/rateLimits';
 import { conflict } from '../../../http/refusal';
 import { keyedHash, newToken } from '../../../secrets';
-import { gatewayOf, noAnswerFrom } from '../gateways';
+import { gatewayOf } from '../gateways';
 import { recordGrant, recordRefusal } from './linking';
 import { seal, unseal } from './sealing';
 
@@ -88,7 +89,7 @@ async function exchange(
     if (codeOf(error) === channelCodes.revoked) {
       return null;
     }
-    throw noAnswerFrom(
+    throw asOutage(
       ctx,
       error,
       `${channelNames[channel]} did not finish the link. Link it again`,

@@ -6,6 +6,7 @@ import type { Grant } from '../../../gateways/channels';
 import { alertSeller } from '../../notices';
 import { channelWork } from '../channelWork';
 import { seal } from './sealing';
+import { changeLinked } from './waking';
 
 type Schedule = Required<
   Omit<
@@ -99,11 +100,11 @@ export async function unlink(
   storeId: string,
   channel: Channel,
 ): Promise<void> {
-  await tx.db
-    .updateTable('channelLinks')
-    .set({ ...startOver(tx), state: 'unlinked' })
-    .where(eb => eb.and({ storeId, channel, state: 'linked' }))
-    .execute();
+  await changeLinked(
+    tx,
+    { storeId, channel },
+    { ...startOver(tx), state: 'unlinked' },
+  );
   await tx.db
     .deleteFrom('channelLinks')
     .where(eb => eb.and({ storeId, channel }))

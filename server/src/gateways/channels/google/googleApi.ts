@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { jsonIn, sendHttpCall, type HttpCall } from '../../httpCall';
+import { answerIn, sendHttpCall, type HttpCall } from '../../httpCall';
 import { googleError } from './googleErrors';
 import { newAccessToken, type GoogleSettings } from './googleLogin';
 
@@ -52,11 +52,7 @@ export function googleApiOf(
       accessToken = undefined;
       reply = await sendHttpCall(await authorised(request));
     }
-    const answer = request.reply.safeParse(jsonIn(reply.bytes));
-    if (reply.status >= 300 || !answer.success) {
-      throw googleError(httpCall, reply);
-    }
-    return answer.data;
+    return answerIn(httpCall, reply, request.reply, googleError);
   };
 
   const list: GoogleApi['list'] = async ({ row, ...target }) => {

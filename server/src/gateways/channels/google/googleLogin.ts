@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { GatewayError } from '../../gatewayError';
-import {
-  jsonIn,
-  sendHttpCall,
-  unusableReply,
-  type HttpCall,
-} from '../../httpCall';
+import { answerIn, jsonIn, sendHttpCall, type HttpCall } from '../../httpCall';
 import { channelCodes, type Linkable } from '../channelSync';
 
 const SCOPE = 'https://www.googleapis.com/auth/business.manage';
@@ -48,15 +43,10 @@ async function postForm<Reply>(
     timeoutMs: settings.timeoutMs,
   };
   const reply = await sendHttpCall(call);
-  const json = jsonIn(reply.bytes);
-  if (deadGrant.safeParse(json).success) {
+  if (deadGrant.safeParse(jsonIn(reply.bytes)).success) {
     throw accessEnded('Google no longer honours the grant');
   }
-  const answer = schema.safeParse(json);
-  if (reply.status >= 300 || !answer.success) {
-    throw unusableReply(call, reply);
-  }
-  return answer.data;
+  return answerIn(call, reply, schema);
 }
 
 function requestToken(

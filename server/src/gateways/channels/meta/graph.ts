@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
-import { jsonIn, sendHttpCall, type HttpCall } from '../../httpCall';
+import { answerIn, sendHttpCall, type HttpCall } from '../../httpCall';
 import { graphError } from './graphErrors';
 
 export interface MetaSettings {
@@ -56,11 +56,7 @@ export function graphOf(settings: MetaSettings): Graph {
       timeoutMs: settings.timeoutMs,
     };
     const reply = await sendHttpCall(httpCall);
-    const answer = request.reply.safeParse(jsonIn(reply.bytes));
-    if (reply.status >= 300 || !answer.success) {
-      throw graphError(httpCall, reply);
-    }
-    return answer.data;
+    return answerIn(httpCall, reply, request.reply, graphError);
   };
 
   const list: Graph['list'] = async (path, token, row) => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { codeOf } from '../../gatewayError';
 import { channelCodes } from '../channelSync';
 import type { Graph, MetaSettings } from './graph';
 import type { MetaGateway } from './metaGateway';
@@ -33,7 +34,7 @@ export function metaCatalogs(
     call: Promise<Reply>,
   ): Promise<Reply | null> {
     return call.catch(async error => {
-      if (error.code !== channelCodes.revoked) {
+      if (codeOf(error) !== channelCodes.revoked) {
         throw error;
       }
       await checkAccess(graph, token);
