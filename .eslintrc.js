@@ -96,6 +96,10 @@ module.exports = {
               { target: shipped, from: ['./dev', './test', './bench'] },
               { target: ['./src', './contract'], from: './server' },
               { target: ['./server', './contract'], from: './src' },
+              {
+                target: './src/shared',
+                from: ['./src/view', './src/navigation'],
+              },
               { target: plumbing, from: './server/src/features' },
               {
                 target: [...plumbing, './server/src/features'],
