@@ -15,12 +15,26 @@ interface HttpHooks {
 
 const PROXY_FAILURES = [502, 503, 504];
 
+/** A request for a file gets its refusal as bytes too. React Native brings no `TextDecoder`. */
+function jsonIn(bytes: ArrayBuffer): unknown {
+  const escaped = Array.from(
+    new Uint8Array(bytes),
+    byte => `%${byte.toString(16).padStart(2, '0')}`,
+  );
+  try {
+    return JSON.parse(decodeURIComponent(escaped.join('')));
+  } catch {
+    return null;
+  }
+}
+
 function describe({ response }: AxiosError): ApiError {
   if (!response) {
     return UNREACHABLE;
   }
   const { status, data } = response;
-  const refusal = refusalSchema.safeParse(data).data;
+  const body = data instanceof ArrayBuffer ? jsonIn(data) : data;
+  const refusal = refusalSchema.safeParse(body).data;
   if (refusal) {
     return { status, ...refusal.error };
   }
