@@ -13,6 +13,11 @@ export function connectControlPanel(): void {
         phone.set(feature, box.checked ? 'granted' : 'denied');
     });
 
+  const size = document.querySelector<HTMLInputElement>(
+    '#controls [type=range]',
+  );
+  size?.addEventListener('input', () => phone.setFontScale(size.valueAsNumber));
+
   const form = document.querySelector<HTMLFormElement>('#controls form');
   form?.addEventListener('submit', event => {
     event.preventDefault();

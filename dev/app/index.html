@@ -20,6 +20,9 @@
       <label
         ><input type="checkbox" name="whatsApp" /> WhatsApp installed</label
       >
+      <label
+        >Text size <input type="range" min="1" max="2" step="0.1" value="1"
+      /></label>
       <form>
         <input
           name="link"

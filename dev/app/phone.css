@@ -52,6 +52,11 @@ textarea {
   field-sizing: content;
 }
 
+[data-scaled] {
+  font-size: var(--size) !important;
+  line-height: var(--line) !important;
+}
+
 #banners {
   position: fixed;
   inset: 6px 64px auto;

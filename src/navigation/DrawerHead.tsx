@@ -5,7 +5,7 @@ import { useMyStore } from '../shared/redux/hooks';
 import { useHome } from '../shared/services/homeService';
 import { useClock } from '../shared/utils/useClock';
 import { useSellerContact } from '../shared/utils/useSellerContact';
-import { Avatar, Text, layout } from '../view/elements';
+import { Avatar, Ornament, Text, layout } from '../view/elements';
 import { styles } from './DrawerMenuStyle';
 
 function Tile({
@@ -42,7 +42,9 @@ export function DrawerHead(): ReactElement {
   return (
     <View style={styles.head}>
       <View style={layout.row}>
-        <Avatar name={store.name} uri={store.logoUrl} size={64} />
+        <Ornament>
+          <Avatar name={store.name} uri={store.logoUrl} size={64} />
+        </Ornament>
         <View style={layout.fill}>
           <Text variant="cardTitle" color="white" typed numberOfLines={2}>
             {store.name}
@@ -52,11 +54,13 @@ export function DrawerHead(): ReactElement {
           </Text>
         </View>
       </View>
-      <View style={styles.tiles}>
-        <Tile label="Paid today" count={paidToday} />
-        <Tile label="To handle" count={home?.needsActionCount} />
-        <Tile label="Completed" count={store.completedOrders} />
-      </View>
+      <Ornament>
+        <View style={styles.tiles}>
+          <Tile label="Paid today" count={paidToday} />
+          <Tile label="To handle" count={home?.needsActionCount} />
+          <Tile label="Completed" count={store.completedOrders} />
+        </View>
+      </Ornament>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { Permission, PushMessage } from '../../../src/shared/device';
+import { setFontScale } from './textSize';
 
 export type Feature = 'camera' | 'photos' | 'notifications' | 'whatsApp';
 
@@ -33,6 +34,7 @@ export const phone = {
     localStorage.setItem(`phone.${feature}`, permission),
   openLink: (url: string): void =>
     linkListeners.forEach(listener => listener(url)),
+  setFontScale,
 };
 
 declare global {

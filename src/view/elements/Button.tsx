@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { layout } from '../assets/styles/layout';
 import { Icon } from './Icon';
+import { Ornament } from './largeText';
 import { Text, type ColorName } from './Text';
 import { Touchable } from './Touchable';
 
@@ -79,7 +80,11 @@ export function Button({
       ]}
     >
       <View style={[styles.content, busy && styles.unseen]}>
-        {icon && <Icon name={icon} size={18} color={colors[text]} />}
+        {icon && (
+          <Ornament>
+            <Icon name={icon} size={18} color={colors[text]} />
+          </Ornament>
+        )}
         <Text
           variant={size === 'small' ? 'support' : 'cardTitle'}
           weight="Bold"
@@ -104,6 +109,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: 1.5,

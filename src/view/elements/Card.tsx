@@ -47,10 +47,12 @@ export function SectionPanel({
     <View style={[styles.card, styles.section]}>
       <View style={styles.head}>
         <View style={styles.bar} />
-        <Text weight="Bold" color="deepPink" role="heading" style={layout.fill}>
-          {title}
-        </Text>
-        {right}
+        <View style={[layout.fill, layout.facing]}>
+          <Text weight="Bold" color="deepPink" role="heading">
+            {title}
+          </Text>
+          {right}
+        </View>
       </View>
       <View style={styles.body}>{children}</View>
     </View>

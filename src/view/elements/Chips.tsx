@@ -135,7 +135,11 @@ const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   band: { backgroundColor: colors.slate, paddingBottom: space.sm },
   tabs: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
   disabled: { opacity: 0.45 },
   chip: {
     alignItems: 'center',

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../assets/styles/layout';
 import { Icon } from './Icon';
+import { useLargeText } from './largeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,6 +35,7 @@ export function ChoiceRow({
   right,
   onPress,
 }: ChoiceRowProps): ReactElement {
+  const large = useLargeText();
   return (
     <Touchable
       role={role}
@@ -51,8 +53,9 @@ export function ChoiceRow({
             {detail}
           </Text>
         )}
+        {large && right}
       </View>
-      {right}
+      {!large && right}
     </Touchable>
   );
 }

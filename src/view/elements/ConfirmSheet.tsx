@@ -59,13 +59,13 @@ export function ConfirmSheet({
       title={title}
       onClose={() => busy || close()}
       footer={
-        <View style={layout.row}>
+        <View style={layout.pair}>
           <Button
             kind="outline"
             label={cancelLabel}
             disabled={busy}
             onPress={close}
-            style={layout.fill}
+            style={layout.half}
           />
           <Button
             kind={kind}
@@ -73,7 +73,7 @@ export function ConfirmSheet({
             busy={busy}
             disabled={disabled}
             onPress={confirm}
-            style={layout.fill}
+            style={layout.half}
           />
         </View>
       }

@@ -1,6 +1,7 @@
 import { space, type IconName } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../shared/redux/hooks';
 import type { QueryView } from '../../shared/redux/keptQueries';
 import {
   UNREACHABLE,
@@ -9,6 +10,7 @@ import {
 } from '../../shared/services/apiError';
 import { Button, type ButtonProps } from './Button';
 import { IconDisc } from './Icon';
+import { Ornament } from './largeText';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
@@ -27,7 +29,9 @@ export function EmptyNotice({
 }: EmptyNoticeProps): ReactElement {
   return (
     <View style={styles.block}>
-      <IconDisc name={icon} />
+      <Ornament>
+        <IconDisc name={icon} />
+      </Ornament>
       <View style={styles.words}>
         <Text variant="header" role="heading" centered>
           {title}
@@ -54,13 +58,14 @@ export function Pending({
   skeleton,
   missing,
 }: PendingProps): ReactElement {
+  const online = useOnline();
   if (!query.error) {
     return <Skeleton>{skeleton}</Skeleton>;
   }
   if (missing && isRefusal(query.error)) {
     return <EmptyNotice {...missing} />;
   }
-  const { code, message } = problemOf(query.error);
+  const { code, message } = online ? problemOf(query.error) : UNREACHABLE;
   const offline = code === UNREACHABLE.code;
   return (
     <EmptyNotice

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../assets/styles/layout';
 import { IconButton } from './IconButton';
+import { useLargeText } from './largeText';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -16,6 +17,9 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+/** Enlarged, a name this short shrinks to fit; a longer one is cut. */
+const SHORT_NAME = 16;
+
 export function Header({
   title,
   subtitle,
@@ -25,6 +29,7 @@ export function Header({
   onHero,
 }: HeaderProps & { onHero: boolean }): ReactElement {
   const navigation = useNavigation();
+  const large = useLargeText();
   const paddingTop = useSafeAreaInsets().top;
   return (
     <View style={[onHero ? styles.navy : styles.slate, { paddingTop }]}>
@@ -46,18 +51,14 @@ export function Header({
             role="heading"
             typed={typedTitle}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            adjustsFontSizeToFit={
+              large && (!typedTitle || title.length <= SHORT_NAME)
+            }
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text
-              variant="caption"
-              color="muted"
-              typed
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text variant="caption" color="muted" typed numberOfLines={1}>
               {subtitle}
             </Text>
           )}

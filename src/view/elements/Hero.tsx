@@ -2,6 +2,7 @@ import { colors, radii, space } from '@rumfa/contract';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../assets/styles/layout';
+import { useLargeText } from './largeText';
 import { Text } from './Text';
 
 /** The navy block under a header. Its children are centred. */
@@ -20,14 +21,15 @@ export function StatStrip({
 }: {
   stats: { label: string; value: string }[];
 }): ReactElement {
+  const large = useLargeText();
   const characters =
     stats.length * Math.max(...stats.map(({ value }) => value.length));
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, large && styles.stacked]}>
       {stats.map(({ label, value }, index) => (
         <Fragment key={label}>
-          {index > 0 && <View style={styles.divider} />}
-          <View accessible style={styles.stat}>
+          {index > 0 && !large && <View style={styles.divider} />}
+          <View accessible style={[styles.stat, large && layout.wholeLine]}>
             <Text
               variant={characters > LARGE_FIGURES_FIT ? 'cardTitle' : 'header'}
               color="white"
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.faintGlass,
   },
+  stacked: { flexWrap: 'wrap', rowGap: space.md },
   stat: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs },
   divider: { width: 1, height: 36, backgroundColor: colors.glass },
 });

@@ -9,6 +9,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Ornament } from './largeText';
 
 interface IconProps {
   name: IconName;
@@ -45,9 +46,11 @@ export function IconTile({
   tone?: Tone;
 }): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
-      <Icon name={name} color={tones[tone].icon} />
-    </View>
+    <Ornament>
+      <View style={[styles.tile, { backgroundColor: tones[tone].fill }]}>
+        <Icon name={name} color={tones[tone].icon} />
+      </View>
+    </Ornament>
   );
 }
 

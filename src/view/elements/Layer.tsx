@@ -6,6 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Modal, type ModalProps } from 'react-native';
+import { MOST_TEXT_SCALE, TextScaleLimit } from './largeText';
 
 const CoverBelow = createContext<((covered: boolean) => void) | null>(null);
 
@@ -31,7 +32,9 @@ export function Layer({
       aria-hidden={covered}
       {...rest}
     >
-      <CoverBelow value={setCovered}>{children}</CoverBelow>
+      <TextScaleLimit value={MOST_TEXT_SCALE}>
+        <CoverBelow value={setCovered}>{children}</CoverBelow>
+      </TextScaleLimit>
     </Modal>
   );
 }

@@ -16,6 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../assets/styles/layout';
 import { Card, Divider, Section } from './Card';
 import { Icon, IconTile } from './Icon';
+import { useLargeText } from './largeText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,7 @@ export function MenuGroup({
   label?: string;
   children: ReactNode;
 }): ReactElement {
+  const inset = useLargeText() ? space.lg : 72;
   return (
     <Section label={label}>
       <Card style={styles.group}>
@@ -33,7 +35,7 @@ export function MenuGroup({
           .filter(isValidElement)
           .map((row, index) => (
             <Fragment key={row.key}>
-              {index > 0 && <Divider inset={72} />}
+              {index > 0 && <Divider inset={inset} />}
               {row}
             </Fragment>
           ))}
@@ -49,6 +51,7 @@ interface RowContentProps {
   tone?: Tone;
   /** In place of the icon, such as an avatar. */
   left?: ReactNode;
+  right?: ReactNode;
   typed?: boolean;
 }
 
@@ -58,8 +61,10 @@ function RowContent({
   icon,
   tone,
   left,
+  right,
   typed,
 }: RowContentProps): ReactElement {
+  const large = useLargeText();
   return (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : left}
@@ -72,19 +77,19 @@ function RowContent({
             {detail}
           </Text>
         )}
+        {large && right}
       </View>
+      {!large && right && <View>{right}</View>}
     </>
   );
 }
 
 interface MenuEntryProps extends RowContentProps {
-  right?: ReactNode;
   onPress?(): unknown;
   disabled?: boolean;
 }
 
 export function MenuEntry({
-  right,
   onPress,
   disabled,
   ...content
@@ -93,7 +98,6 @@ export function MenuEntry({
     return (
       <View style={styles.row}>
         <RowContent {...content} />
-        {right && <View>{right}</View>}
       </View>
     );
   }
@@ -104,7 +108,6 @@ export function MenuEntry({
       style={[styles.row, disabled && styles.disabled]}
     >
       <RowContent {...content} />
-      {right && <View>{right}</View>}
       <Icon name="forward" size={16} color={colors.grey} />
     </Touchable>
   );

@@ -2,6 +2,7 @@ import { radii, space, tones, type IconName, type Tone } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { Ornament } from './largeText';
 import { Text } from './Text';
 
 const toneIcons: Record<Tone, IconName> = {
@@ -37,7 +38,9 @@ export function Notice({
       aria-live="polite"
       style={[styles.box, { backgroundColor: look.fill }]}
     >
-      <Icon name={icon} color={look.icon} />
+      <Ornament>
+        <Icon name={icon} color={look.icon} />
+      </Ornament>
       <View style={styles.words}>
         {title !== undefined && (
           <Text typed weight="Bold" style={{ color: look.text }}>

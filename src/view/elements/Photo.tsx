@@ -21,6 +21,7 @@ import {
 } from 'react-native';
 import { useDevice } from '../../shared/context/ServicesContext';
 import { Icon } from './Icon';
+import { useLargeText } from './largeText';
 import { Text } from './Text';
 
 interface PhotoProps {
@@ -68,12 +69,19 @@ interface SquareProps extends Pick<PhotoProps, 'uri'> {
   size: number;
 }
 
+interface ThumbnailProps extends SquareProps {
+  icon?: IconName;
+  /** Stays when text is large, where others give it their room. */
+  essential?: boolean;
+}
+
 export function Thumbnail({
   uri,
   size,
   icon = 'image',
-}: SquareProps & { icon?: IconName }): ReactElement {
-  return (
+  essential,
+}: ThumbnailProps): ReactElement | null {
+  return useLargeText() && !essential ? null : (
     <Photo
       uri={uri}
       quality="thumb"

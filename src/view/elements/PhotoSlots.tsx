@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useLargeText, Ornament } from './largeText';
 import { Photo } from './Photo';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { Pill } from './Pill';
@@ -24,12 +25,13 @@ export function PhotoSlots({
   onChange,
 }: PhotoSlotsProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
+  const cell = [styles.cell, useLargeText() && styles.largeCell];
   const without = (uri: string): string[] =>
     uris.filter(other => other !== uri);
   return (
     <View style={styles.grid}>
       {uris.map((uri, index) => (
-        <View key={uri} style={styles.cell}>
+        <View key={uri} style={cell}>
           {withCover && index > 0 ? (
             <Touchable
               aria-label={`Make photo ${index + 1} the cover`}
@@ -60,22 +62,18 @@ export function PhotoSlots({
         </View>
       ))}
       {uris.length < max && (
-        <View style={styles.cell}>
+        <View style={cell}>
           <Touchable
             onPress={() => setChoosing(true)}
             style={[styles.slot, styles.add]}
           >
-            <Icon name="camera" size={24} color={colors.pink} />
-            <Text
-              variant="caption"
-              weight="Bold"
-              color="deepPink"
-              centered
-              maxFontSizeMultiplier={1.3}
-            >
+            <Ornament>
+              <Icon name="camera" size={24} color={colors.pink} />
+            </Ornament>
+            <Text variant="caption" weight="Bold" color="deepPink" centered>
               Add photo
             </Text>
-            <Text variant="tiny" color="ink" maxFontSizeMultiplier={1.3}>
+            <Text variant="tiny" color="ink">
               {uris.length} of {max}
             </Text>
           </Touchable>
@@ -95,6 +93,7 @@ export function PhotoSlots({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', maxWidth: 140, padding: space.xs },
+  largeCell: { width: '50%' },
   slot: { aspectRatio: 1, borderRadius: radii.control },
   add: {
     alignItems: 'center',

@@ -29,7 +29,7 @@ export function ResendButton({
     <Button
       kind={onDark ? 'plainOnDark' : 'plain'}
       size="small"
-      label={seconds > 0 ? `Resend code in ${seconds} s` : 'Resend code'}
+      label={seconds > 0 ? `Resend code in ${seconds}\u00a0s` : 'Resend code'}
       disabled={seconds > 0}
       busy={busy}
       onPress={resend}

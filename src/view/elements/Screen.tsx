@@ -16,6 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../assets/styles/layout';
 import { Header, type HeaderProps } from './Header';
+import { Pinned } from './largeText';
 import { OfflineBanner } from './OfflineBanner';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -69,7 +70,7 @@ export function Screen({
           setFooterHeight(nativeEvent.layout.height)
         }
       >
-        {footer}
+        <Pinned>{footer}</Pinned>
       </View>
     </View>
   );
@@ -82,9 +83,15 @@ export function Screen({
         { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Header leading={inTabs ? 'menu' : 'back'} {...header} onHero={onHero} />
-      {band}
-      <OfflineBanner />
+      <Pinned>
+        <Header
+          leading={inTabs ? 'menu' : 'back'}
+          {...header}
+          onHero={onHero}
+        />
+        {band}
+        <OfflineBanner />
+      </Pinned>
       {fixed ? (
         <KeyboardAvoidingView
           behavior="padding"

@@ -1,10 +1,11 @@
 import { colors, radii, space } from '@rumfa/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { layout } from '../assets/styles/layout';
 import { fieldStyles } from './form/fieldStyles';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextScaleLimit } from './largeText';
 
 interface SearchFieldProps {
   /** Both the placeholder and the spoken name. */
@@ -31,6 +32,7 @@ export function SearchField({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={100}
+        maxFontSizeMultiplier={useContext(TextScaleLimit)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -16,7 +16,7 @@ export function Segmented<Value>({
 }: PickOneProps<Value> & { onDark?: boolean }): ReactElement {
   const idleText = onDark ? 'muted' : 'grey';
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={layout.pair}>
       {options.map(option => {
         const chosen = option.value === value;
         const color = chosen ? 'white' : idleText;
@@ -28,6 +28,7 @@ export function Segmented<Value>({
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
             style={[
+              layout.half,
               styles.segment,
               onDark && styles.dark,
               chosen && (onDark ? styles.chosenOnDark : styles.chosen),
@@ -52,9 +53,7 @@ export function Segmented<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: 10 },
   segment: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../assets/styles/layout';
 import { IconButton } from './IconButton';
+import { Pinned } from './largeText';
 import { Layer } from './Layer';
 import { FadeUp } from './Motion';
 import { Text } from './Text';
@@ -56,14 +57,16 @@ export function Sheet({
         <FadeUp style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.handle} />
           <View style={[layout.row, styles.head]}>
-            <Text
-              variant="header"
-              role="heading"
-              typed={typedTitle}
-              style={layout.fill}
-            >
-              {title}
-            </Text>
+            <Pinned>
+              <Text
+                variant="header"
+                role="heading"
+                typed={typedTitle}
+                style={layout.fill}
+              >
+                {title}
+              </Text>
+            </Pinned>
             <IconButton
               kind="soft"
               icon="close"
@@ -82,7 +85,11 @@ export function Sheet({
               {children}
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <Pinned>{footer}</Pinned>
+            </View>
+          )}
         </FadeUp>
       </KeyboardAvoidingView>
     </Layer>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stockInWords, type SellerItem } from '../../shared/catalogue';
 import { layout } from '../assets/styles/layout';
+import { useLargeText } from './largeText';
 import { Amount, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,6 +21,8 @@ export function StockedRow({
   disabled,
   onPress,
 }: StockedRowProps): ReactElement {
+  const large = useLargeText();
+  const price = <Amount kobo={priceKobo} color="deepPink" />;
   return (
     <Touchable
       disabled={disabled}
@@ -32,8 +35,9 @@ export function StockedRow({
           {name}
         </Text>
         <Text variant="caption">{stockInWords(stock)}</Text>
+        {large && price}
       </View>
-      <Amount kobo={priceKobo} color="deepPink" />
+      {!large && price}
     </Touchable>
   );
 }

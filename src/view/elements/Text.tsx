@@ -1,8 +1,9 @@
 import { colors, formatNaira } from '@rumfa/contract';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
+  useWindowDimensions,
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {
@@ -11,6 +12,7 @@ import {
   type TextVariant,
   type Weight,
 } from '../assets/styles/typography';
+import { TextScaleLimit } from './largeText';
 
 export type ColorName = keyof typeof colors;
 
@@ -33,8 +35,10 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const look = textLooks[variant];
+  const limit = useContext(TextScaleLimit);
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(limit, look.mostScale)}
       {...rest}
       style={[
         look.style,
@@ -47,12 +51,19 @@ export function Text({
   );
 }
 
+/** Enlarged, it grows only as far as it still fits on one line. */
 export function Amount({
   kobo,
   ...rest
 }: Omit<TextProps, 'children' | 'typed'> & { kobo: number }): ReactElement {
+  const enlarged = useWindowDimensions().fontScale > 1;
   return (
-    <Text weight="Bold" {...rest} typed>
+    <Text
+      weight="Bold"
+      {...(enlarged && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+      {...rest}
+      typed
+    >
       {formatNaira(kobo)}
     </Text>
   );

@@ -1,9 +1,10 @@
 import { space } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from './largeText';
 import { Text } from './Text';
 
-/** A label facing its value: text, or an element such as an amount or a pill. */
+/** A label facing its value: text, or an element such as an amount or a pill. Large text goes under it. */
 export function ValueRow({
   label,
   typedLabel,
@@ -14,14 +15,15 @@ export function ValueRow({
   value: ReactNode;
 }): ReactElement {
   const isText = typeof value !== 'object';
+  const beside = useLargeText() ? undefined : styles;
   return (
-    <View style={[styles.row, isText && styles.fromFirstLine]}>
-      <Text variant="support" typed={typedLabel} style={styles.label}>
+    <View style={[beside?.row, isText && beside?.fromFirstLine]}>
+      <Text variant="support" typed={typedLabel} style={beside?.label}>
         {label}
       </Text>
-      <View style={styles.value}>
+      <View style={beside?.value}>
         {isText ? (
-          <Text typed weight="Medium" style={styles.text}>
+          <Text typed weight="Medium" style={beside?.text}>
             {value}
           </Text>
         ) : (

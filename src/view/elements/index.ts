@@ -30,6 +30,7 @@ export { Hero, StatStrip } from './Hero';
 export { Icon, IconDisc, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { ItemPickerSheet } from './ItemPickerSheet';
+export { Ornament, Pinned, useLargeText } from './largeText';
 export { Logo } from './Logo';
 export { MenuGroup, MenuEntry, SwitchRow } from './Menu';
 export { FadeUp, Pulse } from './Motion';

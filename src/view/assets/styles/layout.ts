@@ -21,7 +21,13 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    rowGap: 2,
   },
+  /** Holds two `half`s side by side, or one under the other if their words need it. */
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  half: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  /** Takes a line to itself in a row that wraps. */
+  wholeLine: { minWidth: '100%' },
   /** A price field beside a count, or above it where the largest price would not fit. */
   priceAndCount: {
     flexDirection: 'row',

@@ -11,7 +11,11 @@ export function fontFamily(weight: Weight, typed: boolean): string {
 interface TextLook {
   weight: Weight;
   style: TextStyle;
+  mostScale: number;
 }
+
+/** Headings start large, so where body text doubles they gain only this much, much as on Android. */
+const HEADING_GAIN = 11;
 
 function look(
   fontSize: number,
@@ -21,6 +25,7 @@ function look(
 ): TextLook {
   return {
     weight,
+    mostScale: Math.max(2 * textSizes.body, fontSize + HEADING_GAIN) / fontSize,
     style: { fontSize, lineHeight, color: colors.ink, ...extra },
   };
 }

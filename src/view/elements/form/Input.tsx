@@ -2,6 +2,7 @@ import { colors, space, type IconName } from '@rumfa/contract';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from '../Icon';
+import { MOST_TEXT_SCALE, useLargeText } from '../largeText';
 import { Text } from '../Text';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
@@ -16,6 +17,9 @@ export interface InputProps
   ref?: Ref<TextInput>;
 }
 
+/** A whole phone number or price must show beside its prefix. */
+const PREFIXED_SCALE = 1.5;
+
 /** A labelled text box outside any form. */
 export function Input({
   label,
@@ -29,6 +33,7 @@ export function Input({
   ...input
 }: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const large = useLargeText();
   const quiet = onDark ? colors.muted : colors.grey;
   const wrong = onDark ? fieldStyles.wrongOnDark : fieldStyles.wrong;
   return (
@@ -41,12 +46,17 @@ export function Input({
           problem !== undefined && wrong,
         ]}
       >
-        {(prefix ?? icon) !== undefined && (
+        {(prefix !== undefined || (icon && !large)) && (
           <View style={[styles.cell, onDark && styles.cellOnDark]}>
             {icon ? (
               <Icon name={icon} size={18} color={quiet} />
             ) : (
-              <Text typed weight="Medium" color={onDark ? 'white' : 'ink'}>
+              <Text
+                typed
+                weight="Medium"
+                color={onDark ? 'white' : 'ink'}
+                maxFontSizeMultiplier={PREFIXED_SCALE}
+              >
                 {prefix}
               </Text>
             )}
@@ -57,6 +67,7 @@ export function Input({
           accessibilityHint={problem ?? hint}
           placeholderTextColor={quiet}
           cursorColor={colors.pink}
+          maxFontSizeMultiplier={prefix ? PREFIXED_SCALE : MOST_TEXT_SCALE}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={event => {
@@ -85,5 +96,10 @@ const styles = StyleSheet.create({
     borderColor: colors.disabled,
   },
   cellOnDark: { borderColor: colors.nightEdge },
-  area: { minHeight: 110, paddingVertical: space.md, textAlignVertical: 'top' },
+  area: {
+    minHeight: 110,
+    lineHeight: 20,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
 });

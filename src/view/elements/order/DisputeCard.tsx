@@ -42,7 +42,7 @@ function Side({ whose, words, photos }: SideProps): ReactElement {
               aria-label={`${whose} photo ${index + 1}`}
               onPress={() => setViewing(index)}
             >
-              <Thumbnail uri={uri} size={56} />
+              <Thumbnail essential uri={uri} size={56} />
             </Touchable>
           ))}
         </View>

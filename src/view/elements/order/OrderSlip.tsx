@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeLines } from '../../../shared/utils/describeLines';
 import { layout } from '../../assets/styles/layout';
 import { Icon } from '../Icon';
+import { useLargeText } from '../largeText';
 import { Thumbnail } from '../Photo';
 import { Bone } from '../Skeleton';
 import { Amount, Text } from '../Text';
@@ -94,7 +95,13 @@ export function OrderSlip({
           </View>
         </View>
         <View style={layout.wrap}>
-          <View style={[styles.worth, isLarge && styles.largeWorth]}>
+          <View
+            style={[
+              styles.worth,
+              isLarge && styles.largeWorth,
+              useLargeText() && layout.wholeLine,
+            ]}
+          >
             <Amount
               kobo={order.totalKobo}
               variant="cardTitle"

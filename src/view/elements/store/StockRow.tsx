@@ -3,6 +3,7 @@ import { LOW_STOCK, space, type Item } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../assets/styles/layout';
+import { useLargeText } from '../largeText';
 import { Thumbnail } from '../Photo';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
@@ -31,6 +32,8 @@ interface StockRowProps {
 export const StockRow = memo(
   ({ itemId, name, stock, item }: StockRowProps): ReactElement => {
     const navigation = useNavigation();
+    const large = useLargeText();
+    const left = <StockLeft stock={stock} />;
     return (
       <Touchable
         onPress={() => navigation.navigate('ItemEdit', { itemId })}
@@ -44,10 +47,9 @@ export const StockRow = memo(
           {item?.active === false && (
             <Text variant="caption">Hidden from buyers</Text>
           )}
+          {large && left}
         </View>
-        <View>
-          <StockLeft stock={stock} />
-        </View>
+        {!large && <View>{left}</View>}
       </Touchable>
     );
   },

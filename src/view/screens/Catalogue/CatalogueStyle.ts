@@ -1,5 +1,6 @@
 import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
+import { layout } from '../../elements';
 
 export const styles = StyleSheet.create({
   chipScroller: { marginHorizontal: -space.lg, marginBottom: -space.xs },
@@ -8,7 +9,7 @@ export const styles = StyleSheet.create({
   grown: { flexGrow: 1 },
 
   card: { padding: 0, gap: 0 },
-  top: { flexDirection: 'row' },
+  top: { flexDirection: 'row', flexWrap: 'wrap' },
   summary: { flex: 1, padding: space.md },
   words: { flex: 1, gap: space.xs, alignItems: 'flex-start' },
   priceLine: {
@@ -26,12 +27,21 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   stub: {
-    width: 64,
+    minWidth: 64,
+    paddingHorizontal: space.xs,
     gap: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     marginVertical: space.md,
     borderLeftWidth: 1,
+    borderColor: colors.line,
+  },
+  wideStub: {
+    ...layout.row,
+    ...layout.wholeLine,
+    justifyContent: 'center',
+    padding: space.sm,
+    borderTopWidth: 1,
     borderColor: colors.line,
   },
   stubDisc: {
@@ -46,13 +56,20 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  retry: { justifyContent: 'center', marginVertical: -space.sm },
+  retry: {
+    justifyContent: 'center',
+    marginVertical: -space.sm,
+    paddingVertical: space.sm,
+    maxWidth: '100%',
+  },
   wide: { width: '100%' },
 
   previewRow: {
+    flexWrap: 'wrap',
+    rowGap: 0,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  prices: { alignItems: 'flex-end' },
+  prices: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

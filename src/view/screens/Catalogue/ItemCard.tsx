@@ -17,6 +17,7 @@ import {
   Tick,
   Touchable,
   layout,
+  useLargeText,
 } from '../../elements';
 import { styles } from './CatalogueStyle';
 import { ItemTags } from './ItemTags';
@@ -59,6 +60,7 @@ function ItemRowCard({
   onSoldOne,
 }: ItemCardProps): ReactElement {
   const choosing = chosen !== undefined;
+  const large = useLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -69,12 +71,18 @@ function ItemRowCard({
           style={[layout.row, styles.summary]}
         >
           <Thumbnail
+            essential
             uri={item.photos[0]}
             size={64}
             icon={item.type === 'service' ? 'calendar' : 'image'}
           />
           <View style={styles.words}>
-            <Text typed weight="Medium" numberOfLines={2} style={styles.wide}>
+            <Text
+              typed
+              weight="Medium"
+              numberOfLines={large ? 4 : 2}
+              style={styles.wide}
+            >
               {item.name}
             </Text>
             <View style={styles.priceLine}>
@@ -94,7 +102,7 @@ function ItemRowCard({
           <Touchable
             aria-label={`Sold one ${item.name}`}
             onPress={() => onSoldOne(item)}
-            style={styles.stub}
+            style={large ? styles.wideStub : styles.stub}
           >
             <View style={styles.stubDisc}>
               <Icon name="minus" size={18} color={colors.deepPink} />

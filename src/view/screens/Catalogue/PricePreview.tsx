@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SellerItem } from '../../../shared/catalogue';
-import { Amount, Text, layout } from '../../elements';
+import { Amount, Text, layout, useLargeText } from '../../elements';
 import { styles } from './CatalogueStyle';
 
 const MOST_SHOWN = 10;
@@ -28,6 +28,7 @@ export function PricePreview({
   items: SellerItem[];
   percent?: number;
 }): ReactElement {
+  const large = useLargeText();
   const shown = items.slice(0, MOST_SHOWN);
   const after = shown.flatMap(item => pricesOf(repriceItem(item, percent)));
   return (
@@ -35,7 +36,11 @@ export function PricePreview({
       <Text variant="label">Preview</Text>
       {shown.flatMap(pricesOf).map(({ name, priceKobo }, index) => (
         <View key={index} style={[layout.row, styles.previewRow]}>
-          <Text typed numberOfLines={2} style={layout.fill}>
+          <Text
+            typed
+            numberOfLines={2}
+            style={[layout.fill, large && layout.wholeLine]}
+          >
             {name}
           </Text>
           <View style={styles.prices}>

@@ -16,9 +16,11 @@ import {
   Card,
   CountBadge,
   IconDisc,
-  layout,
+  Ornament,
   Pill,
   Text,
+  layout,
+  useLargeText,
 } from '../../elements';
 import { styles } from './ChatsStyle';
 import { Preview } from './Preview';
@@ -39,25 +41,27 @@ export const ChatRow = memo(function ConversationRow({
       style={styles.card}
       onPress={() => navigation.navigate('ChatThread', { conversationId: id })}
     >
-      <View>
-        {buyerName ? (
-          <Avatar name={buyerName} size={FACE} />
-        ) : (
-          <IconDisc
-            name="person"
-            size={FACE}
-            color={colors.grey}
-            fill={colors.line}
-          />
-        )}
-      </View>
+      <Ornament>
+        <View>
+          {buyerName ? (
+            <Avatar name={buyerName} size={FACE} />
+          ) : (
+            <IconDisc
+              name="person"
+              size={FACE}
+              color={colors.grey}
+              fill={colors.line}
+            />
+          )}
+        </View>
+      </Ornament>
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text
             typed
             weight={unread ? 'Bold' : 'Medium'}
             numberOfLines={1}
-            style={layout.fill}
+            style={[layout.fill, useLargeText() && layout.wholeLine]}
           >
             {buyerOf(conversation)}
           </Text>

@@ -1,17 +1,19 @@
 import {
   DEFERRAL_LINE,
+  messagePreview,
   type Conversation,
   type Message,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { sellerChat } from '../../../shared/chat';
+import { useServices } from '../../../shared/context/ServicesContext';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import {
   selectMessages,
   selectUnsent,
   type Unsent,
 } from '../../../shared/redux/slices/threads';
-import { layout, Text } from '../../elements';
+import { Text, layout, useLargeText } from '../../elements';
 import type { ColorName } from '../../elements/Text';
 
 const leads = { buyer: '', seller: 'You: ', assistant: 'Assistant: ' };
@@ -52,6 +54,7 @@ export function Preview({
 }: {
   conversation: Conversation;
 }): ReactElement {
+  const { serverUrl } = useServices();
   const chat = sellerChat(conversation.id);
   const passedOn = useAppSelector(state =>
     passedOnIn(conversation, selectMessages(state, chat)),
@@ -64,13 +67,13 @@ export function Preview({
       typed
       variant="support"
       color={ink}
-      numberOfLines={1}
+      numberOfLines={useLargeText() ? 2 : 1}
       style={layout.fill}
     >
       <Text typed variant="support" weight="Medium" color={color}>
         {lead}
       </Text>
-      {body?.replace(/\s+/g, ' ')}
+      {body && messagePreview(body, serverUrl)}
     </Text>
   );
 }

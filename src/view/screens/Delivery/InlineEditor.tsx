@@ -34,13 +34,13 @@ export function InlineEditor<Values extends FieldValues, Output>({
     <View style={styles.editor}>
       {children}
       <OnlineSubmit form={form} />
-      <View style={layout.row}>
+      <View style={layout.pair}>
         <Button
           kind="plain"
           size="small"
           label="Cancel"
           onPress={onCancel}
-          style={layout.fill}
+          style={layout.half}
         />
         {onRemove && (
           <Button
@@ -51,7 +51,7 @@ export function InlineEditor<Values extends FieldValues, Output>({
             busy={removing}
             disabled={!online}
             onPress={remove}
-            style={layout.fill}
+            style={layout.half}
           />
         )}
       </View>

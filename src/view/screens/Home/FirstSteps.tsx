@@ -54,8 +54,8 @@ export function FirstSteps({ home }: { home: Home }): ReactElement {
   return (
     <Card style={styles.steps}>
       <View accessible style={styles.progress}>
-        <View style={layout.row}>
-          <Text variant="cardTitle" role="heading" style={layout.fill}>
+        <View style={layout.facing}>
+          <Text variant="cardTitle" role="heading">
             First steps
           </Text>
           <Text variant="support">{`${taken} of ${steps.length} done`}</Text>

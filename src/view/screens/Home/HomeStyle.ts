@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
   largeFigure: { fontSize: 38, lineHeight: 48, letterSpacing: -1 },
   balances: { alignSelf: 'stretch' },
 
-  shortcuts: { flexDirection: 'row', gap: space.sm },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   shortcut: {
     flex: 1,
     alignItems: 'center',
@@ -32,7 +32,12 @@ export const styles = StyleSheet.create({
   },
 
   order: { paddingHorizontal: space.lg, paddingVertical: 14, gap: 14 },
-  orderLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  orderLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
 
   steps: { padding: 0, gap: 0 },
   progress: { gap: space.sm, padding: space.lg, paddingBottom: space.xs },

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Amount, IconTile, Text, Touchable, layout } from '../../elements';
+import {
+  Amount,
+  IconTile,
+  Text,
+  Touchable,
+  layout,
+  useLargeText,
+} from '../../elements';
 import { styles } from './HomeStyle';
 import { orderTask, type WaitingOrder } from './orderTask';
 
@@ -22,7 +29,12 @@ export function OrderRow({
       <IconTile name={icon} tone={tone} />
       <View style={layout.fill}>
         <View style={styles.orderLine}>
-          <Text weight="Medium" typed numberOfLines={1} style={layout.fill}>
+          <Text
+            weight="Medium"
+            typed
+            numberOfLines={1}
+            style={[layout.fill, useLargeText() && layout.wholeLine]}
+          >
             {order.buyerName}
           </Text>
           <Amount kobo={order.totalKobo} />

@@ -3,7 +3,7 @@ import { colors, type IconName } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { Card, Icon, Text } from '../../elements';
+import { Card, Icon, Text, layout, useLargeText } from '../../elements';
 import { styles } from './HomeStyle';
 
 interface ShortcutProps {
@@ -17,7 +17,11 @@ function Shortcut({ icon, label, main, onPress }: ShortcutProps): ReactElement {
   return (
     <Card
       onPress={onPress}
-      style={[styles.shortcut, main && styles.mainShortcut]}
+      style={[
+        styles.shortcut,
+        useLargeText() && layout.half,
+        main && styles.mainShortcut,
+      ]}
     >
       <Icon name={icon} size={24} color={main ? colors.white : colors.pink} />
       <Text
@@ -25,7 +29,6 @@ function Shortcut({ icon, label, main, onPress }: ShortcutProps): ReactElement {
         weight="Bold"
         color={main ? 'white' : 'ink'}
         centered
-        maxFontSizeMultiplier={1.3}
       >
         {label}
       </Text>

@@ -18,7 +18,7 @@ function Compared({ label, now, before, write }: ComparedProps): ReactElement {
     <Card style={styles.compared}>
       <View accessible role="group" style={styles.figure}>
         <Text variant="label">{label}</Text>
-        <Text variant="header" typed>
+        <Text variant="header" typed numberOfLines={1} adjustsFontSizeToFit>
           {write(now)}
         </Text>
         <Text variant="caption" typed>{`Was ${write(before)}`}</Text>

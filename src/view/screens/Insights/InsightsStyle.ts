@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   list: { gap: space.sm },
   figure: { gap: space.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  compared: { flexGrow: 1, minWidth: '40%' },
+  compared: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 
   chart: { flexDirection: 'row', gap: space.sm },
   amountAxis: {

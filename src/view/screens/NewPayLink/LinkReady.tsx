@@ -14,7 +14,8 @@ export function LinkReady({ link }: { link: PayLink }): ReactElement {
       footer={
         <>
           <Button
-            icon="send"
+            kind="good"
+            icon="chat"
             label="Send on WhatsApp"
             onPress={sharing.whatsApp}
           />

@@ -1,7 +1,7 @@
 import { formatClockTime, weekdays, type OpeningHours } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Select, SwitchRow } from '../../elements';
+import { Select, SwitchRow, layout, useLargeText } from '../../elements';
 import { styles } from './OpeningHoursStyle';
 
 export type Span = Pick<OpeningHours[number], 'opens' | 'closes'>;
@@ -27,7 +27,7 @@ function TimeSelect(props: {
     <Select
       {...props}
       options={listed ? halfHours : [optionOf(props.value), ...halfHours]}
-      style={styles.time}
+      style={[styles.time, useLargeText() && layout.wholeLine]}
     />
   );
 }

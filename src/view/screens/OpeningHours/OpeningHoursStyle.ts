@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   day: { padding: 0, gap: 0 },
   times: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingBottom: space.lg,

@@ -8,9 +8,10 @@ import {
   Button,
   Divider,
   IconButton,
-  layout,
+  Ornament,
   SectionPanel,
   Text,
+  layout,
   toast,
 } from '../../elements';
 
@@ -59,7 +60,9 @@ export function BuyerCard({ order }: { order: Order }): ReactElement {
   return (
     <SectionPanel title="Buyer">
       <View style={layout.row}>
-        <Avatar name={order.buyerName} size={44} />
+        <Ornament>
+          <Avatar name={order.buyerName} size={44} />
+        </Ornament>
         <View style={layout.fill}>
           <Text variant="cardTitle" typed>
             {order.buyerName}

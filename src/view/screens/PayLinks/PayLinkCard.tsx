@@ -15,9 +15,10 @@ import {
   Card,
   Divider,
   IconButton,
-  layout,
   Pill,
   Text,
+  layout,
+  useLargeText,
 } from '../../elements';
 import { ProtectedMark } from '../../elements/order';
 import { styles } from './PayLinksStyle';
@@ -40,11 +41,12 @@ function OpenLinkButtons({ link, onWithdraw }: PayLinkCardProps): ReactElement {
   return (
     <View style={styles.buttons}>
       <Button
+        kind="good"
         size="small"
         label="WhatsApp"
         spokenLabel="Send on WhatsApp"
         onPress={sharing.whatsApp}
-        style={styles.whatsApp}
+        style={[layout.grow, useLargeText() && layout.wholeLine]}
       />
       <IconButton
         kind="soft"

@@ -9,5 +9,4 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.xs,
   },
-  whatsApp: { flexGrow: 1 },
 });

@@ -16,8 +16,15 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: shadows.large,
   },
-  tiles: { flexDirection: 'row', width: '100%', maxWidth: 320 },
-  tile: { flex: 1, alignItems: 'center', gap: space.sm },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.lg,
+    width: '100%',
+    maxWidth: 320,
+  },
+  tile: { width: '25%', alignItems: 'center', gap: space.sm },
+  wideTile: { width: '50%' },
   tileFace: {
     width: 58,
     height: 58,

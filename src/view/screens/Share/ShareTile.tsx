@@ -1,7 +1,7 @@
 import { colors, type IconName } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../elements';
+import { Icon, Text, Touchable, useLargeText } from '../../elements';
 import { styles } from './ShareStyle';
 
 interface ShareTileProps {
@@ -24,7 +24,7 @@ export function ShareTile({
       aria-busy={busy}
       disabled={busy}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, useLargeText() && styles.wideTile]}
     >
       <View style={[styles.tileFace, { backgroundColor: fill }]}>
         {busy ? (
@@ -33,13 +33,7 @@ export function ShareTile({
           <Icon name={icon} size={26} />
         )}
       </View>
-      <Text
-        variant="caption"
-        weight="Bold"
-        color="white"
-        centered
-        maxFontSizeMultiplier={1.2}
-      >
+      <Text variant="caption" weight="Bold" color="white" centered>
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,13 @@
 import { countOf, type ImportProblem } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, SectionPanel, Text, layout } from '../../elements';
+import {
+  Button,
+  SectionPanel,
+  Text,
+  layout,
+  useLargeText,
+} from '../../elements';
 import { styles } from './SpreadsheetsStyle';
 
 const AT_A_TIME = 25;
@@ -11,6 +17,7 @@ export function ProblemsCard({
 }: {
   problems: ImportProblem[];
 }): ReactElement {
+  const large = useLargeText();
   const [shown, setShown] = useState(AT_A_TIME);
   return (
     <SectionPanel title={countOf(problems.length, 'problem')}>
@@ -28,7 +35,12 @@ export function ProblemsCard({
           >
             Row {row}
           </Text>
-          <Text typed variant="support" color="ink" style={layout.fill}>
+          <Text
+            typed
+            variant="support"
+            color="ink"
+            style={[layout.fill, large && layout.wholeLine]}
+          >
             {message}
           </Text>
         </View>

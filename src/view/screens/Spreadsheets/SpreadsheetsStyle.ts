@@ -1,5 +1,6 @@
 import { colors, radii, space } from '@rumfa/contract';
 import { StyleSheet } from 'react-native';
+import { layout } from '../../elements';
 
 export const styles = StyleSheet.create({
   example: {
@@ -21,13 +22,13 @@ export const styles = StyleSheet.create({
   bar: { height: 8, backgroundColor: colors.pink },
 
   tally: {
-    flexGrow: 1,
-    flexBasis: '40%',
+    ...layout.half,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
-  problem: { alignItems: 'flex-start' },
+  sample: { flexWrap: 'wrap', rowGap: space.xs },
+  problem: { flexWrap: 'wrap', rowGap: 0, alignItems: 'flex-start' },
   rowNumber: { minWidth: 56 },
 });
