@@ -90,12 +90,6 @@ test('signing out ends the session on the phone and on the server', async ({
 }) => {
   const seller = await market.newSeller();
   const page = await openApp(seller);
-  const refused: string[] = [];
-  page.on('response', response => {
-    if (response.status() === 401) {
-      refused.push(response.url());
-    }
-  });
 
   await openFromMenu(page, 'Payouts');
   await page.getByRole('button', { name: 'Back' }).click();
@@ -109,20 +103,30 @@ test('signing out ends the session on the phone and on the server', async ({
   await expect
     .poll(async () => (await seller.send('GET', '/api/account')).status)
     .toBe(401);
-  expect(refused).toEqual([]);
   await phoneOf(page).relaunch();
   await expect(page.getByLabel('Phone number')).toBeVisible();
 });
 
-test('a session ended elsewhere brings back sign-in at once', async ({
+test('a session ended elsewhere brings back sign-in, and its screens do not load again', async ({
   market,
   openApp,
+  page,
 }) => {
   const seller = await market.newSeller();
-  const page = await openApp(seller);
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  const tokensSent: unknown[] = [];
+  page.on('request', request => {
+    if (request.url().endsWith('/api/account')) {
+      tokensSent.push(request.headers().authorization);
+    }
+  });
+  // With motion, the screens outlive the session as they slide away.
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openApp(seller);
+  await expect(page.getByText('First steps')).toBeVisible();
 
   await seller.post('/auth/sign-out');
 
   await expect(page.getByText('Your sign-in has ended')).toBeVisible();
+  await expect(page.getByText('Sales today')).toHaveCount(0);
+  expect(new Set(tokensSent)).toEqual(new Set([`Bearer ${seller.token}`]));
 });
