@@ -139,6 +139,12 @@ test('a reply carries a card for each item it names, and a deferral none', () =>
   expect(cardsFor('last price for the scarf')).toEqual([]);
 });
 
+test('a request for details that the listing lacks reaches the seller', () => {
+  expect(ask(['tell me more about the scarf']).body).toBe(
+    `Silk Scarf is ₦5,000.00.\n${DEFERRAL_LINE}`,
+  );
+});
+
 describe('a description', () => {
   const quoteOf = (sentence: string) =>
     assistantFor({
@@ -174,6 +180,7 @@ describe('a description', () => {
     'Order by noon and enjoy it by evening.',
     'Always ready before Christmas.',
     'Send money to 0123456789.',
+    'Not bright enough?',
   ])('"%s" is never repeated', sentence => {
     expect(quoteOf(sentence)).toBe('Lamp is ₦100.00.\nLamp: Brass.');
   });
@@ -187,5 +194,11 @@ describe('a description', () => {
     'One year warranty.',
   ])('"%s" is a fact and is quoted', sentence => {
     expect(quoteOf(sentence)).toContain(sentence);
+  });
+
+  test('is cut into points at emoji, but not at a cross', () => {
+    expect(quoteOf('Cotton shade ✅ Free delivery 🚚 Dimmable ❌ Bulb')).toBe(
+      'Lamp is ₦100.00.\nLamp: Brass. Cotton shade. Dimmable ❌ Bulb.',
+    );
   });
 });

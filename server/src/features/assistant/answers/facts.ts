@@ -11,8 +11,8 @@ import { isAspect, type Aspect } from '../reading/lexicon';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { wordsOf } from '../reading/words';
 import { aspects } from '../vocabulary/aspects';
-import { describing } from '../vocabulary/promises';
 import { units } from '../vocabulary/units';
+import { isPlain, readsAsDescription } from './quotable';
 import { optionLines } from './wording';
 
 const MOST_SENTENCES = 4;
@@ -28,13 +28,6 @@ const SHOWN_IN_NAMES: Aspect[] = [
 ];
 
 const OPEN_QUESTIONS: Aspect[] = ['contents', 'details'];
-const SHORT_SENTENCE = 4;
-const DESCRIBING = patternOf([
-  ...describing,
-  ...[...SHOWN_IN_NAMES, 'needs' as const].flatMap(
-    aspect => aspects[aspect].shownBy,
-  ),
-]);
 
 const evidence = new Map(
   Object.entries(aspects).map(([name, { shownBy }]) => [
@@ -48,10 +41,6 @@ type Test = (sentence: Sentence) => boolean;
 function shows(aspect: Aspect, line: string): boolean {
   const pattern = evidence.get(aspect);
   return pattern !== undefined && holds(line, pattern);
-}
-
-function readsAsDescription({ words, line }: Sentence): boolean {
-  return words.length <= SHORT_SENTENCE || holds(line, DESCRIBING);
 }
 
 /** "How many slides" is answered by a sentence with a number of slides. */
@@ -111,7 +100,7 @@ function describedLines(fit: Fit, question: Question): string[] {
   const isOpen =
     asks(question, ...OPEN_QUESTIONS) && fit.described.length === 0;
   const facts = factsOf(item).filter(
-    (fact, index) => !isOpen || index === 0 || readsAsDescription(fact),
+    fact => isPlain(fact, fit.entry) && (!isOpen || readsAsDescription(fact)),
   );
   const name = { text: item.name, words, line: lineOf(words) };
   const tests: Test[] = [

@@ -31,7 +31,10 @@ function aboutItem(fit: Fit, question: Question): Answer {
       ...new Set([...(wantsOffer ? offerLines(fit, withStock) : []), ...facts]),
     ],
     subject: [[fit]],
-    incomplete: wantsFacts && facts.length === 0 && !asks(question, 'details'),
+    incomplete:
+      wantsFacts &&
+      facts.length === 0 &&
+      !(asks(question, 'details') && wantsPrice),
   };
 }
 

@@ -2,11 +2,9 @@ import type { ShopItem } from '@rumfa/contract';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { keyOf, wordsOf, type Word } from '../reading/words';
 import {
-  arrangements,
   deadlines,
   lastingWords,
   longSpans,
-  parties,
   saleTalk,
   timedServices,
 } from '../vocabulary/promises';
@@ -19,10 +17,10 @@ export interface Sentence {
   line: string;
 }
 
-const SENTENCE_END = /(?<=[.!?])\s+|\s*\n\s*/;
+/** Sellers also end a point with a bullet or emoji. A cross stays, as it means "no". */
+const SENTENCE_END =
+  /(?<=[.!?])\s+|\s*\n\s*|\s*(?:(?![❌❎✖🚫⛔])[•|\p{Extended_Pictographic}]\uFE0F?\s*)+(?=[A-Z\d])/u;
 const PROMISE = patternOf([...saleTalk, ...deadlines]);
-const PARTY = patternOf(parties);
-const ARRANGEMENT = patternOf(arrangements);
 const LONG_SPAN = patternOf(longSpans);
 const LASTING = patternOf(lastingWords);
 const TIMED_SERVICE = patternOf(timedServices);
@@ -43,7 +41,6 @@ function isRepeatable({ text, line }: Sentence, name: string): boolean {
   return (
     !/\p{Sc}/u.test(text) &&
     !holds(line, PROMISE) &&
-    !holds(line.replace(ARRANGEMENT, ''), PARTY) &&
     (!holds(line, LONG_SPAN) || isOwnLength(line, name))
   );
 }

@@ -1,6 +1,12 @@
 import type { ShopItem } from '@rumfa/contract';
 import { keyOf, keysOf, wordsOf, type Word } from '../reading/words';
-import { descriptors, kinds, localWords, nameTails } from '../vocabulary/goods';
+import {
+  descriptors,
+  kinds,
+  localWords,
+  nameTails,
+  stuffs,
+} from '../vocabulary/goods';
 import { nameLinks } from '../vocabulary/grammar';
 import { accessories, brands, things } from '../vocabulary/things';
 import { beforeLabel, units } from '../vocabulary/units';
@@ -18,12 +24,19 @@ export interface Entry {
 const descriptorKeys = keysOf(descriptors);
 const accessoryKeys = keysOf(accessories);
 const thingKeys = keysOf(things);
+const goodsKeys = keysOf([
+  ...things,
+  ...stuffs,
+  ...localWords,
+  ...[...kinds].flat(),
+]);
 export const kindKeys = new Map(
   [...kinds].map(([member, kind]) => [keyOf(member), keyOf(kind)]),
 );
 
 const CODE_OR_PARTICIPLE = /\d|^..?$|..[^e]ed$/;
-const AFTER_MAIN_PART = /(?<=\S)(?: ?[(,:/|+&]| [-–] | (?:for|with|and) ).*/i;
+const AFTER_MAIN_PART =
+  /(?<=\S)(?: ?[(,:/|+&]| [-–] | (?:for|with|and) | paint (?:bucket|rubber)).*/i;
 
 export function isDescriptor({ key, text }: Word): boolean {
   return (
@@ -39,6 +52,11 @@ export function isAccessory({ key }: Word): boolean {
 
 export function isThing({ key }: Word): boolean {
   return thingKeys.has(key);
+}
+
+/** A thing, material or food that could be sold on its own. */
+export function isGoods({ key }: Word): boolean {
+  return goodsKeys.has(key);
 }
 
 /** As in "Crate of Eggs", "Sunscreen SPF 50" and "Exercise Book 60 Leaves". */

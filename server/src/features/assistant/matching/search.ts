@@ -1,7 +1,7 @@
 import { contentOf, type Token } from '../reading/clauses';
 import { definites } from '../vocabulary/grammar';
 import type { Catalogue } from './catalogue';
-import { isThing, type Entry } from './names';
+import { isDescriptor, isThing, type Entry } from './names';
 import { fitOf, namedBy, unnamed, type Fit } from './fit';
 import { isLookAlike } from './lookAlikes';
 import { onlyDescribes } from './qualifiers';
@@ -80,14 +80,18 @@ function addsToAnother(
 }
 
 /** After a Phone Stand, "laptop nko" means a stand, but "do you sell laptops" does not. */
-function asksAfresh(tokens: Token[], { wants }: Search): boolean {
+function asksAfresh(entry: Entry, tokens: Token[], { wants }: Search): boolean {
   const last = contentOf(tokens).at(-1);
   return (
     wants === 'item' &&
     last !== undefined &&
-    isThing(last) &&
+    (isThing(last) ||
+      (!isDescriptor(last) &&
+        entry.words.some(({ key }) => key === last.key))) &&
     tokens.some(({ role }) => role === 'phrase') &&
-    !tokens.some(({ text }) => text === 'for' || text === 'with')
+    !tokens
+      .slice(0, tokens.indexOf(last))
+      .some(({ text }) => ['for', 'with', 'in'].includes(text))
   );
 }
 
@@ -101,7 +105,9 @@ export function nearSubject(tokens: Token[], search: Search): Fit[] {
   ).filter(
     entry =>
       !addsToAnother(entry, subjects, tokens) &&
-      !(asksAfresh(tokens, search) && isLookAlike(entry, tokens, search)),
+      !(
+        asksAfresh(entry, tokens, search) && isLookAlike(entry, tokens, search)
+      ),
   );
   return fitsAmong(nearest, tokens, search).map(fit => {
     const earlier = search.subject.find(({ entry }) => entry === fit.entry);

@@ -59,6 +59,15 @@ function couldBeSlipFor(typed: string, meant: string): boolean {
   );
 }
 
+/** Short names lie close together: "milo" is not milk, nor "awara" akara. */
+function isOtherName(typed: string, name: string): boolean {
+  return (
+    typed.length < MIDDLING_WORD &&
+    typed.length === name.length &&
+    lettersOf(consonantsOf(typed)) !== lettersOf(consonantsOf(name))
+  );
+}
+
 function nearest(typed: string, known: string[]): string | undefined {
   return known
     .filter(meant => couldBeSlipFor(typed, meant))
@@ -94,7 +103,10 @@ function respelt(word: Word, catalogue: Catalogue): Word[] {
     const form = [...catalogue.spellings].find(meant => isFormOf(text, meant));
     return [form && !things.has(text) ? wordFrom(form) : word];
   }
-  const meant = nearest(text, [...catalogue.spellings, ...ownWords]);
+  const names = [...catalogue.spellings].filter(
+    name => !isOtherName(text, name),
+  );
+  const meant = nearest(text, [...names, ...ownWords]);
   const parts = meant
     ? [meant]
     : compound ?? halvesOf(text, half => ownWords.has(half) && !isNamed(half));

@@ -1,4 +1,4 @@
-import { formList, wordList } from './lists';
+import { anyOf, formList, phraseList, wordList } from './lists';
 
 export const colours = wordList(`
   black white red blue green yellow pink purple orange brown grey ash gold golden silver navy
@@ -14,7 +14,7 @@ export const materials = wordList(`
   raffia straw rattan cane jute paper vinyl pvc synthetic human kanekalon sterling plated soy
   beeswax wax ankara adire resin alloy titanium hardwood iroko pine walnut cedar obeche ebony birch chrome zinc enamel
   melamine terracotta stoneware concrete latex lycra viscose twill tweed corduroy taffeta sequin poplin voile
-  atiku cardboard kraft hide goatskin calfskin snakeskin sisal wicker crystal bead beads
+  atiku oke cardboard kraft hide goatskin calfskin snakeskin sisal wicker crystal bead beads
 `);
 
 /** They make another model of a thing: an iPhone 13 Pro is not an iPhone 13. */
@@ -89,17 +89,31 @@ export const nameTails = wordList(`
   wings laps thighs drumsticks fillet fillets chunks
 `);
 
-/** Goods that buyers ask for by variety alone: "tote" for a bag, "senator" for a suit. */
-export const knownByVariety = wordList(`
-  bag handbag purse cap hat gown dress suit shirt top trouser jeans skirt jacket wear outfit fabric material lace shoe
-  sneaker boot sandal slipper heel wig hair braids twist locs weave extension makeup perfume
-  paint tile earring necklace bracelet watch sofa tour haircut
-  blade balm spray cream lotion soap soup stew rice beans bread cake fish meat drink juice cocktail tea
-  salad pasta noodles pizza fruit pepper leaf tuber powder cube phone laptop console device
-  bucket bowl basket tray cup box bouquet bear doll gel serum scrub mist wine chips cookie loaf
-  shorts hoodie kaftan glasses sunglasses cut facial plan subscription membership test audit review drafting protein
-  machine tent chair plant game book novel service session massage therapy treatment coaching
-  photograph photography registration filing consultation writing rewrite development management printing
+/** Goods and work that buyers ask for by style or subject: "palazzo", "deep tissue". */
+export const knownByStyle = wordList(`
+  gown suit shirt top trouser jeans skirt jacket shorts hoodie kaftan wear outfit fabric material lace
+  shoe sneaker boot sandal slipper heel sunglasses earring necklace bracelet sofa cocktail bouquet
+  wig hair braids twist locs weave haircut makeup facial massage therapy session
+  coaching preparation consultation registration filing processing writing rewrite drafting review audit
+  development management printing subscription membership
+`);
+
+/** Goods that buyers ask for by a word that no dictionary has: "cerave", "basmati". */
+export const knownByMake = wordList(`
+  serum cream lotion cleanser soap gel oil spray balm scrub perfume watch phone laptop class questions
+  rice beans flour noodles bread cube soup fish milk drink wine tea
+`);
+
+/** Names whose first word means the whole, beside those that `kinds` gives. */
+export const varieties = phraseList(`
+  (jollof|ofada) rice, (ewedu|okazi|uziza) soup, ayamase (sauce|stew), (ugu|uziza) lea(f|ves), (egusi|ogbono) seeds?,
+  (suya|asun|kilishi) meat, ewa beans, indomie noodles, (velvet|forest|sponge) cakes?, sourdough (bread|loaf),
+  (suya|asun|abacha|nkwobi|chops|parfait|salad) (bowl|cup|tray|box), control gel, (emulsion|gloss) paint,
+  (agbada|abaya|boubou|buba|dashiki|jalabiya|kaftan) (gown|dress|top|shirt|suit|wear|outfit), fila cap, gele (head)?tie,
+  ${anyOf(
+    materials,
+  )} (fabric|material|print), (crossbody|sling) bag, teddy bear, wipers? blades?, chapman cocktail,
+  (starter|grower|finisher) (feed|mash), (photochromic|bifocal|contacts?) lens(es)?
 `);
 
 /** They turn the next word into another thing: a toy car, a hot dog, ice cream. */

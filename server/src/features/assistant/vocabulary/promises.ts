@@ -5,7 +5,7 @@ const money = `₦, naira, ngn, kobo, dollars?, usd, prices?, priced, costs?, pa
   (special|lower|better|flat|trade|friendly|group|introductory|launch|old|[a-z]+ers?|student) (rates?|fees?),
   no( [a-z]+)? (fees?|charges?), account (number|name|details),
   (was|now|only|just|for|at|from|extra|add|save) [0-9]{3}[0-9]*(?! [a-z]), [0-9]{3}[0-9]* (each|only|per|extra|less|for),
-  [0-9]{7}[0-9]*, (?<!(to|by) )[0-9]+(00|50)$, (thousand|grand)(?! [a-z]), refund[a-z]*, money back`;
+  [0-9]{7}[0-9]*, (?<!(to|by) )[0-9]+(00|50)$, (thousand|grand)(?! [a-z]), refund[a-z]*, money, cash(?! flow)`;
 
 const trade = `buy, buys, buying, bought, (?<!made to )orders?, ordered, ordering, purchases?, (^|you )spend, (with|on) every(?! (wash|use|wear)), (comes?|added|given|goes) (with|to) (each|any|all), booked, bookings?,
   refer, referrals?, loyalty, wholesale, bulk, negotiable, in stock, sold out, # left, restock[a-z]*,
@@ -14,7 +14,7 @@ const trade = `buy, buys, buying, bought, (?<!made to )orders?, ordered, orderin
 
 const offers = `discounts?, discounted, promos?, promotion, sale, sales(?! (and|reports?|tracking|records?|forecasts?|page|funnel|training)), offer, (?<=.)offers, deals?, bonus, coupon, voucher, cashback,
   slashed, reduced, reduction, clearance, giveaway, complimentary, on the house, no extra, nothing, jara, awoof, dash,
-  freebies?, waived?, waiver, rebate, bargain, markdown, marked down, knocked, thrown? in, gratis, unbeatable, rewards?,
+  freebies?, waived?, waiver, rebate, bargain, markdowns?, marked down, knocked, thrown? in, gratis, unbeatable, rewards?,
   saves?, savings? of, enjoys?, qualify, qualifies, earns?, wins?, attracts?, entitles?, (is|as|plus|with|and) a gift(?! (box|bag)),
   use code, limited time, while (stocks?|supplies), hurry, (for|at|by|is) (half|less), less$,
   (?<!^you )(gets?|receives?), (?<=.)(?<!(can|to|and) )(take|collect|grab), # (.* )?for (#|one)$, # for (#|one|the),
@@ -32,13 +32,14 @@ const delivery = `deliver[a-z]*, ships?, shipped, shipping, dispatch[a-z]*, wayb
 
 const dates = `today, tomorrow, tonight, (same|next|following|this|that) (day|week|weekend|month|morning|afternoon|evening|night|season),
   (?<!(leave|soak|soaked|wear|use|apply|works?|marinated|fermented|chilled|proofed|steeped|keeps?|stays?|lasts?)( .*)? )overnight(?! (oats|mask|cream|bag|stay|use|protection)),
-  on time, notice, (working|business) days?, black friday, valentines?, (in|this|for|at) (christmas|easter|sallah|december) only, payday,
-  (by|before|until|till) (the )?(noon|evening|morning|lunch|lunchtime|dinner|dark|nightfall|sundown|sunset|sunrise|dusk|dawn|midday|midnight|afternoon|breakfast|close|weekend|month|end|christmas|easter|sallah|[a-z]+day|# (am|pm))`;
+  on time, notice, (working|business) days?, (sun|mon|tues|wednes|thurs|fri|satur)days?, payday,
+  valentines?, christmas, xmas, easter, sallah, ramadan, january, february, april, june, july, august, (septem|octo|novem|decem|em)ber,
+  (by|before|until|till) (the )?(noon|evening|morning|lunch|lunchtime|dinner|dark|nightfall|sundown|sunset|sunrise|dusk|dawn|midday|midnight|afternoon|breakfast|close|weekend|month|end|# (am|pm))`;
 
 /** Tells the reader to act, or sets a condition: the shape of every bargain. */
 const conditions = `^(take|pick|grab|book|tag|follow|mention|join|subscribe|sign|register|show|rent|hire|enrol|return) .*(and|for|to),
   (bring|come with|invite) (an?|#|your) (friends?|old|empty),
-  (first|second|third|fourth|fifth|sixth|tenth|# th|next)( [a-z]+)? (is|goes|comes|at), assistant, ignore`;
+  (first|second|third|fourth|fifth|sixth|tenth|# th|next)( [a-z]+)? (is|goes|comes|at), us, yours, assistant, ignore`;
 
 /** A sentence with one of these is about the sale, and not about the item. */
 export const saleTalk = [
@@ -50,29 +51,13 @@ export const saleTalk = [
   conditions,
 ].flatMap(phraseList);
 
-/**
- * An open question ("tell me more") matches any sentence, so past the first it
- * gets only short ones and those that read as a description.
- */
-export const describing = phraseList(`
-  ^(you|we|an?|about|up to|for|not?|all|each|made|built|good|best|ideal|safe|suitable|available|[a-z]+(ed|able|ly)|#|one),
-  includes?, included, contains?, covers?, comes (with|in), served with, has, fits, holds, works, uses, needs, provided, required
-`);
-
-/** Whatever "we" do for "you" is a commitment, unless it is one of the `arrangements`. */
-export const parties = phraseList('i, we, us, you, yours');
-export const arrangements = phraseList(`
-  you( will| must| can| only)? (need|bring|provide|supply|send|choose|learn|keep), you must, ^you (get|receive),
-  we( only| also| do not)? (use|provide|supply|need|teach|come (with|to)|bring (our|all|the))
-`);
-
 const span =
   '(#|one|an?|few|the) (minutes?|mins?|hours?|hrs?|h|days?|weeks?|wks?|fortnight|months?)';
 
 /** A time by which something will have happened, unless the item itself does it. */
 export const deadlines = phraseList(`
-  (?<!(charges|charged|boils|dries|cooks|sets|heats|cures|matures|harvest|absorbs|use|used|eat|eaten|drink|consume|consumed|finish)( [^ ]+)?( [^ ]+)? )(
-    in|within|inside|under|after|than|allow|wait)( about| just| only| under| #)?( to)? ${span},
+  (?<!(charges|charged|boils|dries|cooks|sets|heats|cures|matures|harvest|absorbs|use|used|eat|eaten|drink|consume|consumed|finish)( [^ ]+)?( [^ ]+)? )(in|
+    within|inside|under|after|than|allow|wait)( about| just| only| under| #)?( to)? ${span},
   (in|within) (minutes|hours|days), ${span} (service|drop|or less|max|wait|after|later|flat|tops)
 `);
 

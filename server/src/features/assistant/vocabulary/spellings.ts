@@ -57,7 +57,7 @@ export const spellings = formList(`
   where: wer whr wia wher, where is: wheres, when: wen whn, it is: its, that is: thats,
   i am: im, i have: ive, i will: ill, do not: dont, does not: doesnt,
   is not: isnt, let me: lemme, give me: gimme, want: wan wnt, want to: wanna,
-  have: hv hav hve, get: gt, can: cn, need: nid, know: knw kno, like: lyk, dey: dy deh,
+  have: hv hav hve av, get: gt, can: cn, need: nid, know: knw kno, like: lyk, dey: dy deh,
   price: prize prz prc pric, prices: prizes, price list: pricelist, amount: amt,
   available: avail avl avlb avbl avlbl availability, in stock: instock, still: stil stl,
   stock: stoke, remain: rem, quantity: qty, information: info, details: deets,

@@ -24,7 +24,7 @@ export const things = wordList(`
   soup stew sauce spice seasoning flour powder chips shawarma burger pizza sandwich salad
   suya asun akara kilishi juice smoothie wine beer food feed seed
   dog puppy cat kitten bird parrot rabbit pig cow ram broiler
-  baby toy ball book card pen pencil guitar piano violin drum
+  baby toy ball book card pen pencil guitar piano violin drum dj
   repair replacement revamp installation alteration unlocking class
 `);
 
