@@ -37,10 +37,12 @@ export const cartLineSchema = z.strictObject({
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
+export const DELIVERY_HINT = 'Choose how to get your order';
+
 /** A delivery area's id, or `pickup`. */
 export const deliveryChoiceSchema = z.union(
   [idSchema, z.literal('pickup')],
-  'Choose how to get your order',
+  DELIVERY_HINT,
 );
 
 export const cartSchema = z.strictObject({

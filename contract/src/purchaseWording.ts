@@ -35,7 +35,10 @@ const statusIcons: Record<OrderStatus, IconName> = {
   expired: 'clock',
 };
 
-export function purchaseIcon({ escrow, status }: Purchase): IconName {
+export function purchaseIcon({ escrow, status, flagged }: Purchase): IconName {
+  if (flagged && status === 'awaiting_payment') {
+    return 'alert';
+  }
   const held = escrow === 'held' && status !== 'disputed';
   return held ? 'shield' : statusIcons[status];
 }

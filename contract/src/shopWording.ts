@@ -11,8 +11,9 @@ import type { Tone } from './tokens';
 
 export type Fact = [label: string, value: string];
 
+type IconNote = MoneyNote & { icon: IconName };
+
 export const shopWords = {
-  closed: 'You can look around, but not order just now.',
   changed: 'Changed since you chose it',
   protectionAtCheckout:
     'Checkout tells you whether your order is protected, before you pay.',
@@ -32,6 +33,53 @@ export const shopWords = {
     detail: 'What you add from this store waits here.',
   },
 } as const;
+
+export function tradingLabel({ suspended, closedNotice }: Storefront): string {
+  if (suspended) {
+    return 'Suspended';
+  }
+  return closedNotice ? 'Closed' : 'Open';
+}
+
+/** Null while the store takes orders. */
+export function closedNote({
+  suspended,
+  closedNotice: title,
+}: Storefront): IconNote | null {
+  if (!title) {
+    return null;
+  }
+  return suspended
+    ? {
+        tone: 'bad',
+        icon: 'alert',
+        title,
+        detail:
+          'Do not pay it any other way: Rumfa cannot protect that money. If you have an order here, its link still works.',
+      }
+    : {
+        tone: 'waiting',
+        icon: 'pause',
+        title,
+        detail: 'You can look around, but not order just now.',
+      };
+}
+
+/** Goes under the store's name, for a buyer whom a link brought past its front page. */
+export function trackRecord({ completedOrders }: Storefront): string {
+  return completedOrders > 0
+    ? `${countOf(completedOrders, 'sale')} on Rumfa`
+    : 'New on Rumfa';
+}
+
+export function whyUnavailable(
+  shop: Storefront,
+  item: ShopItem,
+): string | null {
+  return item.stock === 0
+    ? 'Sold out'
+    : shop.closedNotice && `The store is ${tradingLabel(shop).toLowerCase()}`;
+}
 
 export function hasPriceRange({ options, priceKobo }: ShopItem): boolean {
   return options.some(option => option.priceKobo !== priceKobo);
@@ -95,9 +143,7 @@ export function deliveryFacts({
   return pickupAddress ? [...fees, ['Pickup', pickupAddress]] : fees;
 }
 
-export function protectionNote(
-  isProtected: boolean,
-): MoneyNote & { icon: IconName } {
+export function protectionNote(isProtected: boolean): IconNote {
   return isProtected
     ? {
         tone: 'good',

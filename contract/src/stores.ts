@@ -93,6 +93,8 @@ export const storefrontSchema = z.object({
   createdAt: timeSchema,
   /** Why it takes no orders now and when it opens, or null while open. */
   closedNotice: z.string().nullable(),
+  /** The default is for a copy that a phone kept without it. */
+  suspended: z.boolean().default(false),
 });
 export type Storefront = z.infer<typeof storefrontSchema>;
 
@@ -109,7 +111,6 @@ export const storeSchema = storefrontSchema.extend({
   metaLinked: z.boolean(),
   googleProfileStatus: googleProfileStatusSchema,
   paused: z.boolean(),
-  suspended: z.boolean(),
   deletionRequestedAt: timeSchema.nullable(),
 });
 export type Store = z.infer<typeof storeSchema>;

@@ -2,7 +2,7 @@ import type { Page, WebSocketRoute } from '@playwright/test';
 import { replyInLatestChat as reply } from '../support/chats';
 import { itemPath } from '../web/shopping';
 import { expect, expectAccessible, test } from './fixtures';
-import { messageBox, startChat } from './support/chat';
+import { loseNextReply, messageBox, startChat } from './support/chat';
 
 const bodies = (page: Page) => page.locator('.bubble > p');
 
@@ -94,7 +94,7 @@ test('messages sent while the buyer is away appear once, in order, and the draft
   await expect(messageBox(page)).toHaveValue('Half a thought');
 });
 
-test('a message whose reply was lost is not doubled by sending again', async ({
+test('a message whose reply was lost counts as sent once it shows', async ({
   page,
   market,
 }) => {
@@ -102,18 +102,39 @@ test('a message whose reply was lost is not doubled by sending again', async ({
   await page.goto(seller.store.url);
   await openChat(page);
   await startChat(page);
-  await page.route(
-    /messages$/,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
+  await loseNextReply(page);
+
+  const lost = page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('messages'),
   );
+  await say(page, 'Do you take returns?');
+  await lost;
+  await expect(bodies(page).first()).toHaveText('Do you take returns?');
+  await expect(messageBox(page)).toHaveValue('');
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a message of which nothing was heard is not doubled by sending again', async ({
+  page,
+  market,
+}) => {
+  await page.route(/socket\.io/, route => route.abort());
+  await page.routeWebSocket(/socket\.io/, socket =>
+    socket.connectToServer().onMessage(frame => {
+      if (!frame.includes('message:new')) {
+        socket.send(frame);
+      }
+    }),
+  );
+  const seller = await market.newSeller();
+  await page.goto(seller.store.url);
+  await openChat(page);
+  await startChat(page);
+  await loseNextReply(page);
 
   await say(page, 'Do you take returns?');
   await expect(page.getByRole('alert')).toContainText('did not go through');
-  await page.getByRole('button', { name: 'Send' }).click();
+  await messageBox(page).press('Enter');
   await expect(messageBox(page)).toHaveValue('');
   await expect(bodies(page)).toHaveText([
     'Do you take returns?',

@@ -3,6 +3,7 @@ import type { Routes } from '../http/app';
 import { deskRoutes } from './admin/routes';
 import { assetRoutes, type Assets } from './assets';
 import { brandImageRoutes } from './brandImages';
+import { channelReturnRoute } from './channelReturn';
 import { servePages } from './pages';
 import { buyerRoutes } from './store/routes';
 
@@ -14,6 +15,7 @@ export function webFeatures(assets: Assets): Feature[] {
       await servePages(app, ctx, assets);
       assetRoutes(app, assets);
       brandImageRoutes(app);
+      channelReturnRoute(app, ctx);
       await buyerRoutes(app, ctx);
     },
   };

@@ -69,6 +69,10 @@ export async function servePages(
     if (refusal.retryAfterSeconds) {
       reply.header('retry-after', refusal.retryAfterSeconds);
     }
-    return reply.status(refusal.status).page(<ErrorPage refusal={refusal} />);
+    return reply
+      .status(refusal.status)
+      .page(
+        <ErrorPage refusal={refusal} canReload={request.method === 'GET'} />,
+      );
   });
 }

@@ -7,6 +7,7 @@ import { wakeLinks } from './links/waking';
 import { addPublicRoutes } from './publicRoutes';
 import { addActionRoutes, addLinkRoutes } from './sellerRoutes';
 
+export { receiveConsent } from './links/consent';
 export { eraseChannels } from './links/linking';
 export { isStillListed } from './listings';
 

@@ -46,6 +46,7 @@ export function presentStorefront(
     completedOrders: row.completedOrders,
     createdAt: row.createdAt.toISOString(),
     closedNotice: closedNoticeOf(row, ctx.clock.now()),
+    suspended: row.suspendedAt !== null,
   };
 }
 
@@ -65,7 +66,6 @@ export function presentStore(ctx: Context, row: StoreRow): Store {
     metaLinked: row.metaLinked,
     googleProfileStatus: row.googleProfileStatus,
     paused: row.paused,
-    suspended: row.suspendedAt !== null,
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
   };
 }

@@ -12,11 +12,10 @@ interface DocumentProps {
   width?: 'narrow' | 'medium';
   /** Names a file in `styles` and, if there is one, in `browser`. */
   bundle?: string;
-  /**
-   * For the store's public pages, never one that a token opens. Search engines
-   * may list it, and it carries its style, which saves a newcomer a round trip.
-   */
+  /** Search engines may list it. Never for a page that a token opens. */
   listed?: boolean;
+  /** Has the store's style inside it, which saves a newcomer a round trip. */
+  carriesStyle?: boolean;
   head?: ComponentChildren;
   children: ComponentChildren;
 }
@@ -26,6 +25,7 @@ export function Document({
   width,
   bundle = 'store',
   listed,
+  carriesStyle = listed,
   head,
   children,
 }: DocumentProps): VNode {
@@ -40,7 +40,7 @@ export function Document({
           content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
         />
         <title>{title}</title>
-        {listed ? (
+        {carriesStyle ? (
           <style dangerouslySetInnerHTML={{ __html: storeStyle }} />
         ) : (
           <link rel="stylesheet" href={urls[`${bundle}.css`]} />

@@ -2,7 +2,7 @@ import type { IconName, Tone } from '@rumfa/contract';
 import type { ComponentChildren, VNode } from 'preact';
 import { Icon } from './Icon';
 
-interface HeadlineProps {
+export interface HeadlineProps {
   icon: IconName;
   tone?: Tone;
   level?: 'h1' | 'h2';

@@ -21,8 +21,9 @@ export function OrderLines({
             <p>{line.nameSnapshot}</p>
             {line.note && <p class="quiet written">{line.note}</p>}
             <p class="spread">
-              <span class="quiet amount">
-                {line.qty} × {formatNaira(line.unitKobo)}
+              <span class="quiet">
+                {line.kind !== 'delivery' &&
+                  `${line.qty} × ${formatNaira(line.unitKobo)}`}
               </span>
               <b class="amount">{formatNaira(totalOf([line]))}</b>
             </p>

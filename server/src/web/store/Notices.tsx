@@ -1,4 +1,5 @@
 import {
+  closedNote,
   formatNaira,
   openOrderTitle,
   protectionNote,
@@ -45,11 +46,12 @@ export function ShopNotices({
   openOrder,
   here,
 }: ShopNoticesProps): VNode {
+  const closed = closedNote(shop);
   return (
     <>
-      {shop.closedNotice && (
-        <Notice tone="waiting" icon="pause" title={shop.closedNotice}>
-          <p>{shopWords.closed}</p>
+      {closed && (
+        <Notice {...closed}>
+          <p>{closed.detail}</p>
         </Notice>
       )}
       {openOrder && <OpenOrderNotice {...openOrder} here={here} />}

@@ -2,3 +2,4 @@
 @import './desk/frame.css';
 @import './desk/lists.css';
 @import './desk/order.css';
+@import './desk/largeText.css';

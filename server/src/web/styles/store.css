@@ -7,3 +7,4 @@
 @import './store/order.css';
 @import './store/chat.css';
 @import './store/landing.css';
+@import './store/largeText.css';

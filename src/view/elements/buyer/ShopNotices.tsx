@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { openOrderTitle, shopWords, type Shop } from '@rumfa/contract';
+import { closedNote, openOrderTitle, type Shop } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { selectOpenOrder, usePurchase } from '../../../shared/buyer';
@@ -54,16 +54,10 @@ export function ShopNotices({ shop }: { shop: Shop }): ReactElement {
   const openOrder = useAppSelector(state =>
     selectOpenOrder(state, shop.handle),
   );
+  const closed = closedNote(shop);
   return (
     <>
-      {shop.closedNotice !== null && (
-        <Notice
-          tone="waiting"
-          icon="pause"
-          title={shop.closedNotice}
-          detail={shopWords.closed}
-        />
-      )}
+      {closed && <Notice {...closed} />}
       {openOrder !== undefined && (
         <OpenOrderNotice key={openOrder} buyerToken={openOrder} />
       )}

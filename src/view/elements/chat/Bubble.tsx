@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import type { Side } from '../../../shared/chat';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { Icon } from '../Icon';
+import { useLargeText } from '../largeText';
 import { Text } from '../Text';
 import { bubbleStyles as styles } from './bubbleStyles';
 import { ItemCard, LinkCard } from './Cards';
@@ -45,6 +46,7 @@ export const Bubble = memo(function MessageBubble({
   const blocks = isOnlyCard(message) ? [] : messageBlocks(body, serverUrl);
   const hasCards =
     items.length > 0 || blocks.some(block => typeof block !== 'string');
+  const largeText = useLargeText();
   const time = formatTime(createdAt);
   return (
     <View
@@ -55,6 +57,7 @@ export const Bubble = memo(function MessageBubble({
         isOurs ? styles.ours : styles.theirs,
         inRun && styles.inRun,
         hasCards && styles.wide,
+        largeText && styles.whole,
       ]}
     >
       {author === 'assistant' && (

@@ -5,7 +5,7 @@ import {
   newMessageSchema,
   space,
 } from '@rumfa/contract';
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { ChatAddress } from '../../../shared/chat';
 import {
@@ -21,6 +21,7 @@ import {
 import { newId } from '../../../shared/utils/newId';
 import { fieldStyles } from '../form/fieldStyles';
 import { IconButton } from '../IconButton';
+import { TextScaleLimit } from '../largeText';
 import { Text } from '../Text';
 
 interface ComposerProps {
@@ -34,6 +35,7 @@ export function Composer({ chat, itemId }: ComposerProps): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const draft = useAppSelector(state => selectUnsent(state, chat).draft);
+  const scaleLimit = useContext(TextScaleLimit);
   const [focused, setFocused] = useState(false);
   const body = newMessageSchema.shape.body.safeParse(draft).data;
   const excess = body ? 0 : draft.trim().length - MAX_MESSAGE_LENGTH;
@@ -60,6 +62,7 @@ export function Composer({ chat, itemId }: ComposerProps): ReactElement {
       <View style={styles.row}>
         <TextInput
           multiline
+          maxFontSizeMultiplier={scaleLimit}
           aria-label="Message"
           aria-disabled={!online}
           readOnly={!online}

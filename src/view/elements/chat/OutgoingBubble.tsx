@@ -9,6 +9,7 @@ import {
 } from '../../../shared/redux/slices/threads';
 import { layout } from '../../assets/styles/layout';
 import { Button } from '../Button';
+import { useLargeText } from '../largeText';
 import { Text } from '../Text';
 import { bubbleStyles as styles } from './bubbleStyles';
 
@@ -20,9 +21,10 @@ export function OutgoingBubble({
 }: Outgoing & { chat: ChatAddress }): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
+  const frame = [styles.bubble, styles.ours, useLargeText() && styles.whole];
   if (!problem) {
     return (
-      <View role="article" style={[styles.bubble, styles.own, styles.ours]}>
+      <View role="article" style={[frame, styles.own]}>
         <Text typed color="white">
           {message.body}
         </Text>
@@ -33,7 +35,7 @@ export function OutgoingBubble({
     );
   }
   return (
-    <View role="article" style={[styles.bubble, styles.failed, styles.ours]}>
+    <View role="article" style={[frame, styles.failed]}>
       <Text typed selectable>
         {message.body}
       </Text>

@@ -15,6 +15,7 @@ export const bubbleStyles = StyleSheet.create({
   },
   inRun: { marginTop: 3 },
   wide: { width: '78%', maxWidth: 360 },
+  whole: { width: '100%', maxWidth: '100%' },
   ours: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: TAIL },
   own: { backgroundColor: colors.deepPink },

@@ -4,6 +4,7 @@ import {
   itemTags,
   priceLabel,
   protectionNote,
+  whyUnavailable,
   type Shop,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
@@ -30,14 +31,13 @@ export function ProductSheet({
   ...choosing
 }: ProductSheetProps): ReactElement {
   const { item, onClose } = choosing;
-  const { handle, closedNotice } = shop;
+  const { handle } = shop;
   const navigation = useNavigation();
   const { form, submit } = useChoosing(handle, choosing);
   const optionId = form.watch('optionId');
   const option = item.options.find(({ id }) => id === optionId);
   const asChosen = { ...item, stock: (option ?? item).stock };
-  const refusal =
-    (item.stock === 0 && 'Sold out') || (closedNotice && 'The store is closed');
+  const refusal = whyUnavailable(shop, item);
   // The field at fault may be scrolled out of sight.
   const { errors } = form.formState;
   const problem = errors.optionId
@@ -51,17 +51,17 @@ export function ProductSheet({
           {problem}
         </Text>
       )}
-      <View style={layout.row}>
+      <View style={layout.pair}>
         <Button
           kind="outline"
           label="Add to cart"
           onPress={() => submit('cart')}
-          style={layout.fill}
+          style={layout.half}
         />
         <Button
           label="Buy now"
           onPress={() => submit('buyNow')}
-          style={layout.fill}
+          style={layout.half}
         />
       </View>
     </>

@@ -6,7 +6,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { PixelRatio, View, type FlatList } from 'react-native';
+import { View, useWindowDimensions, type FlatList } from 'react-native';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { shopApi } from '../../../shared/services/shopService';
 import {
@@ -76,7 +76,11 @@ export function Shelves({
   const { items, query, typed, sought, search } = shelves;
   const dispatch = useAppDispatch();
   const list = useRef<FlatList<Row>>(null);
-  const [columns, setColumns] = useState(2);
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(windowWidth);
+  const columns = COLUMN_WIDTHS.filter(
+    least => width / fontScale >= least,
+  ).length;
   const rows = useMemo(() => items && inRows(items, columns), [columns, items]);
   const paddingBottom = CART_BAR_ROOM + useContext(BottomClearance);
   const isBare = items?.length === 0 && !typed && !sought;
@@ -133,10 +137,9 @@ export function Shelves({
         onPastHero(nativeEvent.contentOffset.y > NAME_SCROLLS_AWAY_AT)
       }
       onLayout={({ nativeEvent }) => {
-        const width = nativeEvent.layout.width / PixelRatio.getFontScale();
         // A covered screen measures nothing.
-        if (width > 0) {
-          setColumns(COLUMN_WIDTHS.filter(least => width >= least).length);
+        if (nativeEvent.layout.width > 0) {
+          setWidth(nativeEvent.layout.width);
         }
       }}
     />

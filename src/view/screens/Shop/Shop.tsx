@@ -3,7 +3,7 @@ import type { ScreenProps } from '../../../constants/routes';
 import { shopVisited, useShop, type Choice } from '../../../shared/buyer';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { selectStore } from '../../../shared/redux/slices/session';
-import { IconButton, Pending, Screen } from '../../elements';
+import { IconButton, Pending, Pinned, Screen } from '../../elements';
 import { CartBar } from './CartBar';
 import { ProductBones } from './ProductTile';
 import { OpenedItem } from './OpenedItem';
@@ -71,7 +71,9 @@ function Shop({ navigation, route }: ScreenProps<'Shop'>): ReactElement {
       }
     >
       <Shelves shop={shop} shelves={shelves} onPastHero={setPastHero} />
-      <CartBar handle={handle} />
+      <Pinned>
+        <CartBar handle={handle} />
+      </Pinned>
       {itemId !== undefined && (
         <OpenedItem
           key={itemId}

@@ -3,6 +3,7 @@ import {
   colors,
   deliveryFacts,
   inLagos,
+  tradingLabel,
   type Shop,
 } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
@@ -49,7 +50,7 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
               color={closedNotice ? 'yellow' : 'greenOnDark'}
               typed
             >
-              {closedNotice ? 'Closed' : 'Open'}
+              {tradingLabel(shop)}
             </Text>
           </Text>
         </View>

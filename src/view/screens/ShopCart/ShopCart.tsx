@@ -65,6 +65,14 @@ export function ShopCartScreen({
     >
       {shop && <ShopNotices shop={shop} />}
       <UnansweredNotice handle={handle} />
+      {online && quote.error !== undefined && (
+        <Notice
+          tone="waiting"
+          icon="alert"
+          title="We could not check prices and stock"
+          detail="Checkout checks them again, before you pay."
+        />
+      )}
       <ChangesNotice cart={cart} totalKobo={totalKobo} />
       {lines.map(line => (
         <CartRow

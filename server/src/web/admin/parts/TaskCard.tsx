@@ -33,6 +33,7 @@ const taskLooks: Record<StaffTaskKind, [IconName, Tone]> = {
 export function TaskCard({ task, now }: { task: StaffTask; now: Date }): VNode {
   const { kind, dueAt, orderRef } = task;
   const [icon, tone] = taskLooks[kind];
+  const amount = amountOf(task);
   return (
     <article class="card entry task">
       <span class={`badge tone-${tone}`}>
@@ -43,7 +44,7 @@ export function TaskCard({ task, now }: { task: StaffTask; now: Date }): VNode {
         <Subjects of={task} />
       </div>
       <p class="spread stake">
-        <b class="amount">{amountOf(task)}</b>
+        {amount && <b class="amount">{amount}</b>}
         {dueAt ? (
           <span class="pill tone-alarm">
             {dueAt < now ? 'Was due' : 'Due'} {formatDateAndTime(dueAt)}

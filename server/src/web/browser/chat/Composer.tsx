@@ -1,11 +1,16 @@
-import { MAX_MESSAGE_LENGTH, type NewMessage } from '@rumfa/contract';
+import {
+  MAX_MESSAGE_LENGTH,
+  type Message,
+  type NewMessage,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
-import { useEffect, useRef, useState } from 'preact/hooks';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { Icon } from '../../parts/Icon';
 import { wordsFor } from './api';
 
 interface ComposerProps {
   live: boolean;
+  thread: readonly Message[];
   onSend(message: NewMessage): Promise<void>;
 }
 
@@ -17,40 +22,43 @@ function newMessageId(): string {
     .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
 
-export function Composer({ live, onSend }: ComposerProps): VNode {
+export function Composer({ live, thread, onSend }: ComposerProps): VNode {
   const [text, setText] = useState('');
   const [fault, setFault] = useState('');
-  const [busy, setBusy] = useState(false);
   const box = useRef<HTMLInputElement>(null);
   // Sent again under the same id, a message that did arrive is not doubled.
-  const unanswered = useRef<NewMessage>(null);
+  const [unanswered, setUnanswered] = useState<NewMessage | null>(null);
+  const busy = unanswered !== null && !fault;
 
   useEffect(() => box.current?.focus(), [live]);
+
+  // The thread settles it, since a message can arrive though its reply is lost.
+  useLayoutEffect(() => {
+    if (unanswered && thread.some(({ id }) => id === unanswered.id)) {
+      const { body } = unanswered;
+      setText(now => (now.startsWith(body) ? now.slice(body.length) : now));
+      setUnanswered(null);
+    }
+  }, [thread, unanswered]);
 
   async function send(event: Event): Promise<void> {
     event.preventDefault();
     if (busy || !text.trim()) {
       return;
     }
-    if (unanswered.current?.body !== text) {
-      unanswered.current = { id: newMessageId(), body: text };
-    }
-    setBusy(true);
+    const message =
+      unanswered?.body === text
+        ? unanswered
+        : { id: newMessageId(), body: text };
+    setUnanswered(message);
     setFault('');
-    try {
-      await onSend(unanswered.current);
-      unanswered.current = null;
-      setText(now => (now.startsWith(text) ? now.slice(text.length) : now));
-    } catch (error) {
-      setFault(wordsFor(error));
-    }
-    setBusy(false);
+    await onSend(message).catch(error => setFault(wordsFor(error)));
     box.current?.focus();
   }
 
   return (
     <form class="composer" onSubmit={send}>
-      {fault && (
+      {unanswered && fault && (
         <p class="error" role="alert">
           {fault}
         </p>

@@ -66,6 +66,7 @@ export function Thread({ place, token, onToken }: ThreadProps): VNode {
       </div>
       <Composer
         live={line === 'live'}
+        thread={messages}
         onSend={async message => {
           await link.send({ ...message, itemId: place.itemId });
           scroller.current?.scrollTo({ top: 0 });

@@ -4,6 +4,7 @@ import {
   hasPriceRange,
   shopWords,
   stockWarning,
+  whyUnavailable,
   type ShopItem,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
@@ -110,15 +111,18 @@ export function ItemForm({ visit, item, form }: ItemFormProps): VNode {
 }
 
 export function ItemActions({ visit, item }: ItemFormProps): VNode {
-  const refusal =
-    (item.stock === 0 && 'Sold out') ||
-    (visit.shop.closedNotice && 'The store is closed');
+  const refusal = whyUnavailable(visit.shop, item);
   return (
     <div class="action-bar">
       {refusal ? (
-        <button class="button" form="choose" disabled>
-          {refusal}
-        </button>
+        <>
+          <button class="button" disabled>
+            {refusal}
+          </button>
+          <a class="button outline" href={shopPath(visit)}>
+            Other items
+          </a>
+        </>
       ) : (
         <>
           <button class="button outline" form="choose">

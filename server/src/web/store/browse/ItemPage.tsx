@@ -8,10 +8,10 @@ import {
 import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
 import { Icon } from '../../parts/Icon';
-import { TopBar } from '../../parts/TopBar';
 import { ChatButton } from '../ChatButton';
 import { LinkPreview, type Preview } from '../LinkPreview';
 import { ProtectionNotice, ShopNotices } from '../Notices';
+import { ShopBar } from '../ShopBar';
 import { shopPath, type Visit } from '../visit';
 import { Gallery } from './Gallery';
 import { ItemActions, ItemForm, type ItemFormProps } from './ItemForm';
@@ -50,32 +50,32 @@ export function ItemPage({
   preview,
   ...props
 }: ItemFormProps & { preview: Preview }): VNode {
-  const { visit, item } = props;
+  const { visit, item, form } = props;
   const { handle, name } = visit.shop;
   const place = { handle, storeName: name, itemId: item.id };
+  // A closed store still shows its options, and whatever the buyer had typed.
+  const showsForm =
+    item.stock !== 0 &&
+    (!visit.shop.closedNotice ||
+      item.options.length > 0 ||
+      form.status !== 200);
   return (
     <Document
       title={`${item.name} · ${name}`}
       head={<LinkPreview {...preview} />}
       listed
     >
-      <TopBar
-        back={{
-          href: shopPath(visit),
-          label: 'Back to the store',
-          title: name,
-        }}
-      >
+      <ShopBar shop={visit.shop} back={shopPath(visit)}>
         <ChatButton look="round" place={place} />
         <CartButton visit={visit} />
-      </TopBar>
+      </ShopBar>
       <main class="wrap stack">
         <ShopNotices {...visit} here={shopPath(visit, `/i/${item.id}`)} />
         <div class="columns item">
           <Gallery item={item} />
           <div class="stack">
             <ItemFacts item={item} />
-            {item.stock !== 0 && <ItemForm {...props} />}
+            {showsForm && <ItemForm {...props} />}
             {item.description && (
               <section class="card stack item-facts">
                 <h2>Description</h2>

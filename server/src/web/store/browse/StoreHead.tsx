@@ -3,6 +3,7 @@ import {
   inLagos,
   initialsOf,
   sizedPhoto,
+  tradingLabel,
   type Shop,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
@@ -29,7 +30,7 @@ export function StoreHead({ shop }: { shop: Shop }): VNode {
               {shop.city}
               {' · '}
               <b class={shop.closedNotice ? 'closed' : 'open'}>
-                {shop.closedNotice ? 'Closed' : 'Open'}
+                {tradingLabel(shop)}
               </b>
             </p>
           </div>

@@ -9,8 +9,8 @@ import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
 import { Icon } from '../../parts/Icon';
 import { Thumb } from '../../parts/Thumb';
-import { TopBar } from '../../parts/TopBar';
 import { ChangesNotice, ProtectionNotice, ShopNotices } from '../Notices';
+import { ShopBar } from '../ShopBar';
 import { shopPath, type Visit } from '../visit';
 import { EmptyCart } from './EmptyCart';
 import { LineForm, Stepper } from './LineForm';
@@ -104,13 +104,7 @@ export function CartPage({
   const { name } = visit.shop;
   return (
     <Document width="narrow" title={`Your cart · ${name}`}>
-      <TopBar
-        back={{
-          href: shopPath(visit),
-          label: 'Back to the store',
-          title: name,
-        }}
-      />
+      <ShopBar shop={visit.shop} back={shopPath(visit)} />
       <main class="wrap stack" id="cart" data-live>
         <h1>Your cart</h1>
         <ShopNotices {...visit} here={shopPath(visit, '/cart')} />

@@ -45,7 +45,7 @@ function toldElsewhere(
 
 function Bill({ quote, way }: { quote: Quote; way?: DeliveryWay }): VNode {
   return (
-    <div class="bill">
+    <div class="card bill">
       <p class="spread">
         Items <span class="amount">{formatNaira(quote.totalKobo)}</span>
       </p>
@@ -72,22 +72,24 @@ export function CheckoutForm(props: CheckoutFormProps): VNode {
       <form class="columns checkout" method="post" action={here} noValidate>
         <input type="hidden" name="formKey" value={newToken()} />
         <input type="hidden" name="itemsKobo" value={quote.totalKobo} />
-        <section class="card stack summary">
-          <div class="spread">
-            <h2>Your order</h2>
-            {children}
-          </div>
-          <OrderLines lines={quote.lines} />
-        </section>
         <div class="stack">
           <ContactCard shop={shop} form={form} />
           <FulfilmentCard {...props} ways={ways} />
           <section class="card stack">
             <h2>Payment</h2>
             <MethodChoice form={form} methods={shop.paymentMethods} />
-            <ProtectionNotice isProtected={quote.protected} />
-            {ways.length > 0 && <Bill quote={quote} way={way} />}
           </section>
+        </div>
+        <div class="stack reckoning">
+          <section class="card stack summary">
+            <div class="spread">
+              <h2>Your order</h2>
+              {children}
+            </div>
+            <OrderLines lines={quote.lines} />
+          </section>
+          {ways.length > 0 && <Bill quote={quote} way={way} />}
+          <ProtectionNotice isProtected={quote.protected} />
           <div class="action-bar">
             <p class="sum" aria-live="polite">
               Total

@@ -2,10 +2,10 @@ import { cartFrom, type Quote } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Form } from '../../forms';
 import { Document } from '../../parts/Document';
-import { TopBar } from '../../parts/TopBar';
 import { packLines } from '../cart/cartLines';
 import { EmptyCart } from '../cart/EmptyCart';
 import { ChangesNotice, ShopNotices } from '../Notices';
+import { ShopBar } from '../ShopBar';
 import { shopPath, type Visit } from '../visit';
 import { CheckoutForm } from './CheckoutForm';
 
@@ -31,7 +31,7 @@ export function CheckoutPage({
   const back = shopPath(visit, boughtId ? `/i/${boughtId}` : '/cart');
   return (
     <Document width="medium" title={`Checkout · ${name}`}>
-      <TopBar back={{ href: back, label: 'Back', title: name }} />
+      <ShopBar shop={visit.shop} back={back} backLabel="Back" />
       <main class="wrap stack">
         <h1>Checkout</h1>
         {quote?.lines.length ? (

@@ -1,4 +1,5 @@
 import {
+  DELIVERY_HINT,
   MOST_DELIVERY_ROWS,
   feeLabel,
   type DeliveryWay,
@@ -27,8 +28,13 @@ export function DeliveryChoice({
   const chosen = chosenWay(ways, form);
   // The area stays chosen even if its fee has changed since.
   const delivery = chosen && pricedChoice(chosen.id, chosen.feeKobo);
+  // Told with the other fields' errors, it costs the buyer no further try.
+  const missed = form.status === 400 && !chosen && ways.every(way => way.id);
+  const errors = missed
+    ? { delivery: DELIVERY_HINT, ...form.errors }
+    : form.errors;
   const field = {
-    form: { ...form, typed: { delivery } },
+    form: { ...form, errors, typed: { delivery } },
     name: 'delivery',
     label: 'How to get it',
   };

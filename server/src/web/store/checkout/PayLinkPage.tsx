@@ -2,8 +2,8 @@ import type { PayLinkOffer } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import { Document } from '../../parts/Document';
 import { Headline } from '../../parts/Headline';
-import { TopBar } from '../../parts/TopBar';
 import { LinkPreview, type Preview } from '../LinkPreview';
+import { ShopBar } from '../ShopBar';
 import { CheckoutForm, type CheckoutFormProps } from './CheckoutForm';
 
 function ClosedLink({ status, shop }: PayLinkOffer): VNode {
@@ -41,12 +41,10 @@ export function PayLinkPage(
       title={preview.title}
       head={<LinkPreview {...preview} />}
     >
-      <TopBar
-        back={{
-          href: `/s/${shop.handle}`,
-          label: 'Go to the store',
-          title: shop.name,
-        }}
+      <ShopBar
+        shop={shop}
+        back={`/s/${shop.handle}`}
+        backLabel="Go to the store"
       />
       {status === 'open' ? (
         <main class="wrap stack">

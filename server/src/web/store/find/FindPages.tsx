@@ -45,9 +45,9 @@ export function ContactPage({
         <Headline
           icon="search"
           title="Find my order"
-          detail={`We send a code to the ${
-            byEmail ? 'e-mail address' : 'number'
-          } you ordered with.`}
+          detail={`Enter the ${
+            byEmail ? 'e-mail' : 'number'
+          } you ordered with, and we will send you a code.`}
         />
         <FormErrors form={form} beside={[name]} />
         <TextField

@@ -17,6 +17,11 @@ export function ConfirmPage(order: OrderProps): VNode {
         <a class="button outline" href={`/o/${token}`}>
           Not yet
         </a>
+        {purchase.actions.includes('dispute') && (
+          <a class="button plain" href={`/o/${token}/report`}>
+            Report a problem
+          </a>
+        )}
       </form>
     </OrderStep>
   );

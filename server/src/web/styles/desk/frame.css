@@ -1,7 +1,3 @@
-.wordmark {
-  flex: none;
-}
-
 .wordmark .label {
   margin-top: 3px;
   color: var(--light-pink);
@@ -181,13 +177,13 @@ main > .wrap {
 }
 
 /* The row scrolls on a phone, so the chosen filter moves into view. */
-@media (max-width: 599px) {
+@media (max-width: 37.49em) {
   .filters a:is(:first-child, [aria-current]) {
     order: -1;
   }
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   .figures > div {
     flex-basis: 0;
     padding: var(--space-md) var(--space-lg);
@@ -202,7 +198,7 @@ main > .wrap {
   }
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   .tabs {
     position: static;
     flex: none;

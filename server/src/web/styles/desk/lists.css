@@ -88,7 +88,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(280px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(17.5rem, 100%), 1fr));
   gap: var(--space-md);
 }
 
@@ -121,7 +121,7 @@
   gap: var(--space-lg);
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   .wrap > .task {
     grid-template-columns: auto 1fr auto;
     gap: 2px var(--space-lg);

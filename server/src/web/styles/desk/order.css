@@ -75,7 +75,7 @@
   text-transform: uppercase;
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   .case .sides {
     grid-template-columns: 1fr 1fr;
   }

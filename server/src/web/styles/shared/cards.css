@@ -29,6 +29,7 @@
 
 .section > h2::before {
   content: '';
+  flex: none;
   width: 4px;
   height: 16px;
   border-radius: 2px;
@@ -107,6 +108,7 @@
 
 .pill::before {
   content: '';
+  flex: none;
   width: 6px;
   height: 6px;
   border-radius: 50%;
@@ -141,6 +143,10 @@
   margin-top: var(--space-md);
 }
 
+.headline .button + .button {
+  margin-top: 0;
+}
+
 .disc {
   --icon: 34px;
   display: grid;
@@ -170,7 +176,7 @@
   object-fit: cover;
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   .card.stack {
     padding: var(--space-xl);
   }

@@ -6,3 +6,4 @@
 @import './choices.css';
 @import './cards.css';
 @import './orders.css';
+@import './largeText.css';

@@ -1,16 +1,16 @@
 .wrap {
   width: 100%;
-  max-width: var(--page-width, 1120px);
+  max-width: var(--page-width, 70rem);
   margin-inline: auto;
   padding-inline: var(--gutter);
 }
 
 .medium {
-  --page-width: 980px;
+  --page-width: 61.25rem;
 }
 
 .narrow {
-  --page-width: 600px;
+  --page-width: 37.5rem;
 }
 
 main.wrap,
@@ -67,6 +67,7 @@ main > .wrap {
 
 .wordmark {
   display: inline-flex;
+  flex: none;
   align-items: center;
   gap: var(--space-sm);
   min-height: var(--touch);
@@ -110,13 +111,13 @@ main > .wrap {
   animation: rise 0.26s;
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   body {
     --gutter: var(--space-xxl);
   }
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   body {
     --gutter: var(--space-section);
   }

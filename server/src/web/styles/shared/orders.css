@@ -1,6 +1,6 @@
 .lines li {
   display: flex;
-  align-items: center;
+  align-items: start;
   gap: var(--space-md);
 }
 

@@ -31,7 +31,7 @@
 }
 
 .stepper input {
-  width: 60px;
+  width: 3.75rem;
   height: var(--touch);
   border: 0;
   border-radius: var(--radius-pill);
@@ -113,7 +113,6 @@
 
 .sum {
   flex: 1 0 auto;
-
   color: var(--grey);
   font-size: var(--text-caption);
   line-height: 1.3;
@@ -131,7 +130,7 @@
   gap: var(--space-xs);
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   .action-bar {
     bottom: var(--space-md);
     margin: 0;
@@ -139,21 +138,27 @@
   }
 }
 
-/* With the keyboard open there is no room to spare. */
-@media (max-height: 480px) {
+/* With the keyboard open, or large text, there is no room to spare. */
+@media (max-height: 30em) {
   .action-bar {
     position: static;
   }
 }
 
-@media (min-width: 840px) {
-  .checkout .action-bar {
-    position: static;
+/* In one column, the order comes before the fields and its total after them. */
+@media (max-width: 52.49em) {
+  .reckoning {
+    display: contents;
   }
 
   .summary {
+    order: -1;
+  }
+}
+
+@media (min-width: 52.5em) {
+  .reckoning {
     position: sticky;
     top: var(--space-lg);
-    order: 1;
   }
 }

@@ -174,10 +174,10 @@
   background: var(--disabled);
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   .chat {
     inset: auto var(--space-lg) var(--space-lg) auto;
-    width: 400px;
+    width: 25rem;
     height: min(640px, 92%);
     border-radius: var(--radius-sheet);
   }

@@ -8,7 +8,7 @@
 }
 
 .dock > div {
-  flex: 0 1 380px;
+  flex: 0 1 23.75rem;
   margin-left: auto;
 }
 
@@ -60,7 +60,7 @@
   }
 }
 
-@media (max-width: 359px) {
+@media (max-width: 22.49em) {
   .cart-bar {
     font-size: var(--text-caption);
   }

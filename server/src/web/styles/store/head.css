@@ -52,7 +52,7 @@
   border-radius: 50%;
   background: var(--deep-pink);
   box-shadow: 0 0 0 2px var(--navy), 0 0 0 4px var(--light-pink);
-  font-size: var(--text-total);
+  font-size: 22px;
   font-weight: 700;
 }
 
@@ -140,15 +140,15 @@
   margin-top: var(--space-md);
 }
 
-@media (min-width: 360px) {
+@media (min-width: 22.5em) {
   .stats {
     font-size: var(--text-caption);
   }
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   .store-head {
-    grid-template-columns: 1fr 400px;
+    grid-template-columns: 1fr 25rem;
     padding-top: var(--space-lg);
   }
 

@@ -63,7 +63,7 @@
   line-height: 1.6;
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   .columns.item {
     grid-template-columns: 1fr 1fr;
   }

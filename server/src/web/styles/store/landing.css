@@ -54,7 +54,7 @@
   color: var(--deep-pink);
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   .welcome {
     padding-block: 72px 96px;
   }

@@ -165,19 +165,19 @@
   }
 }
 
-@media (max-width: 359px) {
+@media (max-width: 22.49em) {
   .product p {
     font-size: var(--text-caption);
   }
 }
 
-@media (min-width: 600px) {
+@media (min-width: 37.5em) {
   .products {
     --across: 3;
   }
 }
 
-@media (min-width: 840px) {
+@media (min-width: 52.5em) {
   .products {
     --across: 4;
     gap: var(--space-lg);
