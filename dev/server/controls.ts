@@ -100,6 +100,13 @@ export const controls: Record<string, Control> = {
       tools.standIns.paystack.chargeback(attempt, step);
     },
   ),
+  'dashboard-refund': control(
+    { ref: refSchema, amountKobo: countSchema.min(50_00).optional() },
+    async (tools, { ref, amountKobo }) => {
+      const attempt = await newestAttempt(tools, ref, 'paid');
+      tools.standIns.paystack.refundAtDashboard(attempt, amountKobo);
+    },
+  ),
   resend: control({ ref: refSchema }, async ({ ctx, standIns }, { ref }) => {
     const attempts = await attemptsOf(ctx.db, ref);
     for (const { webhooks } of [standIns.paystack, standIns.crypto]) {

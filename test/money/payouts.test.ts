@@ -212,6 +212,22 @@ test('more than one transfer can carry goes in several', async () => {
   ).toEqual([1, 1]);
 });
 
+test('when the parts of a split payout fail, all of it waits a day', async () => {
+  const { stall } = await unprotectedSale({ priceKobo: 99_000_000_00 });
+  paystack.behaviour.transfers = 'failed';
+
+  await server.advance(10 * MINUTES);
+
+  expect((await stall.transfers()).length).toBeLessThanOrEqual(10);
+  expect((await stall.payouts()).data[0]).toMatchObject({
+    amountKobo: 95_040_000_00,
+    note: expect.stringContaining('we try again on'),
+  });
+  paystack.reset();
+  await server.advance(DAYS);
+  expect((await stall.payouts()).availableKobo).toBe(0);
+});
+
 test('a suspended store is paid nothing until it is restored', async () => {
   const { stall } = await unprotectedSale();
   await stall.setStore({ suspendedAt: new Date() });

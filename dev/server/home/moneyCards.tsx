@@ -43,6 +43,7 @@ function actionsFor(order: RecentOrder): Action[] {
         ['Open a chargeback', 'chargeback', { step: 'open' }],
         ['Win it', 'chargeback', { step: 'won' }],
         ['Lose it', 'chargeback', { step: 'lost' }],
+        ['Refund at the dashboard', 'dashboard-refund'],
         ['Resend webhooks', 'resend'],
       ]
     : [

@@ -16,7 +16,7 @@ import {
 import { stepChargeback, type ChargebackStep } from './chargebacks';
 import { payCharge, rejectBankTransfer, type Payment } from './charges';
 import { checkoutPages } from './checkoutPages';
-import { endRefund, type RefundEnding } from './refunds';
+import { endRefund, refundAtDashboard, type RefundEnding } from './refunds';
 import { endTransfer, type TransferEnding } from './transfers';
 
 const SIGNING_SECRET = 'whsec_standin0000000000000000000000000';
@@ -36,6 +36,7 @@ export interface PaystackStandIn {
   pay(reference: string, payment?: Payment): void;
   rejectBankTransfer(reference: string, amountKobo: number): void;
   chargeback(reference: string, step: ChargebackStep): void;
+  refundAtDashboard(reference: string, amountKobo?: number): void;
   endTransfer(reference: string, ending: TransferEnding): void;
   endRefund(id: number | string, ending: RefundEnding): void;
   /** Ends every fault and odd behaviour. The records stay. */
@@ -97,6 +98,7 @@ export async function startPaystackStandIn(
     pay: payCharge.bind(null, books),
     rejectBankTransfer: rejectBankTransfer.bind(null, books),
     chargeback: stepChargeback.bind(null, books),
+    refundAtDashboard: refundAtDashboard.bind(null, books),
     endTransfer: endTransfer.bind(null, books),
     endRefund: endRefund.bind(null, books),
     reset() {

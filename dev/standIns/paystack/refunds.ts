@@ -162,6 +162,16 @@ export function startRefund(books: Books, body: unknown): RefundRow {
   return refund;
 }
 
+export const DASHBOARD_NOTE = 'Made at the dashboard';
+
+export function refundAtDashboard(
+  books: Books,
+  transaction: string,
+  amount?: number,
+): void {
+  startRefund(books, { transaction, amount, merchant_note: DASHBOARD_NOTE });
+}
+
 export function retryRefund(
   books: Books,
   id: string,

@@ -87,10 +87,14 @@ export function transferWithReference(
 
 /** The ways in which a transfer can still end. */
 export function endingsOf({ status }: TransferRow): readonly TransferEnding[] {
-  if (status === 'pending' || status === 'otp') {
-    return transferEndings;
-  }
-  return status === 'success' ? ['reversed'] : [];
+  const endings: Record<typeof status, readonly TransferEnding[]> = {
+    pending: transferEndings,
+    otp: transferEndings,
+    success: ['reversed'],
+    failed: ['success'],
+    reversed: [],
+  };
+  return endings[status];
 }
 
 export function endTransfer(

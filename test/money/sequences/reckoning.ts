@@ -1,6 +1,7 @@
 import type { Order } from '@rumfa/contract';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { DASHBOARD_NOTE } from '../../../dev/standIns/paystack/refunds';
 import { OPENING_STOCK, moneyTasks, type Trade } from './trade';
 
 function sum<Row>(rows: Row[], amountOf: (row: Row) => number) {
@@ -23,6 +24,14 @@ function paymentsTo(trade: Trade) {
       reference,
       account: currency === 'NGN' ? 'processor' : 'foreign',
       paid: amountKobo,
+      givenAtDashboard: kobo(
+        refunds.filter(
+          row =>
+            row.chargeReference === reference &&
+            row.note === DASHBOARD_NOTE &&
+            row.status === 'processed',
+        ),
+      ),
       kept:
         amountKobo -
         kobo(returns.filter(row => row.chargeReference === reference)),
@@ -31,6 +40,7 @@ function paymentsTo(trade: Trade) {
       reference,
       account: 'crypto',
       paid: paidKobo,
+      givenAtDashboard: 0,
       kept: paidKobo - kobo(claims.filter(row => row.invoiceId === id)),
     })),
   ];
@@ -39,9 +49,9 @@ function paymentsTo(trade: Trade) {
 function expectEachPaymentKeptOrReturnedOnce(trade: Trade, sales: Order[]) {
   const kept = paymentsTo(trade)
     .filter(payment => payment.kept !== 0)
-    .map(({ reference, account, paid, kept: amount }) => {
+    .map(({ reference, account, paid, kept: amount, givenAtDashboard }) => {
       expect(account).not.toBe('foreign');
-      return [reference.replace(/-\w+$/, ''), paid, amount];
+      return [reference.replace(/-\w+$/, ''), paid, amount + givenAtDashboard];
     });
   expect(kept.sort()).toEqual(
     sales.map(({ ref, totalKobo }) => [ref, totalKobo, totalKobo]).sort(),
@@ -54,8 +64,9 @@ async function expectSellerPaidTheirShare(trade: Trade, sales: Order[]) {
     .atProviders()
     .transfers.filter(row => row.status === 'success');
   const shareOf = (order: Order) => order.sellerShareKobo;
+  const standing = paymentsTo(trade).filter(payment => payment.kept !== 0);
   expect(kobo(sent) + availableKobo + heldKobo - debtKobo).toBe(
-    sum(sales, shareOf),
+    sum(sales, shareOf) - sum(standing, row => row.givenAtDashboard),
   );
   expect(heldKobo).toBe(
     sum(

@@ -63,8 +63,9 @@ async function unblock(trade: Trade) {
 }
 
 /**
- * Ends the faults and lets time pass. Lost webhooks stay lost, but for the two
- * that we may never ask about: a chargeback's opening, and a very late reversal.
+ * Ends the faults and lets time pass. Lost webhooks stay lost, but for those
+ * that we may never ask about: the opening of a chargeback or a dashboard
+ * refund, and a transfer's very late change.
  */
 export async function windDown(server: TestServer, trades: Trade[]) {
   const { paystack, crypto } = server.standIns;
@@ -76,9 +77,11 @@ export async function windDown(server: TestServer, trades: Trade[]) {
       return [...charges, ...transfers].map(row => row.reference);
     }),
   );
+  const surprises = trades.flatMap(trade => trade.surprises);
   await paystack.webhooks.resend(
     ({ event, reference }) =>
-      references.has(reference) && /dispute\.create|reversed/.test(event),
+      surprises.includes(`${event} ${reference}`) ||
+      (references.has(reference) && /dispute\.create|reversed/.test(event)),
   );
   // The first wait outlasts the gap between checks on the oldest checkout page.
   for (const days of [90, 4, 1, 1]) {

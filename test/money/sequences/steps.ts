@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { sumOf } from '../../../dev/standIns/paystack/books';
+import { isOpenRefund } from '../../../dev/standIns/paystack/refunds';
 import { decideOrder } from '../../../server/src/features/orders';
 import type { Reply } from '../../support/client';
 import { newPhone } from '../../support/market';
@@ -181,6 +183,46 @@ export const plays: Record<Step['kind'], Play> = {
         oneOf(fresh, step).reference,
         'open',
       );
+    }
+  },
+  async refundAtDashboard(trade, step) {
+    const { charges, refunds } = trade.atProviders();
+    const { paystack } = trade.server.standIns;
+    const charge = oneOf(charges, step);
+    if (
+      !charge ||
+      charge.status === 'reversed' ||
+      paystack.behaviour.balance === 'low'
+    ) {
+      return;
+    }
+    const { reference, amountKobo } = charge;
+    const gone = sumOf(
+      refunds.filter(
+        row => row.chargeReference === reference && row.status !== 'failed',
+      ),
+    );
+    const inPart = gone === 0 && step.doubleTap;
+    const kobo = inPart ? Math.floor(amountKobo / 2) : amountKobo - gone;
+    if (kobo > 0) {
+      paystack.refundAtDashboard(reference, kobo);
+      trade.surprises.push(`refund.pending ${reference}`);
+    }
+  },
+  async endRefund(trade, step) {
+    const open = oneOf(trade.atProviders().refunds.filter(isOpenRefund), step);
+    if (open) {
+      const ending = step.doubleTap ? 'failed' : 'processed';
+      trade.server.standIns.paystack.endRefund(open.id, ending);
+    }
+  },
+  async succeedLate(trade, step) {
+    const { transfers } = trade.atProviders();
+    const failed = transfers.filter(row => row.status === 'failed');
+    if (failed.length > 0) {
+      const { reference } = oneOf(failed, step);
+      trade.server.standIns.paystack.endTransfer(reference, 'success');
+      trade.surprises.push(`transfer.success ${reference}`);
     }
   },
   async endTransfer(trade, step) {

@@ -64,6 +64,8 @@ export async function openTrade(server: TestServer) {
     orders,
     /** Each checkout page that a buyer has been sent to. */
     pages: [] as (string | null)[],
+    /** Events, as name and reference, that we may have no cause to ask about. */
+    surprises: [] as string[],
     goods: [
       { itemId: stall.item.id, optionId: null },
       ...options.map(({ id }) => ({ itemId: sized.id, optionId: id })),

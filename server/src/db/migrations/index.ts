@@ -9,6 +9,7 @@ import insights from './008_insights';
 import channels from './009_channels';
 import desk from './010_desk';
 import home from './011_home';
+import reversals from './012_reversals';
 
 /** Run in order of name. Never change a released one; add the next number. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009_channels': channels,
   '010_desk': desk,
   '011_home': home,
+  '012_reversals': reversals,
 };

@@ -46,7 +46,7 @@ export type PaymentStage =
   | 'accepted'
   | 'returned';
 
-/** `settled`: the buyer got the money another way, by chargeback or by hand. */
+/** `settled`: the buyer got the money another way, by a reversal or by hand. */
 export type RefundStage =
   | 'queued'
   | 'pending'
@@ -63,9 +63,19 @@ export type PayoutProblem =
   | 'low_balance'
   | 'needs_approval'
   | 'with_staff'
+  | 'withdrawn'
   | 'refused'
   | 'failed'
   | 'reversed';
+
+/**
+ * Money going back to a buyer that this server did not send: the bank's
+ * chargeback, or a refund made at the processor's dashboard. Either is `lost`
+ * once the buyer has the money, and `won` if the payment stands.
+ */
+export interface Reversal extends Chargeback {
+  kind: 'chargeback' | 'outside_refund';
+}
 
 export type WebhookEvent =
   | Exclude<ProcessorEvent, { kind: 'ignored' }>
@@ -120,8 +130,10 @@ export interface MoneyTables {
     checkAt: Date | null;
     createdAt: Date;
   };
+  /** Reversals of both kinds. */
   chargebacks: {
     id: string;
+    kind: Reversal['kind'];
     orderId: string;
     paymentId: string;
     amountKobo: number;
@@ -145,6 +157,8 @@ export interface MoneyTables {
     problem: PayoutProblem | null;
     destination: string | null;
     costKobo: number | null;
+    /** How often it was found to have gone after its money had been put back. */
+    revivals: Generated<number>;
     checkAt: Date | null;
     sentAt: Date | null;
     createdAt: Date;

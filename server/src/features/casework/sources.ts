@@ -9,7 +9,7 @@ import { MIN_PAYOUT_KOBO } from '../payouts';
 export function waitingForStaff(now: Date): RawBuilder<unknown> {
   const ago = (milliseconds: number): Date => later(now, -milliseconds);
   return sql`
-    select 'chargeback' as kind, order_id::text as id, order_id,
+    select kind, order_id::text as id, order_id,
       null::uuid as store_id, amount_kobo, 'NGN' as currency,
       'Number ' || id || ' at the processor' as problem, created_at as since, due_at
     from chargebacks where status = 'open'
@@ -46,12 +46,14 @@ export function waitingForStaff(now: Date): RawBuilder<unknown> {
     union all
     select case problem when 'with_staff' then 'payout_by_hand' else 'stuck_payout' end,
       id::text, null, store_id, amount_kobo, 'NGN',
-      'Transfer ' || provider_ref || case problem
+      case problem when 'with_staff' then (
+        select 'The store now owes Rumfa. Unless you have paid, hand it back'
+        from balances where store_id = payouts.store_id and debt > 0
+      ) else 'Transfer ' || provider_ref || case problem
         when 'low_balance' then ' waits for the processor balance to be topped up'
         when 'needs_approval' then ' waits for approval at the processor'
-        when 'with_staff' then null
         else ' has had no outcome'
-      end,
+      end end,
       created_at, null
     from payouts where stage in ('sending', 'pending')
       and (problem is not null or coalesce(sent_at, created_at) < ${ago(

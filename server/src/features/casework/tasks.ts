@@ -97,6 +97,12 @@ const guidance = {
     advice: 'Look into it at the processor, then dismiss it.',
     actions: ['dismissStrayEvent'],
   },
+  outside_refund: {
+    title: 'Refund made at the processor',
+    advice:
+      'Its order is frozen until it ends. If it needs bank details, give them there.',
+    actions: [],
+  },
   overdue_order: {
     title: 'Order a week overdue',
     advice: 'Contact both sides. Refund it if it will not be sent.',

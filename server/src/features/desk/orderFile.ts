@@ -34,7 +34,10 @@ interface PaymentRecord
     Row<'refunds'>,
     'stage' | 'reason' | 'problem' | 'attempt'
   > | null;
-  chargebacks: Pick<Row<'chargebacks'>, 'id' | 'status' | 'amountKobo'>[];
+  reversals: Pick<
+    Row<'chargebacks'>,
+    'id' | 'kind' | 'status' | 'amountKobo'
+  >[];
 }
 
 interface BoughtLine extends OrderLine {
@@ -45,7 +48,7 @@ interface BoughtLine extends OrderLine {
 export interface OrderFile {
   order: Order;
   buyerEmail: string | null;
-  /** By an open chargeback. */
+  /** By an open reversal. */
   frozen: boolean;
   store: StoreCard;
   actions: DeskAction[];
@@ -96,11 +99,13 @@ async function readPayments(
         ) from refunds where payment_id = payments.id
       ) as refund,
       to_json(array(
-        select json_build_object('id', id, 'status', status, 'amountKobo', amount_kobo)
+        select json_build_object(
+          'id', id, 'kind', kind, 'status', status, 'amountKobo', amount_kobo
+        )
         from chargebacks
         where order_id = payments.order_id and payment_id = payments.id
         order by created_at
-      )) as chargebacks
+      )) as reversals
     from payments where order_id = ${orderId} order by seq`.execute(ctx.db);
   return rows;
 }

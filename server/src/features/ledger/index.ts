@@ -10,5 +10,6 @@ export {
   listPostings,
   post,
   type Arrival,
+  type Leg,
   type Posting,
 } from './postings';

@@ -7,7 +7,7 @@ import { write, type Write } from '../../db/writes';
 
 export type Posting = Selectable<Database['postings']>;
 
-type Leg = [from: LedgerAccount, to: LedgerAccount, kobo: number];
+export type Leg = [from: LedgerAccount, to: LedgerAccount, kobo: number];
 
 interface Cause {
   /** `<kind>:<id>`. The database refuses a cause that was posted before. */

@@ -31,7 +31,7 @@ function unpaidNote(order: FullOrder): MoneyNote {
 
 function endedNote({
   refunds,
-  frozen,
+  frozenBy,
   parked,
   totalKobo,
 }: FullOrder): MoneyNote {
@@ -40,7 +40,10 @@ function endedNote({
     refunds.find(one => one.paidOrder) ??
     refunds.at(-1);
   if (refund) {
-    const { tone, title, detail } = presentRefund(refund, frozen);
+    const { tone, title, detail } = presentRefund(
+      refund,
+      frozenBy === 'chargeback',
+    );
     return { tone, title, detail };
   }
   if (parked) {
@@ -88,15 +91,13 @@ function nextStep(order: FullOrder, now: Date): string {
   return appointment(order) + release + due;
 }
 
-function disputedNote(order: FullOrder): MoneyNote {
+function disputedNote(order: FullOrder, total: string): MoneyNote {
   const next =
     'Rumfa looks at both sides and decides, and we will message you. If it is sorted out first, confirm that you received it.';
   return order.share?.keptKobo === order.share?.amountKobo
     ? {
         tone: 'alarm',
-        title: `Your ${formatNaira(
-          order.totalKobo,
-        )} is frozen while we look into it`,
+        title: `Your ${total} is frozen while we look into it`,
         detail: next,
       }
     : {
@@ -108,12 +109,20 @@ function disputedNote(order: FullOrder): MoneyNote {
 
 /** Where the buyer's money is, what happens next, and when. */
 export function buyerNote(order: FullOrder, now: Date): MoneyNote {
-  const total = formatNaira(order.totalKobo);
+  const total = formatNaira(order.totalKobo - (order.returnedKobo ?? 0));
   if (order.status === 'awaiting_payment') {
     return unpaidNote(order);
   }
   if (!order.paidAt || order.status === 'refunded') {
     return endedNote(order);
+  }
+  if (order.frozenBy === 'outside_refund') {
+    return {
+      tone: 'waiting',
+      title: 'A refund is on its way to you',
+      detail:
+        'It goes back the way you paid. Until it has, nothing more is released to the seller.',
+    };
   }
   if (order.frozen) {
     return {
@@ -124,7 +133,7 @@ export function buyerNote(order: FullOrder, now: Date): MoneyNote {
     };
   }
   if (order.status === 'disputed') {
-    return disputedNote(order);
+    return disputedNote(order, total);
   }
   if (order.status === 'completed') {
     const detail = `Your ${total} has been released to ${order.storeName}.`;

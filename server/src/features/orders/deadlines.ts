@@ -12,10 +12,10 @@ import {
   tellBuyer,
   type OrderRow,
 } from '../timeline';
-import { watchChargeback } from './chargebacks';
 import { moveOrder } from './moveOrder';
 import { overdueNews, releaseReminder } from './news';
 import { checkAttempt, checkOpenAttempts } from './receiving';
+import { watchReversal } from './reversals';
 import { nextDeadline, saveOrder } from './saving';
 
 async function reportOverdue(tx: Tx, order: OrderRow): Promise<void> {
@@ -69,9 +69,9 @@ export const deadlineSweeps: Sweep[] = [
     run: ctx => sweepDue(ctx, 'payments', watchAttempt),
   },
   {
-    name: 'open chargebacks',
+    name: 'open reversals',
     everySeconds: 10,
-    run: ctx => sweepDue(ctx, 'chargebacks', watchChargeback),
+    run: ctx => sweepDue(ctx, 'chargebacks', watchReversal),
   },
   {
     name: 'expiry',

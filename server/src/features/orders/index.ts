@@ -1,7 +1,10 @@
+import { handleJob } from '../../db/jobs';
 import type { Feature } from '../../feature';
 import { rooms } from '../../realtime';
+import { reversalFound } from '../refunds';
 import { purchaseRoutes, searchRoutes } from './buyerRoutes';
 import { deadlineSweeps } from './deadlines';
+import { hearOfReversal } from './reversals';
 import { sellerRoutes } from './sellerRoutes';
 
 export { withOrder } from './actions';
@@ -15,10 +18,10 @@ export {
   payAgain,
   requestOrderCode,
 } from './buying';
-export { hearOfChargeback } from './chargebacks';
 export { moveOrder } from './moveOrder';
 export { refundUnderWay } from './reading';
 export { closePayLink, receivePayment } from './receiving';
+export { hearOfReversal } from './reversals';
 export { saveOrder } from './saving';
 export { orderRoute, ownOrder } from './sellerRoutes';
 export { getOrder } from './selling';
@@ -48,5 +51,10 @@ export const ordersFeature: Feature = {
       .execute();
     return orders.map(({ id }) => rooms.order(id));
   },
+  jobs: [
+    handleJob(reversalFound, async (ctx, reversal) => {
+      await hearOfReversal(ctx, reversal);
+    }),
+  ],
   sweeps: deadlineSweeps,
 };

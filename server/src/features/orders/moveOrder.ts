@@ -19,6 +19,7 @@ interface MoveRequest extends Move {
   /** For the timeline, which both sides read. */
   note?: string | null;
   changes?: OrderChanges;
+  byChargeback?: boolean;
   /** Records that go with the move, saved in the same round trip. */
   alongside?: Write[];
 }
@@ -61,10 +62,10 @@ async function countCompleted(
 async function refundPayment(
   tx: Tx,
   order: OrderRow,
-  { actor }: Move,
+  { actor, byChargeback }: MoveRequest,
 ): Promise<void> {
   for (const payment of await paymentsOf(tx, order.id, ['accepted'])) {
-    await openRefund(tx, payment, refundReasonOf(actor));
+    await openRefund(tx, payment, refundReasonOf(actor, byChargeback));
     await takeBackShare(tx, order, {
       onCredit: actor !== 'seller',
       chargedKobo: payment.returnedKobo,
@@ -76,7 +77,7 @@ async function followThrough(
   tx: Tx,
   before: OrderRow,
   order: OrderRow,
-  move: Move,
+  move: MoveRequest,
 ): Promise<void> {
   const { to } = move;
   if (before.flagged || before.unconfirmed) {

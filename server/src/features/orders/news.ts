@@ -97,8 +97,8 @@ function disputed(order: OrderRow): News {
   };
 }
 
-export function refundReasonOf(actor: Actor): string {
-  if (actor === 'processor') {
+export function refundReasonOf(actor: Actor, byChargeback = false): string {
+  if (byChargeback) {
     return 'The bank decided a chargeback for the buyer';
   }
   return `${
@@ -107,8 +107,9 @@ export function refundReasonOf(actor: Actor): string {
 }
 
 function refunded(order: OrderRow, actor: Actor): News {
-  if (!order.paidAt) {
-    return { title: 'Could not be sold' };
+  // Both sides are told of the returned payment or the reversal behind it.
+  if (actor === 'processor') {
+    return { title: order.paidAt ? 'Sale undone' : 'Could not be sold' };
   }
   const total = formatNaira(order.totalKobo);
   const seller: SellerAlert = {
@@ -116,11 +117,6 @@ function refunded(order: OrderRow, actor: Actor): News {
     title: `Order ${order.ref} has ended in a refund`,
     body: refundReasonOf(actor),
   };
-  if (actor === 'processor') {
-    const sms = `Your bank has returned the ${total} you paid for this order.`;
-    const title = 'Returned by the bank';
-    return { title, seller, buyer: { subject: title, sms, body: sms } };
-  }
   return {
     title: 'Refund started',
     seller: actor === 'seller' ? undefined : seller,

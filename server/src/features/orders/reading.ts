@@ -8,6 +8,7 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { seqBefore } from '../../db/paging';
+import type { Reversal } from '../../db/tables/money';
 import type { LineSnapshot } from '../../db/tables/orders';
 import { notFound } from '../../http/refusal';
 import type { Payee, PayoutStanding, Share } from '../payouts';
@@ -25,6 +26,9 @@ export interface ShareStanding
 export interface FullOrder extends OrderRow {
   seq: number;
   refundUnderWay: boolean;
+  frozenBy: Reversal['kind'] | null;
+  /** How much of the payment that paid it has gone back. */
+  returnedKobo: number | null;
   store: Payee & {
     handle: string;
     city: string;
@@ -49,6 +53,14 @@ export const refundUnderWay = sql<boolean>`(orders.status = 'refunded' and (
 
 const PARTS = sql`
   stores.name as store_name, ${refundUnderWay},
+  (
+    select min(kind) from chargebacks
+    where frozen and order_id = orders.id and status = 'open'
+  ) as frozen_by,
+  (
+    select returned_kobo from payments
+    where order_id = orders.id and stage = 'accepted'
+  ) as returned_kobo,
   json_build_object(
     'handle', handle, 'city', city, 'logoPhotoId', logo_photo_id,
     'pickupAddress', pickup_address, 'suspended', suspended_at is not null,

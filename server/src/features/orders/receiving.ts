@@ -18,7 +18,7 @@ import { takeStock } from '../stock';
 import type { OrderRow } from '../timeline';
 import { moveOrder } from './moveOrder';
 import { parkPayment } from './parking';
-import { returnPayment, returnReasons } from './returns';
+import { returnPayment } from './returns';
 
 async function isPayLinkOpen(tx: Tx, payLinkId: string): Promise<boolean> {
   const { status } = await tx.db
@@ -60,7 +60,7 @@ async function payOrder(
   const { payLinkId } = unpaid;
   const linkClosed = payLinkId && !(await isPayLinkOpen(tx, payLinkId));
   if (linkClosed || !(await takeStock(tx, unpaid))) {
-    const reason = returnReasons[linkClosed ? 'linkClosed' : 'soldOut'];
+    const reason = linkClosed ? 'linkClosed' : 'soldOut';
     await returnPayment(tx, unpaid, payment, reason);
     await moveOrder(tx, unpaid, { to: 'refunded', actor: 'processor' });
     return;
@@ -93,7 +93,7 @@ async function giveOutcome(
   if (standing === 'doubtful' || standing === 'rejected') {
     await parkPayment(tx, order, payment, standing);
   } else if (order.status !== 'awaiting_payment') {
-    const reason = returnReasons[order.paidAt ? 'alreadyPaid' : 'ended'];
+    const reason = order.paidAt ? 'alreadyPaid' : 'ended';
     await returnPayment(tx, order, payment, reason);
   } else if (!matches || standing === 'lapsed') {
     await parkPayment(tx, order, payment, 'mismatched');

@@ -10,7 +10,7 @@ import { openRefund } from '../refunds';
 import { addToTimeline, announce, tellBuyer, type OrderRow } from '../timeline';
 import { saveOrder } from './saving';
 
-export const returnReasons = {
+const returnReasons = {
   alreadyPaid: 'This order had already been paid',
   ended: 'This order had ended before the payment arrived',
   wrongAmount: 'The payment did not match the order',
@@ -24,8 +24,9 @@ export async function returnPayment(
   tx: Tx,
   order: OrderRow,
   payment: PaymentRow,
-  reason: string,
+  why: keyof typeof returnReasons,
 ): Promise<void> {
+  const reason = returnReasons[why];
   const amount = describeAmount(payment);
   await openRefund(tx, payment, reason);
   await addToTimeline(tx, order, {
@@ -42,6 +43,15 @@ export async function returnPayment(
   await keepForBuyer(tx, order, payment, 'returned');
 }
 
+export function returnParked(
+  tx: Tx,
+  order: OrderRow,
+  payment: PaymentRow,
+): Promise<void> {
+  const reason = payment.stage === 'mismatched' ? 'wrongAmount' : 'unconfirmed';
+  return returnPayment(tx, order, payment, reason);
+}
+
 /** Once an order stops awaiting payment, the money parked on it goes back. */
 export async function returnWaitingPayments(
   tx: Tx,
@@ -56,9 +66,7 @@ export async function returnWaitingPayments(
     if (payment.stage === 'rejected') {
       await savePayment(tx, payment, 'open');
     } else {
-      const reason =
-        payment.stage === 'mismatched' ? 'wrongAmount' : 'unconfirmed';
-      await returnPayment(tx, order, payment, returnReasons[reason]);
+      await returnParked(tx, order, payment);
     }
   }
 }

@@ -5,6 +5,7 @@ import {
   fulfilmentWords,
   type MoneyNote,
 } from '@rumfa/contract';
+import type { Reversal } from '../../db/tables/money';
 import { owedOn } from '../payments';
 import { payoutNote } from '../payouts';
 import { describeParked } from './parking';
@@ -51,9 +52,16 @@ function refundNote(order: FullOrder): MoneyNote {
   };
 }
 
+const whyFrozen: Record<Reversal['kind'], string> = {
+  chargeback:
+    "The buyer's bank is deciding a chargeback. Keep your proof of delivery, as our staff may ask for it.",
+  outside_refund:
+    'Rumfa is sending the buyer a refund. Hand nothing over until it has gone.',
+};
+
 function contestedNote(order: FullOrder, share: ShareStanding): MoneyNote {
-  const next = order.frozen
-    ? "The buyer's bank is deciding a chargeback. Keep your proof of delivery, as our staff may ask for it."
+  const next = order.frozenBy
+    ? whyFrozen[order.frozenBy]
     : order.dispute?.sellerResponse
     ? 'Rumfa is reviewing both sides. You can still refund the buyer.'
     : 'Give your side so that Rumfa can decide, or refund the buyer.';
@@ -66,7 +74,7 @@ function contestedNote(order: FullOrder, share: ShareStanding): MoneyNote {
     : {
         tone: 'alarm',
         title: 'You have been paid, but it is being questioned',
-        detail: `${next} If the buyer wins, ${formatNaira(
+        detail: `${next} If it all goes back, ${formatNaira(
           share.amountKobo,
         )} comes out of your later payouts.`,
       };
@@ -87,15 +95,11 @@ function escrowDetail(order: FullOrder, now: Date): string {
   )}. The money is released when they confirm, or 72 hours after you mark it ${done}.`;
 }
 
-/** Where the seller's money is, what happens next, and when. */
-export function sellerNote(order: FullOrder, now: Date): MoneyNote {
-  const { share } = order;
-  if (!share) {
-    return unpaidNote(order);
-  }
-  if (order.status === 'refunded') {
-    return refundNote(order);
-  }
+function shareNote(
+  order: FullOrder,
+  share: ShareStanding,
+  now: Date,
+): MoneyNote {
   if (order.frozen || order.status === 'disputed') {
     return contestedNote(order, share);
   }
@@ -112,6 +116,24 @@ export function sellerNote(order: FullOrder, now: Date): MoneyNote {
   }
   const detail = share.payout
     ? `${payoutNote(share.payout, order.store, now)}.`
-    : 'It went towards the refund of another order.';
+    : 'It went towards a refund or an earlier payout.';
   return { tone: 'good', title, detail };
+}
+
+/** Where the seller's money is, what happens next, and when. */
+export function sellerNote(order: FullOrder, now: Date): MoneyNote {
+  const { share, returnedKobo } = order;
+  if (!share) {
+    return unpaidNote(order);
+  }
+  if (order.status === 'refunded') {
+    return refundNote(order);
+  }
+  const note = shareNote(order, share, now);
+  if (returnedKobo) {
+    note.detail += ` ${formatNaira(
+      returnedKobo,
+    )} went back to the buyer, and is taken off your payouts.`;
+  }
+  return note;
 }

@@ -11,7 +11,7 @@ import {
 import { placeShare } from '../payouts';
 import { announce, lockOrder } from '../timeline';
 import { moveOrder } from './moveOrder';
-import { refreshFlags, returnPayment, returnReasons } from './returns';
+import { refreshFlags, returnParked } from './returns';
 import { saveOrder } from './saving';
 
 /**
@@ -57,8 +57,7 @@ export async function refundParkedPayment(
   if (payment.receivedKobo === 0) {
     throw conflict('not_allowed', 'No money came with that payment');
   }
-  const reason = payment.stage === 'mismatched' ? 'wrongAmount' : 'unconfirmed';
-  await returnPayment(tx, order, payment, returnReasons[reason]);
+  await returnParked(tx, order, payment);
   await refreshFlags(tx, order);
 }
 

@@ -13,7 +13,7 @@ const REFUNDERS = ['seller', 'reviewer', 'processor'] as const;
 
 /**
  * Who may move an order from which status to which. Each side can only give
- * way to the other; the processor refunds when a bank chargeback is lost.
+ * way to the other; the processor refunds when a payment is reversed.
  */
 const stateTable: Record<OrderStatus, Moves> = {
   awaiting_payment: {
@@ -51,7 +51,7 @@ const guards: Guard[] = [
     frozen &&
     actor !== 'processor' &&
     (to === 'completed' || to === 'refunded') &&
-    "This order's money is frozen until the bank decides a chargeback",
+    "This order's money is frozen until the bank decides a chargeback or completes a refund",
   ({ bookedFor }, { to }, now) =>
     to === 'shipped' &&
     bookedFor &&

@@ -144,7 +144,7 @@ export function buyerView(ctx: Context, order: FullOrder): Purchase {
   const logoUrl = logoPhotoId && photoUrl(ctx, logoPhotoId);
   const may = mover(ctx, order, 'buyer');
   const refunds = order.refunds.map(refund =>
-    presentRefund(refund, order.frozen),
+    presentRefund(refund, order.frozenBy === 'chargeback'),
   );
   return {
     ...sharedView(ctx, order),

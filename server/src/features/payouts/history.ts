@@ -10,7 +10,7 @@ import type { Context } from '../../context';
 import { pageOf, seqBefore } from '../../db/paging';
 import { presentBalances, readBalances } from '../ledger';
 import { getStore } from '../stores';
-import type { PayoutRow } from './queue';
+import type { PayoutRow } from './records';
 import { balanceNotes, payoutNote } from './wording';
 
 type ListedPayout = Omit<PayoutRow, 'storeId' | 'costKobo'>;

@@ -4,14 +4,12 @@ import type { PayoutProblem } from '../../db/tables/money';
 import { inTransaction, type Tx } from '../../db/transaction';
 import type { Transfer } from '../../gateways/paymentProcessor';
 import { rooms } from '../../realtime';
-import { post } from '../ledger';
 import { alertSeller } from '../notices';
-import { lockPayout, queuePayout, savePayout, type PayoutRow } from './queue';
-import { recallShares } from './shares';
+import { LAST_LOOK_MS, putPayoutBack, revivePayout } from './fixing';
+import { queuePayout } from './queue';
+import { lockPayout, postStep, savePayout, type PayoutRow } from './records';
 
 const FOLLOW_UP_MS = 10 * MINUTE_MS;
-// A bank can still send a finished transfer back, and that webhook can be lost.
-const LAST_LOOK_MS = 7 * DAY_MS;
 
 function announcePayout(tx: Tx, { id, storeId }: PayoutRow): void {
   tx.afterCommit(() => {
@@ -25,14 +23,7 @@ export async function failPayout(
   payout: PayoutRow,
   problem: PayoutProblem,
 ): Promise<void> {
-  const { id, storeId, amountKobo } = payout;
-  const holder = payout.stage === 'sending' ? 'paying_out' : 'processor';
-  await savePayout(tx, payout, { stage: 'failed', problem, checkAt: null });
-  await post(tx, { cause: `payout_returned:${id}`, storeId, payoutId: id }, [
-    [holder, 'available', amountKobo],
-    ['processor', 'costs', payout.costKobo ?? 0],
-  ]);
-  await recallShares(tx, id);
+  const { storeId, amountKobo } = await putPayoutBack(tx, payout, problem);
   await queuePayout(tx, storeId, DAY_MS, problem);
   announcePayout(tx, payout);
   await alertSeller(tx, {
@@ -45,22 +36,49 @@ export async function failPayout(
   });
 }
 
+/**
+ * Takes a transfer that the books do not count out of the store's balance: one
+ * that went after failing, or one made since the backup that we run on.
+ */
+async function countTransfer(
+  tx: Tx,
+  known: PayoutRow,
+  { amountKobo }: Transfer,
+): Promise<PayoutRow> {
+  const failed =
+    known.stage === 'failed'
+      ? known
+      : await putPayoutBack(tx, known, 'withdrawn');
+  const { payout, owedKobo } = await revivePayout(tx, failed, amountKobo);
+  const effect = owedKobo
+    ? `Your available balance did not cover ${formatNaira(
+        owedKobo,
+      )} of it, which comes out of your next payouts`
+    : 'It has left your available balance, and will not be sent again';
+  await alertSeller(tx, {
+    storeId: payout.storeId,
+    kind: 'payout',
+    title: 'An earlier payout went through',
+    body: `${formatNaira(amountKobo)} was sent to your bank. ${effect}`,
+  });
+  return payout;
+}
+
 async function markSent(
   tx: Tx,
   payout: PayoutRow,
   transfer: Transfer,
 ): Promise<void> {
-  const { id, storeId } = payout;
   const arrived = transfer.status === 'success';
   if (payout.stage === 'sending') {
-    await post(tx, { cause: `transfer:${id}`, storeId, payoutId: id }, [
+    await postStep(tx, payout, 'transfer', [
       ['paying_out', 'processor', payout.amountKobo],
     ]);
   }
   // The reply to a transfer names no cost; its webhook and look-up do.
   const costKobo = payout.costKobo ?? (arrived ? transfer.costKobo : null);
   if (costKobo && payout.costKobo === null) {
-    await post(tx, { cause: `transfer_cost:${id}`, storeId, payoutId: id }, [
+    await postStep(tx, payout, 'transfer_cost', [
       ['costs', 'processor', costKobo],
     ]);
   }
@@ -73,45 +91,69 @@ async function markSent(
     stage: arrived ? 'paid' : 'pending',
     costKobo,
     problem: null,
+    destination: payout.destination ?? 'bank',
     sentAt,
     checkAt: checkAt > tx.now ? checkAt : null,
   });
   announcePayout(tx, payout);
 }
 
-function isOvertaken(payout: PayoutRow, { status }: Transfer): boolean {
-  switch (payout.stage) {
-    case 'sending':
-      return false;
-    case 'pending':
-      return status === 'needs_approval';
-    case 'paid':
-      return status === 'pending' || status === 'needs_approval';
-    default:
-      return true;
-  }
+/** Whether we have learnt more since `asked` was read and the processor spoke. */
+function isOvertaken(
+  payout: PayoutRow,
+  asked: PayoutRow,
+  { status }: Transfer,
+): boolean {
+  const stale: Record<PayoutRow['stage'], boolean> = {
+    open: true,
+    sending: false,
+    pending: status === 'needs_approval',
+    paid: status === 'pending' || status === 'needs_approval',
+    failed:
+      asked.stage !== 'failed' || status === 'failed' || status === 'reversed',
+  };
+  return stale[payout.stage] || payout.revivals !== asked.revivals;
 }
 
 export function recordTransfer(
   ctx: Context,
-  reported: PayoutRow,
+  asked: PayoutRow,
   transfer: Transfer,
 ): Promise<void> {
   return inTransaction(ctx, async tx => {
-    const { payout } = await lockPayout(tx, reported);
+    let { payout } = await lockPayout(tx, asked);
     const { status } = transfer;
-    if (!payout || isOvertaken(payout, transfer)) {
+    if (!payout || isOvertaken(payout, asked, transfer)) {
       return;
     }
     if (status === 'failed' || status === 'reversed') {
-      await failPayout(tx, payout, status);
-    } else if (status === 'needs_approval') {
+      return failPayout(tx, payout, status);
+    }
+    if (
+      payout.stage === 'failed' ||
+      payout.amountKobo !== transfer.amountKobo
+    ) {
+      payout = await countTransfer(tx, payout, transfer);
+    }
+    if (status === 'needs_approval') {
       const checkAt = later(tx.now, FOLLOW_UP_MS);
       await savePayout(tx, payout, { problem: status, checkAt });
     } else {
       await markSent(tx, payout, transfer);
     }
   });
+}
+
+/** Records the processor's word on a payout. False if it has none. */
+export async function lookUpTransfer(
+  ctx: Context,
+  payout: PayoutRow,
+): Promise<boolean> {
+  const known = await ctx.gateways.processor.findTransfer(payout.providerRef);
+  if (known) {
+    await recordTransfer(ctx, payout, known);
+  }
+  return known !== null;
 }
 
 /** Acts on a transfer's webhook, or says why a person must. */
@@ -128,11 +170,12 @@ export async function hearOfTransfer(
   if (!payout) {
     return `Transfer ${reference} was not made by Rumfa`;
   }
-  if (payout.stage === 'failed' && transfer.status === 'success') {
-    const latest = await ctx.gateways.processor.findTransfer(reference);
-    if (latest?.status === 'success') {
-      return `Transfer ${reference} succeeded after it had failed, so the store may be paid twice`;
-    }
-  }
-  await recordTransfer(ctx, payout, transfer);
+  // Events keep no order, so where they have disagreed the processor is asked.
+  const contested =
+    payout.stage === 'failed' ||
+    payout.revivals > 0 ||
+    (payout.stage === 'paid' && transfer.status === 'failed');
+  await (contested
+    ? lookUpTransfer(ctx, payout)
+    : recordTransfer(ctx, payout, transfer));
 }

@@ -1,16 +1,13 @@
 import { MINUTE_MS, later, type Store } from '@rumfa/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
 import { GatewayError } from '../../gateways/gatewayError';
 import { getStore } from '../stores';
-import { failPayout, recordTransfer } from './outcomes';
-import {
-  fixPayout,
-  isTooSmall,
-  lockPayout,
-  savePayout,
-  type PayoutRow,
-} from './queue';
+import { fixPayout, putPayoutBack } from './fixing';
+import { failPayout, lookUpTransfer, recordTransfer } from './outcomes';
+import { isTooSmall, queuePayout } from './queue';
+import { lockPayout, savePayout, type PayoutRow } from './records';
 import { destinationOf, stoppageOf } from './wording';
 
 const RETRY_MS = 15 * MINUTE_MS;
@@ -36,7 +33,12 @@ function closePayout(ctx: Context, due: PayoutRow): Promise<void> {
   return inTransaction(ctx, async tx => {
     const { payout, balances } = await lockPayout(tx, due);
     const store = await getStore(tx, due.storeId);
-    if (payout?.stage !== 'open' || (await waitsOnStore(tx, payout, store))) {
+    const putOff = Number(payout?.checkAt) > Number(due.checkAt);
+    if (
+      payout?.stage !== 'open' ||
+      putOff ||
+      (await waitsOnStore(tx, payout, store))
+    ) {
       return;
     }
     await (isTooSmall(payout)
@@ -45,18 +47,9 @@ function closePayout(ctx: Context, due: PayoutRow): Promise<void> {
   });
 }
 
-/** Records the processor's word on a payout. False if it has none. */
-async function lookUp(ctx: Context, payout: PayoutRow): Promise<boolean> {
-  const known = await ctx.gateways.processor.findTransfer(payout.providerRef);
-  if (known) {
-    await recordTransfer(ctx, payout, known);
-  }
-  return known !== null;
-}
-
 /** What was refused may be only the repeat of a call that did get through. */
 async function refuse(ctx: Context, refused: PayoutRow): Promise<void> {
-  if (await lookUp(ctx, refused)) {
+  if (await lookUpTransfer(ctx, refused)) {
     return;
   }
   await inTransaction(ctx, async tx => {
@@ -64,6 +57,42 @@ async function refuse(ctx: Context, refused: PayoutRow): Promise<void> {
     if (payout?.stage === 'sending') {
       await failPayout(tx, payout, 'refused');
     }
+  });
+}
+
+/** A transfer that failed lately may have gone since, with this same money. */
+async function recheckFailures(ctx: Context, storeId: string): Promise<void> {
+  const { rows } = await sql<PayoutRow>`
+    select * from payouts
+    where store_id = ${storeId} and stage = 'failed' and check_at is not null
+  `.execute(ctx.db);
+  for (const failed of rows) {
+    await lookUpTransfer(ctx, failed);
+  }
+}
+
+/**
+ * Notes that a call is about to be made. A payout that the processor cannot
+ * have is withdrawn instead if the store has come to owe us since it was fixed.
+ */
+function clearForSending(
+  ctx: Context,
+  due: PayoutRow,
+  destination: string,
+): Promise<boolean> {
+  return inTransaction(ctx, async tx => {
+    const { payout, balances } = await lockPayout(tx, due);
+    if (payout?.stage !== 'sending') {
+      return false;
+    }
+    const stillOurs = !payout.destination || payout.problem === 'low_balance';
+    if (stillOurs && balances.debt > 0) {
+      await putPayoutBack(tx, payout, 'withdrawn');
+      await queuePayout(tx, payout.storeId, 0);
+      return false;
+    }
+    await savePayout(tx, payout, { destination, problem: null });
+    return true;
   });
 }
 
@@ -75,7 +104,10 @@ async function send(ctx: Context, payout: PayoutRow): Promise<void> {
   if (!store.payoutRecipientCode) {
     return refuse(ctx, payout);
   }
-  await savePayout(ctx, payout, { destination: destinationOf(store) });
+  await recheckFailures(ctx, store.id);
+  if (!(await clearForSending(ctx, payout, destinationOf(store)))) {
+    return;
+  }
   try {
     const transfer = await ctx.gateways.processor.sendTransfer({
       reference: payout.providerRef,
@@ -107,8 +139,12 @@ export async function advancePayout(
   payout: PayoutRow,
 ): Promise<void> {
   if (payout.stage === 'open') {
-    await closePayout(ctx, payout);
-  } else if (!(await lookUp(ctx, payout)) && payout.stage === 'sending') {
+    return closePayout(ctx, payout);
+  }
+  const found = await lookUpTransfer(ctx, payout);
+  if (payout.stage === 'failed') {
+    await savePayout(ctx, payout, { checkAt: null });
+  } else if (payout.stage === 'sending' && !found) {
     await send(ctx, payout);
   }
 }

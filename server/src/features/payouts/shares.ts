@@ -139,7 +139,7 @@ export async function recallShares(tx: Tx, payoutId: string): Promise<void> {
 interface TakeBack {
   /** Whether the platform advances what the store cannot cover. */
   onCredit: boolean;
-  /** What a partial chargeback has already cost the store. */
+  /** What a partial reversal has already cost the store. */
   chargedKobo: number;
 }
 

@@ -1,14 +1,10 @@
 import type { Tx } from '../../db/transaction';
 import { conflict, type Refusal } from '../../http/refusal';
-import { lockBalances, post, type StoreBalances } from '../ledger';
+import { lockBalances, type StoreBalances } from '../ledger';
 import { getStore } from '../stores';
-import {
-  fixPayout,
-  isTooSmall,
-  lockPayout,
-  savePayout,
-  type PayoutRow,
-} from './queue';
+import { fixPayout } from './fixing';
+import { isTooSmall } from './queue';
+import { lockPayout, postStep, savePayout, type PayoutRow } from './records';
 import { stoppageOf } from './wording';
 
 function movedOn(): Refusal {
@@ -68,9 +64,8 @@ export async function recordPayoutByHand(
   payoutId: string,
 ): Promise<void> {
   const { payout } = await lockUnfinished(tx, payoutId, 'staff');
-  const { storeId, amountKobo } = payout;
-  await post(tx, { cause: `paid_by_hand:${payoutId}`, storeId, payoutId }, [
-    ['paying_out', 'costs', amountKobo],
+  await postStep(tx, payout, 'paid_by_hand', [
+    ['paying_out', 'costs', payout.amountKobo],
   ]);
   await savePayout(tx, payout, {
     stage: 'paid',

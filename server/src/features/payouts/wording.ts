@@ -6,7 +6,8 @@ import {
 } from '@rumfa/contract';
 import type { PayoutProblem } from '../../db/tables/money';
 import type { StoreBalances } from '../ledger';
-import { MIN_PAYOUT_KOBO, isTooSmall, type PayoutRow } from './queue';
+import { MIN_PAYOUT_KOBO, isTooSmall } from './queue';
+import type { PayoutRow } from './records';
 
 export type PayoutStanding = Pick<
   PayoutRow,
@@ -21,6 +22,7 @@ const problems: Record<PayoutProblem, string> = {
   needs_approval:
     'Waiting for Rumfa to approve the transfer. Our staff have been told',
   with_staff: 'Rumfa staff are paying this to you directly',
+  withdrawn: 'We stopped this payout to take off what you owe',
   refused: 'Your account could not receive this payout',
   failed: 'Your bank did not accept this payout',
   reversed: 'Your bank sent this payout back',
@@ -48,7 +50,7 @@ export function stoppageOf(
 
 function whyOpen(payout: PayoutStanding, now: Date): string {
   if (payout.amountKobo === 0) {
-    return 'This money goes towards what you owe for refunded orders';
+    return 'This money goes towards what you owe';
   }
   if (isTooSmall(payout)) {
     return `Banks take no transfer under ${formatNaira(
@@ -98,7 +100,7 @@ export function balanceNotes({
         tone: 'alarm',
         title: `You owe ${formatNaira(debt)}`,
         detail:
-          'Rumfa returned this to buyers after it had been paid to you. It comes out of your next payouts.',
+          'It went back to buyers, or was paid to you twice. It comes out of your next payouts.',
       },
     ],
     [

@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature';
 import { sweepRefunds } from './sending';
 
-export { hearOfRefund } from './lookingUp';
+export { reversalFound, reviewRefunds } from './lookingUp';
 export { openRefund, wakeRefunds } from './progress';
 export { sendRefundsToAccount } from './redirecting';
 export { recordRefundByHand, retryRefund } from './staff';

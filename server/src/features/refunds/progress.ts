@@ -47,6 +47,8 @@ export async function openRefund(
   await tx.db
     .insertInto('refunds')
     .values({
+      // A claim is found by this id alone, which must outlast a restored backup.
+      id: payment.provider === 'crypto' ? payment.id : undefined,
       orderId: payment.orderId,
       paymentId: payment.id,
       reason,

@@ -4,7 +4,7 @@ import { GatewayError } from '../../gateways/gatewayError';
 import { conflict, invalid, unavailable } from '../../http/refusal';
 import { getPayment } from '../payments';
 import { resolveAccountName } from '../stores';
-import { lookUp, progressOf } from './lookingUp';
+import { listRefunds, ownAmong, progressOf } from './lookingUp';
 import { recordAnswer, type RefundRow } from './progress';
 
 async function redirect(
@@ -13,7 +13,7 @@ async function redirect(
   account: BankAccount,
 ): Promise<void> {
   const payment = await getPayment(ctx, refund.paymentId);
-  let known = await lookUp(ctx, refund, payment);
+  let known = ownAmong(await listRefunds(ctx, payment), refund);
   if (known?.status === 'needs_account') {
     known = await ctx.gateways.processor.sendRefundToAccount(known.id, account);
   }

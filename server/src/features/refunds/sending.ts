@@ -11,7 +11,13 @@ import {
   type PaymentRow,
 } from '../payments';
 import { findOrder } from '../timeline';
-import { lookUp, noteOf, progressOf } from './lookingUp';
+import {
+  listRefunds,
+  noteOf,
+  ownAmong,
+  progressOf,
+  reportUnheard,
+} from './lookingUp';
 import {
   recordAnswer,
   saveRefund,
@@ -23,15 +29,10 @@ function progressOfClaim({ id, claimUrl }: RefundClaim): Progress {
   return { stage: 'claimable', providerId: id, claimUrl };
 }
 
-async function findMade(
+async function findClaim(
   ctx: Context,
   refund: RefundRow,
 ): Promise<Progress | null | undefined> {
-  const payment = await getPayment(ctx, refund.paymentId);
-  if (payment.provider === 'paystack') {
-    const known = await lookUp(ctx, refund, payment);
-    return known && progressOf(known);
-  }
   if (refund.providerId) {
     const paid = await cryptoGatewayOf(ctx).isClaimPaid(refund.providerId);
     return { stage: paid ? 'processed' : 'claimable' };
@@ -98,9 +99,27 @@ async function make(ctx: Context, refund: RefundRow): Promise<Progress | null> {
   return progress;
 }
 
+/** Null while an outside refund, which may cover this one, is being booked. */
+async function findOrMake(
+  ctx: Context,
+  refund: RefundRow,
+): Promise<Progress | null> {
+  const payment = await getPayment(ctx, refund.paymentId);
+  if (payment.provider === 'crypto') {
+    return (await findClaim(ctx, refund)) ?? make(ctx, refund);
+  }
+  const made = await listRefunds(ctx, payment);
+  const own = ownAmong(made, refund);
+  if (own) {
+    return progressOf(own);
+  }
+  const waits = await reportUnheard(ctx, made, payment, refund);
+  return waits ? null : make(ctx, refund);
+}
+
 /** Takes a due refund one step on. It is made only after a look-up finds none. */
 async function advanceRefund(ctx: Context, refund: RefundRow): Promise<void> {
-  const progress = (await findMade(ctx, refund)) ?? (await make(ctx, refund));
+  const progress = await findOrMake(ctx, refund);
   if (progress) {
     await recordAnswer(ctx, refund, progress);
   }

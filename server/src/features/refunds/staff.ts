@@ -15,7 +15,10 @@ async function lockUnfinished(tx: Tx, id: string): Promise<LockedRefund> {
     throw conflict('moved_on', 'The buyer already has that refund');
   }
   if (locked.order.frozen) {
-    throw conflict('not_allowed', 'A bank chargeback is open on this order');
+    throw conflict(
+      'not_allowed',
+      'A chargeback or another refund is open on this order',
+    );
   }
   return locked;
 }

@@ -12,7 +12,7 @@ export type RefundStanding = Pick<
 
 type Sums = Pick<PaymentRow, 'receivedKobo' | 'returnedKobo' | 'currency'>;
 
-/** What is still to come, as a chargeback may have returned part; at the end, all. */
+/** What is still to come, as a reversal may have returned part; at the end, all. */
 function koboOf(payment: Sums): number {
   return owedOn(payment) || payment.receivedKobo;
 }
@@ -58,13 +58,17 @@ export function refundNews(
 
 function statusOf(
   refund: RefundStanding,
-  frozen: boolean,
+  underChargeback: boolean,
 ): BuyerRefund['status'] {
   const { stage, problem } = refund;
   if (owedOn(refund) === 0) {
     return 'refunded';
   }
-  if (stage === 'failed' || problem || (frozen && stage !== 'pending')) {
+  if (
+    stage === 'failed' ||
+    problem ||
+    (underChargeback && stage !== 'pending')
+  ) {
     return 'delayed';
   }
   return stage === 'needs_account' || stage === 'claimable' ? stage : 'pending';
@@ -72,7 +76,7 @@ function statusOf(
 
 function notesOn(
   refund: RefundStanding,
-  frozen: boolean,
+  underChargeback: boolean,
 ): Record<BuyerRefund['status'], MoneyNote> {
   const amount = amountOf(refund);
   const inCoins = refund.method === 'crypto';
@@ -98,7 +102,7 @@ function notesOn(
     delayed: {
       tone: 'alarm',
       title: `Your ${amount} refund is delayed`,
-      detail: frozen
+      detail: underChargeback
         ? 'It waits until your bank has decided the chargeback on this order.'
         : 'The money is safe with Rumfa. Our staff have been told, and will send it again.',
     },
@@ -115,10 +119,10 @@ function notesOn(
 /** It reads "refunded" only once the money has really gone back. */
 export function presentRefund(
   refund: RefundStanding,
-  frozen: boolean,
+  underChargeback: boolean,
 ): BuyerRefund {
-  const status = statusOf(refund, frozen);
-  const { tone, title, detail } = notesOn(refund, frozen)[status];
+  const status = statusOf(refund, underChargeback);
+  const { tone, title, detail } = notesOn(refund, underChargeback)[status];
   return {
     id: refund.id,
     amountKobo: koboOf(refund),

@@ -1,13 +1,14 @@
 import type { Context } from '../../context';
 import type { WebhookEvent } from '../../db/tables/money';
-import { hearOfChargeback, receivePayment } from '../orders';
+import { hearOfReversal, receivePayment } from '../orders';
 import {
   cryptoGatewayOf,
+  findPayment,
   receiptOfCharge,
   receiptOfInvoice,
 } from '../payments';
 import { hearOfTransfer } from '../payouts';
-import { hearOfRefund } from '../refunds';
+import { reviewRefunds } from '../refunds';
 
 /** The event names only the processor's id, so the reference is looked up. */
 async function hearOfRejection(
@@ -29,6 +30,19 @@ async function hearOfInvoice(ctx: Context, id: string): Promise<string | void> {
   const receipt = invoice && receiptOfInvoice(invoice);
   if (receipt) {
     return receivePayment(ctx, invoice.reference, receipt, 'webhook');
+  }
+}
+
+async function hearOfRefund(
+  ctx: Context,
+  event: Extract<WebhookEvent, { kind: 'refund' }>,
+): Promise<string | void> {
+  const payment = await findPayment(ctx, event.chargeReference);
+  if (!payment) {
+    return `A refund names payment ${event.chargeReference}, which Rumfa did not take`;
+  }
+  for (const outside of await reviewRefunds(ctx, payment, event)) {
+    await hearOfReversal(ctx, outside);
   }
 }
 
@@ -56,7 +70,7 @@ export async function actOn(
     case 'refund':
       return hearOfRefund(ctx, event);
     case 'chargeback':
-      return hearOfChargeback(ctx, event.chargeback);
+      return hearOfReversal(ctx, { ...event.chargeback, kind: 'chargeback' });
     case 'unreadable':
       return `The processor's ${event.reason}`;
   }

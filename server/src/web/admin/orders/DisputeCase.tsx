@@ -27,7 +27,7 @@ export function DisputeCase({
           <p class="quiet">
             Reported on {stampOf(dispute.openedAt)}.{' '}
             {frozen && dispute.outcome === 'open'
-              ? 'It cannot be decided until the bank ends the chargeback.'
+              ? 'It cannot be decided until the bank ends the chargeback or refund.'
               : standings[dispute.outcome]}
           </p>
           <ActionLinks actions={actions} id={order.id} />

@@ -1,12 +1,16 @@
 import { formatNaira, methodLabels, type Tone } from '@rumfa/contract';
 import type { VNode } from 'preact';
-import type { PaymentStage, RefundStage } from '../../../db/tables/money';
+import type {
+  PaymentStage,
+  RefundStage,
+  Reversal,
+} from '../../../db/tables/money';
 import type { OrderFile } from '../../../features/desk';
 import { describeAmount } from '../../../features/payments';
 import { Notice } from '../../parts/Notice';
 import { Pill } from '../../parts/Pill';
 import { Section } from '../../parts/Section';
-import { stampOf } from '../wording';
+import { amountOf, stampOf } from '../wording';
 
 type PaymentRecord = OrderFile['payments'][number];
 
@@ -28,10 +32,26 @@ const refundLooks: Record<RefundStage, { title: string; tone: Tone }> = {
   claimable: { title: 'Refund waits to be claimed', tone: 'waiting' },
   failed: { title: 'Refund failed', tone: 'bad' },
   processed: { title: 'Refund paid', tone: 'good' },
-  settled: { title: 'Refund paid by hand or by chargeback', tone: 'good' },
+  settled: { title: 'Refund paid another way', tone: 'good' },
 };
 
-const chargebackTones = { open: 'bad', won: 'good', lost: 'neutral' } as const;
+const reversalTones = { open: 'bad', won: 'good', lost: 'neutral' } as const;
+
+const reversalTitles: Record<
+  Reversal['kind'],
+  Record<Reversal['status'], string>
+> = {
+  chargeback: {
+    open: 'Chargeback open',
+    won: 'Chargeback won',
+    lost: 'Chargeback lost',
+  },
+  outside_refund: {
+    open: 'Dashboard refund under way',
+    won: 'Dashboard refund failed',
+    lost: 'Dashboard refund paid',
+  },
+};
 
 function Payment({ payment }: { payment: PaymentRecord }): VNode {
   const { refund, receivedKobo, amountKobo } = payment;
@@ -59,14 +79,14 @@ function Payment({ payment }: { payment: PaymentRecord }): VNode {
           )}
         </Notice>
       )}
-      {payment.chargebacks.map(chargeback => (
+      {payment.reversals.map(reversal => (
         <Notice
           icon="card"
-          tone={chargebackTones[chargeback.status]}
-          title={`Chargeback ${chargeback.status}`}
+          tone={reversalTones[reversal.status]}
+          title={reversalTitles[reversal.kind][reversal.status]}
         >
           <p>
-            {formatNaira(chargeback.amountKobo)}, number {chargeback.id} at the
+            {amountOf({ ...payment, ...reversal })}, number {reversal.id} at the
             processor
           </p>
         </Notice>

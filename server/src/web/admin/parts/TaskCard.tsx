@@ -26,6 +26,7 @@ const taskLooks: Record<StaffTaskKind, [IconName, Tone]> = {
   mismatched_payment: ['bank', 'info'],
   doubtful_payment: ['coin', 'info'],
   stray_event: ['search', 'neutral'],
+  outside_refund: ['refund', 'waiting'],
   overdue_order: ['clock', 'neutral'],
   rejected_payment: ['bank', 'neutral'],
 };

@@ -1,13 +1,7 @@
-import {
-  HOUR_MS,
-  formatDateAndTime,
-  formatNaira,
-  later,
-} from '@rumfa/contract';
+import { HOUR_MS, later } from '@rumfa/contract';
 import type { Context } from '../../context';
+import type { Reversal } from '../../db/tables/money';
 import { inTransaction, type Tx } from '../../db/transaction';
-import type { Chargeback } from '../../gateways/paymentProcessor';
-import { sendNotice } from '../notices';
 import {
   findPayment,
   getPayment,
@@ -19,19 +13,20 @@ import {
   type PaymentRow,
 } from '../payments';
 import { placeShare, queuePayout } from '../payouts';
-import { wakeRefunds } from '../refunds';
-import { addToTimeline, announce, type OrderRow } from '../timeline';
+import { reviewRefunds, wakeRefunds } from '../refunds';
+import type { OrderRow } from '../timeline';
 import { moveOrder } from './moveOrder';
-import { refreshFlags, returnPayment, returnReasons } from './returns';
+import { refreshFlags, returnParked } from './returns';
+import { reportReversal } from './reversalNews';
 import { saveOrder } from './saving';
 
 /** False when this was known already, or has been overtaken by the decision. */
-async function saveChargeback(
+async function saveReversal(
   tx: Tx,
   payment: PaymentRow,
-  { id, status, amountKobo, dueAt }: Chargeback,
+  { id, kind, status, amountKobo, dueAt }: Reversal,
 ): Promise<boolean> {
-  const stages: Chargeback['status'][] = ['open', 'won', 'lost'];
+  const stages: Reversal['status'][] = ['open', 'won', 'lost'];
   const known = await tx.db
     .selectFrom('chargebacks')
     .select('status')
@@ -45,6 +40,7 @@ async function saveChargeback(
     .insertInto('chargebacks')
     .values({
       id,
+      kind,
       orderId: payment.orderId,
       paymentId: payment.id,
       status,
@@ -69,44 +65,14 @@ async function freezeWhileOpen(tx: Tx, order: OrderRow): Promise<OrderRow> {
   return saveOrder(tx, order, { frozen: open !== undefined });
 }
 
-async function report(
-  tx: Tx,
-  order: OrderRow,
-  { status, amountKobo }: Chargeback,
-): Promise<void> {
-  const title = `Bank chargeback ${status === 'open' ? 'opened' : 'decided'}`;
-  const note = {
-    open: "The buyer's bank is questioning a payment. The order's money is frozen until it decides",
-    won: 'The payment stands',
-    lost: `The bank returned ${formatNaira(amountKobo)} to the buyer`,
-  }[status];
-  await addToTimeline(tx, order, { actor: 'processor', title, note });
-  await announce(tx, order, {
-    kind: status === 'open' ? 'dispute' : 'order',
-    title: `${title} on order ${order.ref}`,
-    body: note,
-  });
-}
-
-/** An unanswered chargeback is lost within hours, so it cannot wait in a queue. */
-function warnStaff(tx: Tx, { ref }: OrderRow, chargeback: Chargeback): void {
-  const { amountKobo, dueAt } = chargeback;
-  const subject = `Chargeback of ${formatNaira(amountKobo)} on order ${ref}`;
-  const deadline = dueAt ? formatDateAndTime(dueAt) : 'its deadline';
-  const text = `${subject}. Answer it at the processor before ${deadline}, or it is lost.`;
-  for (const email of tx.settings.reviewerEmails) {
-    sendNotice(tx, { email, subject, text, smsText: '' });
-  }
-}
-
 /** Losing all of an order's payment is its refund; losing part is a debt. */
 async function bookLoss(
   tx: Tx,
   before: OrderRow,
   payment: PaymentRow,
-  { id, amountKobo }: Chargeback,
+  { id, kind, amountKobo }: Reversal,
 ): Promise<OrderRow> {
-  const loss = { cause: `chargeback:${id}`, kobo: amountKobo };
+  const loss = { cause: `${kind}:${id}`, kobo: amountKobo };
   const paysOrder =
     payment.stage === 'accepted' && before.status !== 'refunded';
   if (paysOrder && amountKobo < owedOn(payment)) {
@@ -116,40 +82,42 @@ async function bookLoss(
   }
   let order = before;
   if (paysOrder) {
-    order = await moveOrder(tx, before, { to: 'refunded', actor: 'processor' });
-  } else if (!isInLedger(payment)) {
-    await returnPayment(tx, before, payment, returnReasons.unconfirmed);
+    order = await moveOrder(tx, before, {
+      to: 'refunded',
+      actor: 'processor',
+      byChargeback: kind === 'chargeback',
+    });
+  } else if (!isInLedger(payment) || payment.stage === 'mismatched') {
+    await returnParked(tx, before, payment);
     order = await refreshFlags(tx, before);
   }
   await recordReturn(tx, order, await getPayment(tx, payment.id), loss);
   return order;
 }
 
-async function followChargeback(
+async function followReversal(
   tx: Tx,
   before: OrderRow,
   payment: PaymentRow,
-  chargeback: Chargeback,
+  reversal: Reversal,
 ): Promise<void> {
   let order = await freezeWhileOpen(tx, before);
-  await report(tx, order, chargeback);
-  if (chargeback.status === 'open') {
-    warnStaff(tx, order, chargeback);
-  } else if (chargeback.status === 'lost') {
-    order = await bookLoss(tx, order, payment, chargeback);
+  if (reversal.status === 'lost') {
+    order = await bookLoss(tx, order, payment, reversal);
   }
+  await reportReversal(tx, order, payment, reversal);
   await wakeRefunds(tx, order.id);
   await placeShare(tx, order);
 }
 
-/** Acts on a chargeback's webhook, or says why a person must. */
-export async function hearOfChargeback(
+/** Hearing of it again changes nothing. Gives the reason if only a person can act. */
+export async function hearOfReversal(
   ctx: Context,
-  chargeback: Chargeback,
+  reversal: Reversal,
 ): Promise<string | void> {
-  const reference = chargeback.chargeReference;
+  const reference = reversal.chargeReference;
   const attempt = await findPayment(ctx, reference);
-  // It can outrun the webhook of the payment that it questions.
+  // It can outrun the webhook of the payment that it takes back.
   const charge =
     attempt && !isInLedger(attempt)
       ? await ctx.gateways.processor.findCharge(reference)
@@ -159,19 +127,29 @@ export async function hearOfChargeback(
   }
   await inTransaction(ctx, async tx => {
     const locked = await lockPayment(tx, reference);
-    if (locked && (await saveChargeback(tx, locked.payment, chargeback))) {
+    if (locked && (await saveReversal(tx, locked.payment, reversal))) {
       const { order, payment } = locked;
       const facts =
         charge && !isInLedger(payment) && receiptOfCharge(charge).facts;
-      await followChargeback(tx, order, { ...payment, ...facts }, chargeback);
+      await followReversal(tx, order, { ...payment, ...facts }, reversal);
     }
   });
 }
 
-/** Asks how an open chargeback stands, so that a lost webhook freezes nothing for good. */
-export async function watchChargeback(
+/** Asks how an open reversal stands, so that a lost webhook freezes nothing for good. */
+export async function watchReversal(
   ctx: Context,
-  { id }: { id: string },
+  {
+    id,
+    kind,
+    paymentId,
+  }: Pick<Reversal, 'id' | 'kind'> & { paymentId: string },
 ): Promise<void> {
-  await hearOfChargeback(ctx, await ctx.gateways.processor.getChargeback(id));
+  const latest =
+    kind === 'chargeback'
+      ? [{ ...(await ctx.gateways.processor.getChargeback(id)), kind }]
+      : await reviewRefunds(ctx, await getPayment(ctx, paymentId));
+  for (const reversal of latest) {
+    await hearOfReversal(ctx, reversal);
+  }
 }
