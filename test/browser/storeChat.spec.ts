@@ -104,9 +104,7 @@ test('a message whose reply was lost counts as sent once it shows', async ({
   await startChat(page);
   await loseNextReply(page);
 
-  const lost = page.waitForEvent('requestfailed', request =>
-    request.url().endsWith('messages'),
-  );
+  const lost = page.waitForResponse(/messages$/);
   await say(page, 'Do you take returns?');
   await lost;
   await expect(bodies(page).first()).toHaveText('Do you take returns?');
