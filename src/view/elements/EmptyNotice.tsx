@@ -11,6 +11,7 @@ import {
 import { Button, type ButtonProps } from './Button';
 import { IconDisc } from './Icon';
 import { Ornament } from './largeText';
+import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 import { Text } from './Text';
 
@@ -50,6 +51,8 @@ interface PendingProps {
   skeleton?: ReactNode;
   /** Shown when the server refuses, since trying again would not help. */
   missing?: EmptyNoticeProps;
+  /** Names one part of a screen, whose failure must not take all of it. */
+  part?: string;
 }
 
 /** What a query shows until it has data: a skeleton, or why it failed. */
@@ -57,6 +60,7 @@ export function Pending({
   query,
   skeleton,
   missing,
+  part,
 }: PendingProps): ReactElement {
   const online = useOnline();
   if (!query.error) {
@@ -67,18 +71,23 @@ export function Pending({
   }
   const { code, message } = online ? problemOf(query.error) : UNREACHABLE;
   const offline = code === UNREACHABLE.code;
-  return (
-    <EmptyNotice
-      icon={offline ? 'offline' : 'alert'}
-      title={offline ? 'No connection' : 'That did not load'}
-      detail={message}
-      action={{
-        label: 'Try again',
-        icon: 'refresh',
-        busy: query.isFetching,
-        onPress: query.refetch,
-      }}
-    />
+  const failure: EmptyNoticeProps = {
+    icon: offline ? 'offline' : 'alert',
+    title: offline ? 'No connection' : `${part ?? 'That'} did not load`,
+    detail: message,
+  };
+  const retry: ButtonProps = {
+    label: 'Try again',
+    icon: 'refresh',
+    busy: query.isFetching,
+    onPress: query.refetch,
+  };
+  return part ? (
+    <Notice tone={offline ? 'waiting' : 'bad'} {...failure}>
+      <Button kind="outline" size="small" {...retry} />
+    </Notice>
+  ) : (
+    <EmptyNotice {...failure} action={retry} />
   );
 }
 

@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   largeCell: { width: '50%' },
   slot: { aspectRatio: 1, borderRadius: radii.control },
   add: {
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

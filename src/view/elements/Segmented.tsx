@@ -37,12 +37,7 @@ export function Segmented<Value>({
             {option.icon && (
               <Icon name={option.icon} size={18} color={colors[color]} />
             )}
-            <Text
-              weight={chosen ? 'Bold' : 'Medium'}
-              color={color}
-              centered
-              style={layout.shrink}
-            >
+            <Text weight="Bold" color={color} centered style={layout.shrink}>
               {option.label}
             </Text>
           </Touchable>

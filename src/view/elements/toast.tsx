@@ -4,6 +4,7 @@ import Toast from 'react-native-root-toast';
 import { problemOf } from '../../shared/services/apiError';
 import { layout } from '../assets/styles/layout';
 import { Icon } from './Icon';
+import { Pinned } from './largeText';
 import { Text } from './Text';
 
 const BELOW_HEADER = 72;
@@ -24,9 +25,11 @@ async function show(
   shown = Toast.show(
     <View style={layout.row}>
       <Icon name={icon} color={color} />
-      <Text typed weight="Medium" color="white" style={layout.shrink}>
-        {message}
-      </Text>
+      <Pinned>
+        <Text typed weight="Medium" color="white" style={layout.shrink}>
+          {message}
+        </Text>
+      </Pinned>
     </View>,
     {
       animation,
@@ -56,7 +59,7 @@ export const toast = {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: 320,
+    maxWidth: 288,
     marginHorizontal: 0,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

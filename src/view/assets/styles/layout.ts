@@ -38,6 +38,7 @@ export const layout = StyleSheet.create({
   price: { flex: 2, minWidth: 182 },
   count: { flex: 1, minWidth: 96 },
   stack: { gap: space.md },
+  lines: { gap: space.xs },
   /** Keeps content readable on a tablet. */
   column,
   page: { ...column, flexGrow: 1, padding: space.lg, gap: space.md },

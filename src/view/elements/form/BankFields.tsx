@@ -1,11 +1,9 @@
 import { countOf, type BankAccount } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath } from 'react-hook-form';
-import { problemOf } from '../../../shared/services/apiError';
 import { useBanksQuery } from '../../../shared/services/bankService';
 import { searchBanks } from '../../../shared/utils/searchBanks';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Pending } from '../EmptyNotice';
 import { SearchField } from '../SearchField';
 import { Select } from './Select';
 import { TextField } from './TextField';
@@ -30,13 +28,8 @@ export function BankFields<Values extends BankAccount, Output>({
   control,
   buyerToken,
 }: BankFieldsProps<Values, Output>): ReactElement {
-  const {
-    data: banks = [],
-    error,
-    isFetching,
-    isLoading,
-    refetch,
-  } = useBanksQuery({ buyerToken }, { refetchOnFocus: false });
+  const query = useBanksQuery({ buyerToken }, { refetchOnFocus: false });
+  const { data: banks = [], isLoading } = query;
   const { field, fieldState } = useController({
     control,
     name: 'bankCode' as FieldPath<Values>,
@@ -55,20 +48,8 @@ export function BankFields<Values extends BankAccount, Output>({
 
   return (
     <>
-      {error && banks.length === 0 && (
-        <Notice
-          tone="bad"
-          title="The list of banks did not load"
-          detail={problemOf(error).message}
-        >
-          <Button
-            kind="outline"
-            size="small"
-            label="Try again"
-            busy={isFetching}
-            onPress={refetch}
-          />
-        </Notice>
+      {query.error && banks.length === 0 && (
+        <Pending query={query} part="The list of banks" />
       )}
       <SearchField label="Search banks" value={search} onChange={narrow} />
       <Select

@@ -24,9 +24,11 @@ export function OrderLineRow({ line }: { line: OrderLine }): ReactElement {
             {line.nameSnapshot}
           </Text>
           <View style={layout.facing}>
-            <Text typed variant="support">
-              {line.qty} × {formatNaira(line.unitKobo)}
-            </Text>
+            {line.kind !== 'delivery' && (
+              <Text typed variant="support">
+                {line.qty} × {formatNaira(line.unitKobo)}
+              </Text>
+            )}
             <Amount kobo={line.qty * line.unitKobo} style={styles.sum} />
           </View>
         </View>

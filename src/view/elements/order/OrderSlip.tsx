@@ -19,6 +19,7 @@ import { Thumbnail } from '../Photo';
 import { Bone } from '../Skeleton';
 import { Amount, Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { fellThrough } from './fellThrough';
 import { ProtectedMark, StatusPill } from './StatusPill';
 
 /** From here a long status goes under the total on a narrow phone. */
@@ -107,7 +108,7 @@ export function OrderSlip({
               variant="cardTitle"
               color="deepPink"
             />
-            {order.protected && <ProtectedMark />}
+            {order.protected && !fellThrough(order) && <ProtectedMark />}
           </View>
           <StatusPill order={order} />
         </View>

@@ -27,6 +27,14 @@ export function StandingNotice(): ReactElement | null {
         onPress={resume}
       />
     ),
+    closed: (
+      <Button
+        kind="outline"
+        size="small"
+        label="Change hours"
+        onPress={() => navigation.navigate('OpeningHours')}
+      />
+    ),
     deleting: (
       <Button
         size="small"

@@ -31,7 +31,7 @@ export function BuyerAction({
     />
   ) : (
     <IconButton
-      icon="phone"
+      icon="call"
       label="Call this number"
       onPress={() => links.open(`tel:${buyerPhone}`).catch(toast.failed)}
     />

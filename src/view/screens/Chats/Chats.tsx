@@ -28,6 +28,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>): ReactElement {
     return isAnswer ? found : undefined;
   }, [fetched, known, online, search]);
 
+  const isBare = rows?.length === 0 && !typed && !search;
   const empty = search ? (
     <EmptyNotice
       icon="search"
@@ -40,7 +41,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>): ReactElement {
       title="No chats yet"
       detail="When a buyer asks a question in your store, it shows here."
       action={{
-        label: 'Share store',
+        label: 'Share your store',
         icon: 'share',
         onPress: () => navigation.navigate('Share'),
       }}
@@ -51,9 +52,15 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>): ReactElement {
       fixed
       title="Chats"
       band={
-        <FilterBand>
-          <SearchField label="Search chats" value={typed} onChange={setTyped} />
-        </FilterBand>
+        !isBare && (
+          <FilterBand>
+            <SearchField
+              label="Search chats"
+              value={typed}
+              onChange={setTyped}
+            />
+          </FilterBand>
+        )
       }
     >
       <PagedList

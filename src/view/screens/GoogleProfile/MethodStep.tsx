@@ -16,7 +16,7 @@ export const methodLooks: Record<
 > = {
   instant: { title: 'Verify now, with no code', icon: 'check' },
   sms: { title: 'Text message', icon: 'chat' },
-  call: { title: 'Phone call', icon: 'phone' },
+  call: { title: 'Phone call', icon: 'call' },
   email: { title: 'E-mail', icon: 'mail' },
   post: { title: 'Postcard', icon: 'truck' },
 };

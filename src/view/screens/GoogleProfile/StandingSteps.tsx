@@ -59,7 +59,7 @@ export function VerifiedStep({ google }: StepProps): ReactElement {
       {mapsUrl !== null && (
         <OutsideLink label="See it on Google" url={mapsUrl} />
       )}
-      <GoogleSiteLink label="Add photos and hours on Google" />
+      <GoogleSiteLink label="Add photos and hours" />
     </StepFrame>
   );
 }

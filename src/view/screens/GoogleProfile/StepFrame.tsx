@@ -1,7 +1,7 @@
 import type { GoogleChannel } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Hero, Screen, Text } from '../../elements';
+import { Hero, Screen, Text, layout } from '../../elements';
 import {
   GoogleStatusPill,
   OutsideLink,
@@ -44,6 +44,7 @@ export function StepFrame({
         <SyncFailure channel="google" reason={google.failure} />
       )}
       {children}
+      <View style={layout.grow} />
       <UnlinkButton channel="google" />
     </Screen>
   );

@@ -57,7 +57,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
           {home.hasSales && <LastWeek />}
         </FadeUp>
       ) : (
-        <Pending query={query} />
+        <Pending query={query} part="Your sales" />
       )}
     </Screen>
   );

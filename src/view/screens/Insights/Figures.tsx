@@ -16,7 +16,7 @@ interface ComparedProps {
 function Compared({ label, now, before, write }: ComparedProps): ReactElement {
   return (
     <Card style={styles.compared}>
-      <View accessible role="group" style={styles.figure}>
+      <View accessible role="group" style={layout.lines}>
         <Text variant="label">{label}</Text>
         <Text variant="header" typed numberOfLines={1} adjustsFontSizeToFit>
           {write(now)}
@@ -39,7 +39,7 @@ export function Figures({
   return (
     <>
       <Card>
-        <View accessible role="group" style={styles.figure}>
+        <View accessible role="group" style={layout.lines}>
           <Text variant="label">{`Revenue · ${period}`}</Text>
           <View style={layout.facing}>
             <Text

@@ -50,7 +50,7 @@ export function InsightsScreen(): ReactElement {
           <TopProducts topProducts={query.data.topProducts} />
         </>
       ) : (
-        <Pending query={query} skeleton={<FigureBones />} />
+        <Pending query={query} part="Your figures" skeleton={<FigureBones />} />
       )}
       <Text variant="label" role="heading" style={styles.stockLabel}>
         Stock, lowest first

@@ -4,7 +4,7 @@ import { CHART_HEIGHT } from './RevenueLine';
 
 export const styles = StyleSheet.create({
   list: { gap: space.sm },
-  figure: { gap: space.xs },
+
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   compared: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 

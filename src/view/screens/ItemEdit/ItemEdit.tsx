@@ -4,8 +4,22 @@ import { selectItem, useItems } from '../../../shared/catalogue';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectCache } from '../../../shared/redux/slices/catalogue';
 import { selectRefusal } from '../../../shared/redux/slices/editQueue';
-import { EmptyNotice, Pending, Screen } from '../../elements';
+import { Bone, Card, EmptyNotice, Pending, Screen } from '../../elements';
 import { Editor, type Standing } from './Editor';
+
+function FormBones(): ReactElement {
+  return (
+    <Card>
+      <Bone width={96} height={96} />
+      <Bone width="25%" />
+      <Bone height={50} />
+      <Bone width="25%" />
+      <Bone height={50} />
+      <Bone width="40%" />
+      <Bone height={110} />
+    </Card>
+  );
+}
 
 function MissingItem(): ReactElement {
   const query = useItems();
@@ -19,7 +33,7 @@ function MissingItem(): ReactElement {
           detail="It is no longer in your catalogue."
         />
       ) : (
-        <Pending query={query} />
+        <Pending query={query} skeleton={<FormBones />} />
       )}
     </Screen>
   );

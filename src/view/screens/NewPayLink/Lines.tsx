@@ -13,10 +13,9 @@ export function Lines({ form }: { form: DraftForm }): ReactElement {
     name: 'lines',
   });
   const [picking, setPicking] = useState(false);
-  const sellsOnlyServices = useAppSelector(state => {
-    const items = selectItemsOnSale(state) ?? [];
-    return items.length > 0 && items.every(item => item.type === 'service');
-  });
+  const items = useAppSelector(selectItemsOnSale);
+  const sellsOnlyServices =
+    items?.length && items.every(item => item.type === 'service');
   const type = sellsOnlyServices ? 'service' : 'product';
   return (
     <>
@@ -32,12 +31,14 @@ export function Lines({ form }: { form: DraftForm }): ReactElement {
       ))}
       {fields.length < MAX_CART_LINES && (
         <MenuGroup label={fields.length === 0 ? 'What is it for?' : undefined}>
-          <MenuEntry
-            icon="bag"
-            title="Add from catalogue"
-            detail="At the price you agreed"
-            onPress={() => setPicking(true)}
-          />
+          {items?.length !== 0 && (
+            <MenuEntry
+              icon="bag"
+              title="Add from catalogue"
+              detail="At the price you agreed"
+              onPress={() => setPicking(true)}
+            />
+          )}
           <MenuEntry
             icon="tag"
             title="Add a custom line"

@@ -80,7 +80,7 @@ export function BuyerCard({ order }: { order: Order }): ReactElement {
       <View style={layout.wrap}>
         <Button
           {...look}
-          icon="phone"
+          icon="call"
           label="Call"
           onPress={() => open(`tel:${order.buyerPhone}`)}
         />

@@ -1,12 +1,10 @@
-import { formatNaira, type Order, type OrderStatus } from '@rumfa/contract';
+import { formatNaira, type Order } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { Divider, ValueRow } from '../../elements';
-import { OrderBill, TotalRow } from '../../elements/order';
-
-const EARNS_NOTHING: OrderStatus[] = ['refunded', 'cancelled', 'expired'];
+import { OrderBill, TotalRow, fellThrough } from '../../elements/order';
 
 export function SellerBill({ order }: { order: Order }): ReactElement {
-  if (EARNS_NOTHING.includes(order.status)) {
+  if (fellThrough(order)) {
     return <OrderBill order={order} />;
   }
   return (

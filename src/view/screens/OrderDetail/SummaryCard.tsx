@@ -7,13 +7,13 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Amount, Card, layout, Notice, Text, ValueRow } from '../../elements';
-import { ProtectedMark, StatusPill } from '../../elements/order';
+import { ProtectedMark, StatusPill, fellThrough } from '../../elements/order';
 
 export function SummaryCard({ order }: { order: Order }): ReactElement {
   const { bookedFor, shipBy } = order;
   return (
     <Card>
-      <View role="group" aria-label="Summary">
+      <View role="group" aria-label="Summary" style={layout.lines}>
         <View style={layout.facing}>
           <Amount kobo={order.totalKobo} variant="total" />
           <StatusPill order={order} />
@@ -22,7 +22,7 @@ export function SummaryCard({ order }: { order: Order }): ReactElement {
           <Text variant="support" typed style={layout.shrink}>
             {order.buyerName}
           </Text>
-          {order.protected && <ProtectedMark />}
+          {order.protected && !fellThrough(order) && <ProtectedMark />}
         </View>
       </View>
       <Notice

@@ -1,10 +1,10 @@
 import {
-  formatDate,
   formatDateAndTime,
   fulfilmentWords,
   lagosDay,
   type Order,
 } from '@rumfa/contract';
+import { formatDay } from '../../../shared/utils/formatDay';
 import type { OrderHint } from '../../elements/order';
 
 function dueHint(
@@ -18,12 +18,12 @@ function dueHint(
     return {
       icon: 'alert',
       tone: 'bad',
-      label: `Late: was due ${formatDate(shipBy)}`,
+      label: `Late: was due ${formatDay(shipBy)}`,
     };
   }
   const tone = lagosDay(shipBy) === today ? 'waiting' : undefined;
   if (!bookedFor) {
-    const day = tone ? 'today' : formatDate(shipBy);
+    const day = tone ? 'today' : formatDay(shipBy);
     return {
       icon: 'clock',
       tone,

@@ -79,7 +79,7 @@ export const PayLinkCard = memo(
     return (
       <View role="group" aria-label={description}>
         <Card>
-          <View>
+          <View style={layout.lines}>
             <View style={layout.facing}>
               <Amount
                 kobo={link.totalKobo}
@@ -90,7 +90,7 @@ export const PayLinkCard = memo(
             </View>
             <View style={layout.wrap}>
               <Text variant="caption">{formatDateAndTime(link.createdAt)}</Text>
-              {link.protected && <ProtectedMark />}
+              {link.protected && status !== 'withdrawn' && <ProtectedMark />}
             </View>
           </View>
           <Text typed numberOfLines={3}>

@@ -46,7 +46,7 @@ function OrderLinks({ refs }: { refs: string[] }): ReactElement {
 export const PayoutCard = memo(
   ({ payout }: { payout: Payout }): ReactElement => (
     <Card>
-      <View>
+      <View style={layout.lines}>
         <View style={layout.facing}>
           <Amount kobo={payout.amountKobo} variant="header" />
           <Pill dot {...payoutLooks[payout.status]} />

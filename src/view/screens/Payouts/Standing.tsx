@@ -35,7 +35,9 @@ export function Standing({ page }: { page: PayoutsPage }): ReactElement {
             ]}
           />
           <Text variant="support" color="muted" centered>
-            Both are after our fee. Available money goes to your bank by itself.
+            {
+              'Both are after our fee.\nAvailable money goes to your bank by itself.'
+            }
           </Text>
         </Hero>
       </View>

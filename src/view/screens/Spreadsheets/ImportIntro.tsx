@@ -37,7 +37,7 @@ export function ImportIntro({
                 key={cell}
                 variant="caption"
                 color="ink"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.4}
                 weight={row === 0 ? 'Bold' : 'Regular'}
                 style={column === 0 ? styles.firstCell : layout.fill}
               >

@@ -40,7 +40,7 @@ export function ChannelsSection(): ReactElement {
   if (!channels.data || finishing) {
     return (
       <Section label="Channels">
-        <Pending query={channels} />
+        <Pending query={channels} part="Your channels" />
       </Section>
     );
   }
