@@ -1,7 +1,12 @@
 import { MINUTES, newPhone } from '../../support/market';
+import { phoneOf } from '../fixtures';
+import { laterGoogleSteps } from './googleSteps';
+import { REASON, failingToSync, refusing, stalling } from './mishaps';
 import {
+  goingBack,
   inTurn,
   openingSheet,
+  seeing,
   tapping,
   typing,
   type Screen,
@@ -12,6 +17,9 @@ import { see } from './tour';
 import { long } from './words';
 
 const newcomersPhone = newPhone();
+const movingSellersPhone = newPhone();
+const setup: Steps = async ({ launch, market }) =>
+  launch(await market.signIn());
 const share: Steps = ({ launch, seller }) => launch(seller, 'channels');
 const setting = (name: RegExp) => inTurn(menu('Settings'), tapping(name));
 const namingAccount = inTurn(
@@ -50,7 +58,7 @@ export const accountScreens: Record<string, Screen> = {
     },
   },
   StoreSetup: {
-    open: async ({ launch, market }) => launch(await market.signIn()),
+    open: setup,
     shows: 'What buyers see',
     views: {
       refused: tapping('Create store', 'Enter your store name'),
@@ -59,6 +67,10 @@ export const accountScreens: Record<string, Screen> = {
         typing('City', long.city),
         namingAccount,
       ),
+      'loading banks': inTurn(stalling(/api\/banks/), setup, ({ page }) =>
+        page.getByText('Loading banks').waitFor({ state: 'attached' }),
+      ),
+      'without banks': inTurn(refusing(/api\/banks/), setup, seeing(REASON)),
     },
   },
   Share: {
@@ -66,12 +78,24 @@ export const accountScreens: Record<string, Screen> = {
     shows: 'Unlink Meta',
     empty: 'Link Meta',
     reads: /api\/channels/,
+    views: {
+      'failed to sync': inTurn(
+        failingToSync('down'),
+        share,
+        seeing('Meta is not answering'),
+      ),
+      'without photo access': inTurn(
+        ({ page }) => phoneOf(page).deny('photos'),
+        openingSheet('Save QR'),
+      ),
+    },
   },
   GoogleProfile: {
     open: inTurn(share, tapping('Set up your profile')),
     shows: 'Where you work',
     views: {
       refused: tapping('Send to Google', 'Enter the number and street'),
+      ...laterGoogleSteps,
     },
   },
   CatalogueFeed: {
@@ -79,7 +103,13 @@ export const accountScreens: Record<string, Screen> = {
     shows: 'Your feed link',
   },
   Settings: { open: menu('Settings'), shows: 'When you are away' },
-  EditStore: { open: setting(/^Store details/), shows: 'Store name' },
+  EditStore: {
+    open: setting(/^Store details/),
+    shows: 'Store name',
+    views: {
+      unsaved: inTurn(refusing(/api\/store$/), tapping(/^Save$/, REASON)),
+    },
+  },
   Delivery: {
     open: setting(/^Delivery and pickup/),
     shows: 'Add an area',
@@ -96,7 +126,30 @@ export const accountScreens: Record<string, Screen> = {
   PayoutAccount: {
     open: setting(/^Payout account/),
     shows: 'If you change it',
-    views: { changing: inTurn(tapping('Change account'), namingAccount) },
+    views: {
+      async changing(tour) {
+        const seller = await tour.market.newSeller({}, movingSellersPhone);
+        await seller.paidOrder(await seller.addItem({ protectDefault: false }));
+        await inTurn(
+          menu('Payouts'),
+          tapping(seller.store.accountNumber),
+          tapping('Change account'),
+          namingAccount,
+        )({ ...tour, seller });
+      },
+      code: inTurn(
+        ({ page }) => page.getByRole('checkbox').check(),
+        tapping('Send code', 'We sent six digits'),
+      ),
+      paused: inTurn(
+        async ({ page, market }) =>
+          page
+            .getByLabel('6-digit code')
+            .fill(await market.lastCode(movingSellersPhone)),
+        tapping('Confirm change', 'payouts start again on'),
+      ),
+      'with a paused payout': inTurn(goingBack, seeing('for your safety')),
+    },
   },
   DeleteAccount: {
     open: setting(/^Delete account/),

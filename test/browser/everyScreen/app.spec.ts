@@ -5,9 +5,10 @@ import { accountScreens } from './accountScreens';
 import { buyerScreens } from './buyerScreens';
 import type { AppTour, Screen } from './screen';
 import { sellerScreens } from './sellerScreens';
-import { attempt, inspect, see, test as base } from './tour';
+import { attempt, expectFit, inspect, see, test as base } from './tour';
 
 const WIDTHS = [320, 390, 768];
+const LARGEST_FONT_SCALE = 2;
 const OFFLINE = 'Offline — changes will sync';
 const screens = { ...sellerScreens, ...accountScreens, ...buyerScreens };
 
@@ -49,9 +50,18 @@ test.describe.configure({ timeout: 300_000 });
 const skeletons = (page: Page) =>
   page.getByRole('progressbar', { name: 'Loading', exact: true });
 
+async function inspectApp(page: Page, name: string) {
+  const scaleText = (scale: number) =>
+    page.evaluate(to => window.phone.setFontScale(to), scale);
+  await scaleText(LARGEST_FONT_SCALE);
+  await expectFit(page, `${name} in large text`, Math.min(...WIDTHS));
+  await scaleText(1);
+  await inspect(page, name, WIDTHS);
+}
+
 async function inspectLoaded(page: Page, name: string) {
   await expect(skeletons(page)).toHaveCount(0);
-  await inspect(page, name, WIDTHS);
+  await inspectApp(page, name);
 }
 
 async function visitFilled(tour: AppTour, name: string, screen: Screen) {
@@ -62,7 +72,7 @@ async function visitFilled(tour: AppTour, name: string, screen: Screen) {
   if (!screen.sameOffline) {
     await page.context().setOffline(true);
     await see(page, OFFLINE);
-    await inspect(page, `${name} offline`, WIDTHS);
+    await inspectApp(page, `${name} offline`);
     await page.context().setOffline(false);
     await expect(page.getByText(OFFLINE)).toBeHidden();
   }
@@ -90,11 +100,15 @@ async function visitUnanswered(tour: AppTour, name: string, screen: Screen) {
       await route.fulfill({ status: 500, json: {} });
     });
     await screen.open(tour);
+    await screen.toReading?.(tour);
     await skeletons(page).first().waitFor();
-    await inspect(page, `${name} loading`, WIDTHS);
+    await inspectApp(page, `${name} loading`);
     fail();
     await see(page, 'Try again');
-    await inspect(page, `${name} failed`, WIDTHS);
+    await inspectApp(page, `${name} failed`);
+    await page.context().setOffline(true);
+    await see(page, /No connection|None saved on this phone/);
+    await inspectApp(page, `${name} offline with nothing kept`);
   }
 }
 

@@ -1,6 +1,7 @@
 /**
  * Runs in the page. Lists text and controls that stick out sideways, amounts
- * that are cut short or split, and letters that their typeface lacks.
+ * that are cut short, amounts and plain words that are split, and letters
+ * that their typeface lacks.
  */
 export function layoutFaults(): string[] {
   const { clientWidth, scrollWidth } = document.documentElement;
@@ -47,11 +48,12 @@ export function layoutFaults(): string[] {
     );
   }
 
-  function splitsAmount(node: Text) {
-    return [...node.data.matchAll(/₦[\d,]+\.\d\d/g)].some(amount => {
+  function splitIn(node: Text) {
+    const unbreakable = /₦[\d,]+\.\d\d|(?<!\S)[a-z]{2,13}(?=[.,:?]?(\s|$))/gi;
+    return [...node.data.matchAll(unbreakable)].find(word => {
       const range = new Range();
-      range.setStart(node, amount.index);
-      range.setEnd(node, amount.index + amount[0].length);
+      range.setStart(node, word.index);
+      range.setEnd(node, word.index + word[0].length);
       return new Set([...range.getClientRects()].map(({ y }) => y)).size > 1;
     });
   }
@@ -76,7 +78,8 @@ export function layoutFaults(): string[] {
     if (/[₦ẹọṣɓɗƙƴ]/i.test(node.data) && !fontFamily.includes('Inter')) {
       return `has letters that ${fontFamily} lacks`;
     }
-    return splitsAmount(node) ? 'splits an amount over two lines' : null;
+    const split = splitIn(node);
+    return split ? `splits ${split[0]} over two lines` : null;
   }
 
   const faults = scrollWidth > clientWidth ? ['The page scrolls sideways'] : [];

@@ -17,6 +17,8 @@ export interface Screen {
   empty?: string;
   /** The request that it waits for, and so can load and fail on. */
   reads?: RegExp;
+  /** Leads to where that wait shows, if not on opening. */
+  toReading?: Steps;
   /** Set for a screen that has no offline banner. */
   sameOffline?: true;
   /** Sheets and further states, each reached from the one before. */
@@ -33,6 +35,17 @@ export const inTurn =
       await steps(tour);
     }
   };
+
+export const seeing =
+  (text: string | RegExp): Steps =>
+  ({ page }) =>
+    see(page, text);
+
+/** Takes the steps as one of the sellers in trouble. */
+export const asSeller =
+  (who: keyof AppTour['sellers'], ...steps: Steps[]): Steps =>
+  tour =>
+    inTurn(...steps)({ ...tour, seller: tour.sellers[who] });
 
 export const tapping =
   (name: string | RegExp, thenShown?: string | RegExp): Steps =>

@@ -1,12 +1,22 @@
+import { phoneOf } from '../fixtures';
 import { openFromMenu, openTab } from '../support/actions';
 import { orderSummary } from '../support/orders';
+import {
+  REASON,
+  answeringAgain,
+  connected,
+  failingToSync,
+  refusing,
+} from './mishaps';
 import type { Scene } from './scene';
 import {
+  asSeller,
   closingSheet,
   goingBack,
   inTurn,
   openingSheet,
   press,
+  seeing,
   tapping,
   typing,
   type Screen,
@@ -42,6 +52,20 @@ const choosingFile: Steps = async ({ page }) => {
   await see(page, long.buyer);
 };
 
+/** Sets a count offline, while a sale makes the server refuse it later. */
+const countingOffline: Steps = async tour => {
+  const seller = await tour.market.newSeller();
+  const item = await seller.addItem({ name: long.item });
+  await inTurn(
+    tab('Catalogue'),
+    tapping(long.item),
+    connected(false),
+    typing('Stock', '12'),
+    tapping(/^Save$/, 'Waiting to sync'),
+  )({ ...tour, seller });
+  await seller.paidOrder(item);
+};
+
 export const sellerScreens: Record<string, Screen> = {
   Tabs: {
     open: inTurn(home, tapping('Open menu')),
@@ -54,6 +78,11 @@ export const sellerScreens: Record<string, Screen> = {
     shows: 'Needs action',
     empty: 'List something to sell',
     reads: /api\/home/,
+    views: {
+      paused: asSeller('closed', home, seeing('Resume orders')),
+      'out of hours': asSeller('outOfHours', home, seeing('Outside your')),
+      suspended: asSeller('suspended', home, seeing('has suspended')),
+    },
   },
   Alerts: {
     open: inTurn(home, tapping(/^Alerts/)),
@@ -77,16 +106,30 @@ export const sellerScreens: Record<string, Screen> = {
         ({ page }) => page.getByRole('radio', { name: 'Lower' }).click(),
         typing('Percentage', '5'),
       ),
+      'failed to sync': inTurn(
+        failingToSync('reject'),
+        tab('Catalogue'),
+        seeing('Meta says'),
+      ),
+      queued: countingOffline,
+      refused: inTurn(connected(true), seeing('Not saved')),
+      fixing: tapping('Fix it', 'Discard them'),
     },
   },
   ItemEdit: {
-    open: inTurn(tab('Catalogue'), tapping(long.sizedItem)),
+    open: inTurn(home, tapping(long.sizedItem)),
     shows: 'Buyers choose',
+    reads: /api\/items/,
     views: {
       sharing: openingSheet('Share this item'),
       deleting: inTurn(closingSheet, openingSheet('Delete item')),
-      new: inTurn(closingSheet, goingBack, tapping('Add item', 'Add options')),
+      new: inTurn(closingSheet, goingBack, tapping('New item', 'Add options')),
       refused: tapping(/^Save$/, 'Enter a name'),
+      'without photo access': inTurn(
+        ({ page }) => phoneOf(page).deny('photos'),
+        tapping('Add photo'),
+        tapping('Choose from gallery', 'Photo access is off'),
+      ),
     },
   },
   Spreadsheets: {
@@ -96,7 +139,13 @@ export const sellerScreens: Record<string, Screen> = {
       tapping('Import or export'),
     ),
     shows: 'Export your records',
-    views: { preview: choosingFile },
+    views: {
+      'refused export': inTurn(
+        refusing(/api\/exports/),
+        tapping('Export items', REASON),
+      ),
+      preview: choosingFile,
+    },
   },
   Orders: {
     open: tab('Orders'),
@@ -115,13 +164,18 @@ export const sellerScreens: Record<string, Screen> = {
       booked: inTurn(goingBack, order('booked')),
       underpaid: inTurn(goingBack, order('underpaid')),
       completed: inTurn(goingBack, order('completed')),
+      expired: inTurn(goingBack, order('expired')),
+      cancelled: inTurn(goingBack, order('cancelled')),
+      refunded: inTurn(goingBack, order('refunded')),
+      'paid in crypto': inTurn(goingBack, order('cryptoPaid')),
+      'refunded in crypto': inTurn(goingBack, order('cryptoToClaim')),
       disputed: inTurn(goingBack, order('disputed')),
       answering: openingSheet('Edit your side'),
     },
   },
   Chats: {
     open: tab('Chats'),
-    shows: 'Number not verified',
+    shows: 'You: Ẹ má bínú. Pay link',
     empty: 'No chats yet',
     reads: /api\/conversations/,
   },
@@ -136,6 +190,12 @@ export const sellerScreens: Record<string, Screen> = {
         goingBack,
         tapping(/You: /, 'See the bill'),
       ),
+      unsent: inTurn(
+        refusing(/messages$/),
+        typing('Message', long.city),
+        tapping(/^Send$/, 'Not sent.'),
+      ),
+      'unsent in the list': inTurn(goingBack, seeing('Not sent:')),
     },
   },
   Insights: {
@@ -149,6 +209,18 @@ export const sellerScreens: Record<string, Screen> = {
     shows: 'Paid into',
     empty: 'No payouts yet',
     reads: /api\/payouts/,
+    views: {
+      returned: asSeller(
+        'failedPayout',
+        menu('Payouts'),
+        seeing('did not accept'),
+      ),
+      frozen: asSeller(
+        'suspended',
+        menu('Payouts'),
+        seeing('Payouts are frozen'),
+      ),
+    },
   },
   PayLinks: {
     open: menu('Pay links'),
@@ -160,10 +232,13 @@ export const sellerScreens: Record<string, Screen> = {
   NewPayLink: {
     open: inTurn(home, tapping(/^Pay link$/)),
     shows: 'Add a custom line',
+    reads: /api\/items/,
+    toReading: openingSheet('Add from catalogue'),
     views: {
       picking: openingSheet('Add from catalogue'),
       drafted: tapping(long.item, 'Price for one'),
-      ready: tapping('Make link', 'Send on WhatsApp'),
+      unsaved: inTurn(refusing(/api\/pay-links/), tapping('Make link', REASON)),
+      ready: inTurn(answeringAgain, tapping('Make link', 'Send on WhatsApp')),
     },
   },
 };

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Market } from '../../support/market';
 import { expect, expectAccessible, test as base } from '../fixtures';
 import { layoutFaults } from './layoutFaults';
+import { overlapFaults } from './overlapFaults';
 import { setScene, type Scene } from './scene';
 
 const HEIGHT = 640;
@@ -47,7 +48,12 @@ async function resize(page: Page, width: number, height = HEIGHT) {
 async function savePicture(page: Page, width: number, path: string) {
   const unseen = await page.evaluate(() =>
     Math.max(
-      ...[...document.querySelectorAll('*')]
+      0,
+      ...[
+        ...(
+          document.querySelector('[aria-modal=true]') ?? document
+        ).querySelectorAll('*'),
+      ]
         .filter(
           element =>
             element === document.documentElement ||
@@ -62,20 +68,26 @@ async function savePicture(page: Page, width: number, path: string) {
   await page.screenshot({ path });
 }
 
+export async function expectFit(page: Page, name: string, width: number) {
+  await resize(page, width);
+  const faults = async () => [
+    ...(await page.evaluate(layoutFaults)),
+    ...(await page.evaluate(overlapFaults)),
+  ];
+  await attempt(`${name} fits ${width} px`, () =>
+    expect.poll(faults, { timeout: 5000 }).toEqual([]),
+  );
+  if (picturesFolder) {
+    const file = `${name} ${width}`.replace(/\W+/g, '-');
+    await savePicture(page, width, join(picturesFolder, `${file}.png`));
+    await page.setViewportSize({ width, height: HEIGHT });
+  }
+}
+
 export async function inspect(page: Page, name: string, widths: number[]) {
   // Narrowest last, where axe has the most to find.
   for (const width of widths.toSorted((a, b) => b - a)) {
-    await resize(page, width);
-    await attempt(`${name} fits ${width} px`, () =>
-      expect
-        .poll(() => page.evaluate(layoutFaults), { timeout: 5000 })
-        .toEqual([]),
-    );
-    if (picturesFolder) {
-      const file = `${name} ${width}`.replace(/\W+/g, '-');
-      await savePicture(page, width, join(picturesFolder, `${file}.png`));
-      await page.setViewportSize({ width, height: HEIGHT });
-    }
+    await expectFit(page, name, width);
   }
   await attempt(`${name} is accessible`, () => expectAccessible(page));
 }
