@@ -10,7 +10,7 @@ import {
   say,
   startChat,
 } from './support/chat';
-import { button } from './support/storePages';
+import { button } from './support/locators';
 
 test('a buyer gives a number once, asks about the item in view, and opens only our own links', async ({
   market,

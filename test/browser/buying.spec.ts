@@ -1,20 +1,22 @@
-import { withIds } from '../web/shopping';
 import { DAYS } from '../support/market';
+import { withIds } from '../web/shopping';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { openFromMenu } from './support/actions';
 import {
-  field,
   fillCheckout,
   goToCheckout,
   openPayment,
   payInBrowser,
+  shopLink,
+} from './support/buying';
+import {
+  field,
   radio,
   screen,
   screenButton,
   sheet,
   sheetButton,
-  shopLink,
-} from './support/buying';
+} from './support/locators';
 import { orderSummary } from './support/orders';
 
 test('a buyer with no account finds a store, pays, and confirms delivery', async ({
@@ -39,11 +41,11 @@ test('a buyer with no account finds a store, pays, and confirms delivery', async
 
   const page = await openApp();
   await page.getByRole('button', { name: /shop/i }).click();
-  await field(page, 'Store link').fill('No Such Stall');
+  await field(page, /^Store link/).fill('No Such Stall');
   await screenButton(page, 'Open store').click();
   await expect(page.getByRole('alert')).toContainText('“no-such-stall”');
   await expectAccessible(page);
-  await field(page, 'Store link').fill(`Order here: ${seller.store.url}.`);
+  await field(page, /^Store link/).fill(`Order here: ${seller.store.url}.`);
   await screenButton(page, 'Open store').click();
 
   await screenButton(page, 'Add Cap to cart').click();
@@ -54,7 +56,7 @@ test('a buyer with no account finds a store, pays, and confirms delivery', async
   await expect(screenButton(page, /^Cap,/)).toBeHidden();
   await screenButton(page, /^Kaftan, From ₦8,000.00/).click();
   await expect(sheet(page)).toContainText('Made to order in 10 days');
-  await field(page, 'Note for the seller').fill('Chest 42');
+  await field(page, /^Note for the seller/).fill('Chest 42');
   await sheetButton(page, 'Close').click();
   await screenButton(page, 'Choose Kaftan').click();
   await sheetButton(page, 'Add to cart').click();

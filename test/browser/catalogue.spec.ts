@@ -2,13 +2,8 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { photoBytes } from '../channels/samples';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-import {
-  button,
-  choosePhotos,
-  field,
-  openFromMenu,
-  openTab,
-} from './support/actions';
+import { choosePhotos, openFromMenu, openTab } from './support/actions';
+import { button, field } from './support/locators';
 
 const card = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 const shown = (page: Page, text: string) =>

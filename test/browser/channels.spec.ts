@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { photoBytes } from '../channels/samples';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-import { button } from './support/actions';
+import { button } from './support/locators';
 
 /** Answers a consent page, whose tab then comes back as the app. */
 async function consent(app: Page, start: string, answer: string) {

@@ -16,11 +16,11 @@ import {
   sendButton,
   setInFront,
   startChat,
+  widgetBodies,
 } from './support/chat';
+import { button } from './support/locators';
 import { openOrder, orderSummary } from './support/orders';
-import { button } from './support/storePages';
 
-const widgetBodies = (page: Page) => page.locator('.bubble > p');
 const notifications = async (page: Page) =>
   (await phoneOf(page).log()).notifications;
 
@@ -112,7 +112,7 @@ test("an item and a pay link sent from an order's chat reach a buyer who was awa
       .getByRole('button', { name: 'Silk Scarf' })
       .click();
     await button(app, 'Pay link').click();
-    await button(app, 'Add a custom line').click();
+    await button(app, /^Add a custom line/).click();
     await app.getByLabel('What it is for').fill('Gift wrap');
     await app.getByLabel('Price for one').fill('800');
     await button(app, 'Send in chat').click();

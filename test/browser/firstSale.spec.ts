@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 import { MINUTES, newPhone, type Market } from '../support/market';
 import { expect, phoneOf, test } from './fixtures';
-import {
-  button,
-  choosePhotos,
-  field,
-  openFromMenu,
-  openTab,
-} from './support/actions';
+import { choosePhotos, openFromMenu, openTab } from './support/actions';
+import { button, field } from './support/locators';
 import { orderSummary } from './support/orders';
+import { fillDetails, payOnTheWeb } from './support/storePages';
 
 async function signIn(app: Page, market: Market) {
   const phone = newPhone();
@@ -45,13 +41,8 @@ async function buyOnTheWeb(buyer: Page, storeUrl: string) {
   await buyer.goto(storeUrl);
   await buyer.getByRole('link', { name: 'Adire scarf' }).click();
   await button(buyer, 'Buy now').click();
-  await buyer.getByLabel('Name').fill('Test Buyer');
-  await buyer.getByLabel('Phone number').fill(newPhone());
-  await buyer.getByLabel('Delivery address').fill('1 Market Road, Kano');
-  await button(buyer, /^Place order/).click();
-  await buyer.getByRole('link', { name: 'Pay ₦7,500.00' }).click();
-  await button(buyer, /^Pay ₦/).click();
-  await expect(buyer.locator('.pill')).toHaveText('Paid');
+  await fillDetails(buyer);
+  await payOnTheWeb(buyer, '₦7,500.00');
 }
 
 test("a newcomer's first sale runs from signing in to the payout", async ({

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { newPhone } from '../support/market';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { openTab } from './support/actions';
+import { button } from './support/locators';
 
 function socketAccepted(page: Page) {
   return new Promise<void>(resolve =>
@@ -91,8 +92,6 @@ test('with notifications denied, the badge counts what is new until it is seen',
   const item = await seller.addItem({ stock: 20 });
   const page = await openApp(seller);
   const phone = phoneOf(page);
-  const button = (name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true });
   await phone.deny('notifications');
   await phoneOf(page).relaunch();
   await expect(page.getByText('Notifications are off')).toBeVisible();
@@ -107,22 +106,22 @@ test('with notifications denied, the badge counts what is new until it is seen',
     body: 'What is your refund policy?',
   });
 
-  await expect(button(/^1 unread chat/)).toBeVisible();
-  await button('Alerts, 2').click();
+  await expect(button(page, /^1 unread chat/)).toBeVisible();
+  await button(page, 'Alerts, 2').click();
   await expect
     .poll(async () => (await seller.get('/api/home')).unseenAlerts)
     .toBe(0);
-  await expect(button(/New$/)).toHaveCount(2);
+  await expect(button(page, /New$/)).toHaveCount(2);
   await expectAccessible(page);
-  await button(/₦5,000.00/).click();
+  await button(page, /₦5,000.00/).click();
   await expect(page.getByRole('main')).toContainText(ref);
-  await expect(button('Mark shipped')).toBeVisible();
-  await button('Back').click();
+  await expect(button(page, 'Mark shipped')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Alerts' })).toBeVisible();
-  await button('Back').click();
-  await expect(button('Alerts')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Alerts')).toBeVisible();
 
-  await button('Turn on notifications').click();
+  await button(page, 'Turn on notifications').click();
   await expect
     .poll(phone.log)
     .toMatchObject({ notifications: [], opened: ['app-settings:'] });
@@ -130,5 +129,5 @@ test('with notifications denied, the badge counts what is new until it is seen',
   await page.evaluate(() =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
-  await expect(button('Turn on notifications')).toBeHidden();
+  await expect(button(page, 'Turn on notifications')).toBeHidden();
 });

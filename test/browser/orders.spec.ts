@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-import { button, choosePhotos, openFromMenu, openTab } from './support/actions';
+import { choosePhotos, openFromMenu, openTab } from './support/actions';
+import { button } from './support/locators';
 import {
   actOnOrder,
   openOrder,

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, phoneOf, test } from './fixtures';
 import { openFromMenu } from './support/actions';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name });
+import { button } from './support/locators';
 
 async function addCustomLine(page: Page, name: string, price: string) {
-  await button(page, 'Add a custom line').click();
+  await button(page, /^Add a custom line/).click();
   await page.getByLabel('What it is for').fill(name);
   await page.getByLabel('Price for one').last().fill(price);
 }

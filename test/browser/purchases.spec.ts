@@ -1,14 +1,14 @@
 import { newPhone } from '../support/market';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { choosePhotos } from './support/actions';
+import { shopLink } from './support/buying';
 import {
   field,
   screen,
   screenButton,
   sheet,
   sheetButton,
-  shopLink,
-} from './support/buying';
+} from './support/locators';
 import { orderSummary } from './support/orders';
 
 test('an order is found by code, reported with a photo, and refunded to a bank account', async ({

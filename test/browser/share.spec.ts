@@ -1,6 +1,7 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
+import { button } from './support/locators';
 
 const LOGO = { r: 0, g: 128, b: 128 };
 
@@ -48,12 +49,10 @@ test('the saved QR image is fit to print and scans as the store link', async ({
   await seller.patch('/api/store', { logoUrl });
   const page = await openApp(seller);
   const phone = phoneOf(page);
-  const button = (name: string) =>
-    page.getByRole('button', { name, exact: true });
-  await button('Share').click();
+  await button(page, 'Share').click();
 
   await phone.deny('photos');
-  await button('Save QR').click();
+  await button(page, 'Save QR').click();
   await expect(page.getByRole('dialog')).toContainText('Photo access is off');
   await page
     .getByRole('dialog')
@@ -65,7 +64,7 @@ test('the saved QR image is fit to print and scans as the store link', async ({
   });
 
   await phone.allow('photos');
-  await button('Save QR').click();
+  await button(page, 'Save QR').click();
   await expect(page.getByText('Saved to your photos')).toBeVisible();
   const [saved] = (await phone.log()).savedImages;
   const png = Buffer.from(saved.split(',')[1], 'base64');
@@ -85,18 +84,16 @@ test('the link goes to the clipboard, the share sheet and WhatsApp, or the sheet
   const seller = await market.newSeller();
   const page = await openApp(seller);
   const phone = phoneOf(page);
-  const button = (name: string) =>
-    page.getByRole('button', { name, exact: true });
-  await button('Share').click();
-  await expect(button('Link Meta')).toBeVisible();
+  await button(page, 'Share').click();
+  await expect(button(page, 'Link Meta')).toBeVisible();
   await expectAccessible(page);
   expect(await scan(await page.screenshot(), 720)).toBe(seller.store.url);
 
-  await button('Copy link').click();
-  await button('More apps').click();
-  await button('WhatsApp').click();
+  await button(page, 'Copy link').click();
+  await button(page, 'More apps').click();
+  await button(page, 'WhatsApp').click();
   await phone.deny('whatsApp');
-  await button('WhatsApp').click();
+  await button(page, 'WhatsApp').click();
 
   const text = expect.stringContaining(seller.store.url);
   expect(await phone.log()).toMatchObject({

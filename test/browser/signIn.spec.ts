@@ -1,6 +1,7 @@
 import { clientFor } from '../support/client';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { choosePhotos, openFromMenu } from './support/actions';
+import { button } from './support/locators';
 
 test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   context,
@@ -9,8 +10,6 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
 }) => {
   await market.newSeller({ handle: 'aso-oke-kasa' });
   const page = await openApp();
-  const button = (name: string) =>
-    page.getByRole('button', { name, exact: true });
 
   await page.getByLabel('Phone number').fill('0803 12');
   await page.keyboard.press('Enter');
@@ -21,10 +20,10 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
 
   await page.getByLabel('Phone number').fill('0803 555 0101');
   await context.setOffline(true);
-  await button('Send code').click();
+  await button(page, 'Send code').click();
   await expect(page.getByRole('alert')).toContainText('could not reach Rumfa');
   await context.setOffline(false);
-  await button('Try again').click();
+  await button(page, 'Try again').click();
 
   await expect(
     page.getByRole('button', { name: /Resend code in/ }),
@@ -36,9 +35,9 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   await expect(page.getByRole('alert')).toContainText('code');
   await expectAccessible(page);
   await page.getByLabel('6-digit code').pressSequentially(code);
-  await button('Turn on notifications').click();
+  await button(page, 'Turn on notifications').click();
 
-  await button('Create store').click();
+  await button(page, 'Create store').click();
   await expect(page.getByText('Enter your store name')).toBeVisible();
   await page.getByLabel('Store name').fill('Aṣọ Òkè Ƙasa');
   await expect(page.getByLabel('Handle')).toHaveValue('aso-oke-kasa');
@@ -49,8 +48,8 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   await page.getByLabel('City').fill('Ibadan');
 
   await phoneOf(page).deny('camera');
-  await button('Add a logo').click();
-  await button('Take a photo').click();
+  await button(page, 'Add a logo').click();
+  await button(page, 'Take a photo').click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await expectAccessible(page);
   await choosePhotos(page, 'teal');
@@ -60,7 +59,7 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   await page.getByLabel('Account number').fill('0123456780');
   await page.getByRole('checkbox', { name: 'This is my account' }).check();
   await page.getByLabel('Account number').fill('0001234567');
-  await button('Create store').click();
+  await button(page, 'Create store').click();
   await expect(page.getByRole('alert')).toContainText('account');
   await page.getByLabel('Account number').fill('012 345 6789');
   await expect(
@@ -68,7 +67,7 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   ).toBeVisible();
   await page.getByRole('checkbox', { name: 'This is my account' }).check();
   await expectAccessible(page);
-  await button('Create store').click();
+  await button(page, 'Create store').click();
 
   await expect(
     page.getByRole('tab', { name: 'Catalogue', selected: true }),

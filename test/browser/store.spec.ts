@@ -2,7 +2,8 @@ import { devices, type Page } from '@playwright/test';
 import { DAYS } from '../support/market';
 import { drawJpeg, itemPath, uploadPhoto, withIds } from '../web/shopping';
 import { expect, expectAccessible, test } from './fixtures';
-import { button, fillDetails, link } from './support/storePages';
+import { button, link } from './support/locators';
+import { fillDetails } from './support/storePages';
 
 async function expectSound(page: Page, heading: string | RegExp) {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(heading);
@@ -77,7 +78,7 @@ test('a buyer on a small phone fills a cart, pays, and confirms delivery', async
   await page.getByLabel('Sabon Gari').check();
   await expect(page.locator('.sum')).toContainText('₦12,500.00');
   await expectSound(page, 'Checkout');
-  await button(page, 'Place order').click();
+  await button(page, /^Place order/).click();
   await expectSound(page, 'One step left');
   await link(page, 'Pay ₦12,500.00').click();
   await button(page, /^Pay ₦/).click();

@@ -2,9 +2,14 @@ import type { Page, WebSocketRoute } from '@playwright/test';
 import { replyInLatestChat as reply } from '../support/chats';
 import { itemPath } from '../web/shopping';
 import { expect, expectAccessible, test } from './fixtures';
-import { loseNextReply, messageBox, startChat } from './support/chat';
-
-const bodies = (page: Page) => page.locator('.bubble > p');
+import {
+  loseNextReply,
+  messageBox,
+  sendButton,
+  startChat,
+  widgetBodies,
+} from './support/chat';
+import { sheet } from './support/locators';
 
 async function openChat(page: Page) {
   await page.waitForLoadState();
@@ -15,6 +20,22 @@ async function say(page: Page, body: string) {
   await messageBox(page).fill(body);
   await messageBox(page).press('Enter');
 }
+
+test('an open chat stops promising the assistant once it is switched off', async ({
+  page,
+  market,
+}) => {
+  const seller = await market.newSeller();
+  await page.goto(seller.store.url);
+  await openChat(page);
+  await startChat(page);
+  await expect(sendButton(page)).toBeEnabled();
+  await expect(sheet(page)).toContainText('Assistant active');
+
+  await seller.patch('/api/store', { assistantEnabled: false });
+
+  await expect(sheet(page)).toContainText('The seller replies here');
+});
 
 test('chat loads when opened, and the assistant answers until the seller joins', async ({
   page,
@@ -40,7 +61,7 @@ test('chat loads when opened, and the assistant answers until the seller joins',
   const answer = page.locator('.bubble', { hasText: 'Assistant' });
   await expect(answer.getByRole('link')).toHaveText('Silk Scarf ₦5,000.00');
   await reply(seller, '<b>Good day</b>');
-  await expect(bodies(page).last()).toHaveText('<b>Good day</b>');
+  await expect(widgetBodies(page).last()).toHaveText('<b>Good day</b>');
   await expect(page.getByText('The seller replies here')).toBeVisible();
   await expectAccessible(page);
 
@@ -50,7 +71,7 @@ test('chat loads when opened, and the assistant answers until the seller joins',
   ).toBeFocused();
   await page.getByRole('link', { name: 'Back to the store' }).click();
   await openChat(page);
-  await expect(bodies(page)).toHaveText([
+  await expect(widgetBodies(page)).toHaveText([
     'hw much',
     /₦5,000/,
     '<b>Good day</b>',
@@ -84,7 +105,7 @@ test('messages sent while the buyer is away appear once, in order, and the draft
   await reply(seller, 'Second');
 
   away = false;
-  await expect(bodies(page)).toHaveText([
+  await expect(widgetBodies(page)).toHaveText([
     'Can I change my address?',
     /ask the seller/,
     'First',
@@ -107,7 +128,7 @@ test('a message whose reply was lost counts as sent once it shows', async ({
   const lost = page.waitForResponse(/messages$/);
   await say(page, 'Do you take returns?');
   await lost;
-  await expect(bodies(page).first()).toHaveText('Do you take returns?');
+  await expect(widgetBodies(page).first()).toHaveText('Do you take returns?');
   await expect(messageBox(page)).toHaveValue('');
   await expect(page.getByRole('alert')).toBeHidden();
 });
@@ -134,7 +155,7 @@ test('a message of which nothing was heard is not doubled by sending again', asy
   await expect(page.getByRole('alert')).toContainText('did not go through');
   await messageBox(page).press('Enter');
   await expect(messageBox(page)).toHaveValue('');
-  await expect(bodies(page)).toHaveText([
+  await expect(widgetBodies(page)).toHaveText([
     'Do you take returns?',
     /ask the seller/,
   ]);

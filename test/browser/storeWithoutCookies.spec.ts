@@ -1,7 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { itemPath } from '../web/shopping';
 import { test as base, expect } from './fixtures';
-import { button, fillDetails, link } from './support/storePages';
+import { button, link } from './support/locators';
+import { fillDetails } from './support/storePages';
 
 // Chromium's own "block all cookies" setting, which refuses storage too.
 const preferences = {
@@ -41,7 +42,7 @@ test.describe('with scripts, cookies and storage off', () => {
 
     await button(page, 'Buy now').click();
     await fillDetails(page);
-    await button(page, 'Place order').click();
+    await button(page, /^Place order/).click();
     const orderLink = await link(page, /\/o\//).innerText();
     await link(page, 'Pay ₦5,000.00').click();
     await button(page, /^Pay ₦/).click();
@@ -60,7 +61,7 @@ test('with cookies and storage off, the cart lasts through a search and chat ope
   const seller = await market.newSeller();
   await seller.addItem();
   await page.goto(seller.store.url);
-  await button(page, 'Add Silk Scarf').click();
+  await button(page, 'Add Silk Scarf to cart').click();
   await expect(link(page, 'View cart')).toBeVisible();
 
   await page.getByRole('searchbox').fill('yam');

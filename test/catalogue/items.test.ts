@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { upload } from '../sellers/pictures';
 import { startTestServer } from '../support/testServer';
 
 const market = await startTestServer();
@@ -77,13 +77,6 @@ describe('listing an item', () => {
   });
 
   test("photos keep their order, and must be the seller's own", async () => {
-    const png = await sharp({
-      create: { width: 300, height: 300, channels: 3, background: 'red' },
-    })
-      .png()
-      .toBuffer();
-    const upload = async who =>
-      (await who.post('/api/photos', png, { 'content-type': 'image/png' })).url;
     const photos = [await upload(seller), await upload(seller)];
     const item = await seller.addItem({ photos });
 

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { plain } from '../sellers/pictures';
 
 export const shopDetails = {
   premises: 'shop',
@@ -9,7 +9,4 @@ export const shopDetails = {
   description: 'Tailoring and fabric.',
 };
 
-export const photoBytes = () =>
-  sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+export const photoBytes = () => plain(8, 8).png().toBuffer();

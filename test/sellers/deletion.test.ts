@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
 import { auditBooks } from '../../server/src/features/audit';
 import { startChannelServer } from '../channels/support';
+import { listen } from '../chat/chatting';
 import { DAYS, MINUTES, newPhone } from '../support/market';
 import { statusOf, upload } from './pictures';
-import { listenAs } from './sockets';
 
 const server = await startChannelServer();
 const { anyone, ctx } = server;
@@ -164,7 +164,7 @@ test('every name, number and photo is erased, and the ledger is not', async () =
     'ACCOUNT 2345',
     seller.store.payoutRecipientCode,
   ];
-  const { socket } = await listenAs(server.url, seller.token);
+  const socket = await listen(server, { token: seller.token });
   expect((await tablesHolding(...traces)).length).toBeGreaterThan(10);
   expect(new Set(await Promise.all(addresses.map(statusOf)))).toEqual(
     new Set([200]),
@@ -177,7 +177,7 @@ test('every name, number and photo is erased, and the ledger is not', async () =
   expect(new Set(await Promise.all(addresses.map(statusOf)))).toEqual(
     new Set([404]),
   );
-  await expect.poll(() => socket.connected, { timeout: 10_000 }).toBe(false);
+  await expect.poll(socket.isConnected, { timeout: 10_000 }).toBe(false);
   const postings = await ctx.db
     .selectFrom('postings')
     .select('amountKobo')

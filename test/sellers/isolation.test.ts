@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { listen } from '../chat/chatting';
 import { newPhone } from '../support/market';
 import { startTestServer } from '../support/testServer';
 import { upload } from './pictures';
-import { listenAs } from './sockets';
 
 const server = await startTestServer();
 const { anyone } = server;
@@ -92,7 +92,7 @@ test('another seller’s photo cannot be used', async () => {
 
 test('a socket hears only its own store, even one set up after it connected', async () => {
   const newcomer = await server.signIn();
-  const { heard } = await listenAs(server.url, newcomer.token);
+  const { events } = await listen(server, { token: newcomer.token });
   const { name, category, city, bankCode, accountNumber } = owner.store;
   await newcomer.post('/api/store', {
     name,
@@ -122,7 +122,9 @@ test('a socket hears only its own store, even one set up after it connected', as
   await server.pay(own.ref);
 
   await expect
-    .poll(() => heard.at(-1)?.status, { timeout: 10_000 })
+    .poll(() => events.at(-1)?.[1].status, { timeout: 10_000 })
     .toBe('paid');
-  expect(new Set(heard.map(event => event.ref))).toEqual(new Set([own.ref]));
+  expect(new Set(events.map(([, event]) => event.ref))).toEqual(
+    new Set([own.ref]),
+  );
 });

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { standardRateLimits } from '../../server/src/http/rateLimits';
+import { listen } from '../chat/chatting';
 import { clientFor } from '../support/client';
 import { DAYS, MINUTES, newPhone } from '../support/market';
 import { startTestServer } from '../support/testServer';
-import { listenAs } from './sockets';
 
 const server = await startTestServer({ rateLimits: standardRateLimits });
 const { anyone } = server;
@@ -186,19 +186,17 @@ describe('a session', () => {
   test('ends with its sockets at sign-out, and leaves the other phone alone', async () => {
     const leaving = await server.newSeller();
     const staying = await server.signIn(leaving.phone);
-    const dropped = await listenAs(server.url, leaving.token);
-    const kept = await listenAs(server.url, staying.token);
+    const dropped = await listen(server, { token: leaving.token });
+    const kept = await listen(server, { token: staying.token });
 
     await leaving.post('/auth/sign-out');
 
-    await expect
-      .poll(() => dropped.socket.connected, { timeout: 10_000 })
-      .toBe(false);
+    await expect.poll(dropped.isConnected, { timeout: 10_000 }).toBe(false);
     expect((await leaving.send('GET', '/api/store')).status).toBe(401);
-    await expect(listenAs(server.url, leaving.token)).rejects.toThrow(
+    await expect(listen(server, { token: leaving.token })).rejects.toThrow(
       'unauthorized',
     );
-    expect(kept.socket.connected).toBe(true);
+    expect(kept.isConnected()).toBe(true);
     expect((await staying.send('GET', '/api/store')).status).toBe(200);
   });
 

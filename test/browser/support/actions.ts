@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
+import { plain } from '../../sellers/pictures';
+import { button, field, type Name } from './locators';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-export const tap = (page: Page, name: string | RegExp) =>
-  button(page, name).click();
+export const tap = (page: Page, name: Name) => button(page, name).click();
+
+export const type = (page: Page, name: Name, text: string) =>
+  field(page, name).fill(text);
 
 export function openTab(page: Page, name: string) {
   return page
@@ -31,11 +30,7 @@ export async function choosePhotos(page: Page, ...colours: string[]) {
   const files = colours.map(async background => ({
     name: `${background}.jpg`,
     mimeType: 'image/jpeg',
-    buffer: await sharp({
-      create: { width: 1600, height: 1200, channels: 3, background },
-    })
-      .jpeg()
-      .toBuffer(),
+    buffer: await plain(1600, 1200, background).jpeg().toBuffer(),
   }));
   await (await chooser).setFiles(await Promise.all(files));
   await gallery.waitFor({ state: 'detached' });

@@ -1,18 +1,8 @@
 import type { Page } from '@playwright/test';
 import { newPhone } from '../../support/market';
+import { field, screenButton, type Name } from './locators';
 
-type Name = string | RegExp;
-
-export const screen = (page: Page) => page.getByRole('main');
-export const sheet = (page: Page) => page.getByRole('dialog');
-export const screenButton = (page: Page, name: Name) =>
-  screen(page).getByRole('button', { name });
-export const sheetButton = (page: Page, name: Name) =>
-  sheet(page).getByRole('button', { name });
-export const field = (page: Page, name: Name) =>
-  page.getByRole('textbox', { name });
-export const radio = (page: Page, name: Name) =>
-  page.getByRole('radio', { name });
+export { sheetButton } from './locators';
 
 export const shopLink = (seller: { store: { handle: string } }, path = '') => ({
   link: `rumfa://s/${seller.store.handle}${path}`,
@@ -26,7 +16,7 @@ export async function goToCheckout(page: Page) {
 export async function fillCheckout(page: Page, phone = newPhone()) {
   await field(page, 'Name').fill('Test Buyer');
   await field(page, 'Phone number').fill(phone);
-  await field(page, 'address or note').fill('1 Market Road, Kano');
+  await field(page, /address or note/i).fill('1 Market Road, Kano');
 }
 
 /** Presses the button, and gives the page that opens in the phone's browser. */

@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { openTab } from './actions';
-import { button } from './storePages';
+import { button, screenButton } from './locators';
 
-export const sendButton = (page: Page) =>
-  page.getByRole('button', { name: 'Send', exact: true });
+export const sendButton = (page: Page) => button(page, 'Send');
 
 export const messageBox = (page: Page) =>
   page.getByRole('textbox', { name: 'Message' });
@@ -11,8 +10,10 @@ export const messageBox = (page: Page) =>
 export const messageList = (page: Page) =>
   page.getByRole('log', { name: 'Messages' });
 
+export const widgetBodies = (page: Page) => page.locator('.bubble > p');
+
 export const chatRow = (page: Page, name: string | RegExp = /not verified/) =>
-  page.getByRole('main').getByRole('button', { name });
+  screenButton(page, name);
 
 export async function openThread(page: Page, name?: string) {
   await openTab(page, 'Chats');

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import { upload } from '../../sellers/pictures';
 import type { Market } from '../../support/market';
 import { drawJpeg } from '../../web/shopping';
 import { openTab } from './actions';
+import { screenButton, sheet, sheetButton } from './locators';
 
 export const orderCard = (page: Page, ref: string | RegExp) =>
-  page.getByRole('main').getByRole('button', { name: ref });
+  screenButton(page, ref);
 
 /** The amount, buyer and status at the top of the open order. */
 export const orderSummary = (page: Page) =>
@@ -18,9 +20,9 @@ export async function openOrder(page: Page, ref: string) {
 
 /** Presses a button of the open order, and then the one that confirms it. */
 export async function actOnOrder(page: Page, action: string, confirm = action) {
-  await page.getByRole('main').getByRole('button', { name: action }).click();
-  await page.getByRole('dialog').getByRole('button', { name: confirm }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await screenButton(page, action).click();
+  await sheetButton(page, confirm).click();
+  await sheet(page).waitFor({ state: 'detached' });
 }
 
 export async function reportProblem(
@@ -33,10 +35,7 @@ export async function reportProblem(
   const photos: string[] = [];
   while (photos.length < photoCount) {
     const bytes = await drawJpeg(800, 600 + photos.length);
-    const type = { 'content-type': 'image/jpeg' };
-    photos.push(
-      (await market.anyone.post(`${path}/evidence`, bytes, type)).url,
-    );
+    photos.push(await upload(market.anyone, `${path}/evidence`, bytes));
   }
   await market.anyone.post(`${path}/dispute`, { reason, photos });
 }

@@ -1,24 +1,16 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { holdAddress } from '../../../dev/server/address';
 import { dropDatabase } from '../../../dev/server/database';
 import { newTestDatabaseUrl } from '../../support/database';
-
-async function freePort() {
-  const holder = createServer().listen(0, '127.0.0.1');
-  await once(holder, 'listening');
-  const { port } = holder.address() as AddressInfo;
-  await once(holder.close(), 'close');
-  return port;
-}
 
 /** The dev server as a process of its own, on a new database. */
 export async function startServerProcess() {
   const databaseUrl = newTestDatabaseUrl();
-  const port = await freePort();
-  const url = `http://127.0.0.1:${port}`;
+  const { port, url, release } = await holdAddress('127.0.0.1', 0);
+  await release();
   const child = spawn(
     process.execPath,
     ['--import', 'tsx', 'dev/server/main.ts'],

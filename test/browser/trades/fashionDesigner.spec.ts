@@ -1,20 +1,26 @@
 import type { Page } from '@playwright/test';
 import { formatDate } from '@rumfa/contract';
 import { expect, expectAccessible, phoneOf } from '../fixtures';
-import { choosePhotos, openFromMenu, openTab } from '../support/actions';
-import { screen, sheetButton } from '../support/buying';
+import {
+  choosePhotos,
+  openFromMenu,
+  openTab,
+  tap,
+  type,
+} from '../support/actions';
+import { button, link, screen, sheetButton } from '../support/locators';
 import { actOnOrder, orderCard, orderSummary } from '../support/orders';
-import { button, fillDetails, link } from '../support/storePages';
+import {
+  confirmOnTheWeb,
+  fillDetails,
+  payOnTheWeb,
+} from '../support/storePages';
 import {
   addOptions,
-  confirmOnTheWeb,
   expectPayout,
   openPaidOrder,
-  payOnTheWeb,
   saveItem,
-  tap,
   test,
-  type,
 } from './tradingDay';
 
 async function sendLink(app: Page) {

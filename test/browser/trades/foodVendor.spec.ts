@@ -1,28 +1,28 @@
 import { expect } from '../fixtures';
-import { openFromMenu, openTab } from '../support/actions';
+import { openFromMenu, openTab, tap, type } from '../support/actions';
 import {
   fillCheckout,
   goToCheckout,
   payInBrowser,
+  shopLink,
+} from '../support/buying';
+import {
+  button,
+  link,
   radio,
   screen,
   screenButton,
   sheet,
   sheetButton,
-  shopLink,
-} from '../support/buying';
+} from '../support/locators';
 import { actOnOrder, orderSummary } from '../support/orders';
-import { button, link } from '../support/storePages';
+import { confirmOnTheWeb, payOnTheWeb } from '../support/storePages';
 import {
   addOptions,
-  confirmOnTheWeb,
   expectPayout,
   openPaidOrder,
-  payOnTheWeb,
   saveItem,
-  tap,
   test,
-  type,
 } from './tradingDay';
 
 test('a food vendor sells portions for delivery and pickup, only while she is open', async ({

@@ -1,28 +1,19 @@
 import { formatDate, formatDateAndTime, lagosDay } from '@rumfa/contract';
 import { expect, expectAccessible } from '../fixtures';
-import { openTab } from '../support/actions';
+import { openTab, tap, type } from '../support/actions';
+import { fillCheckout, payInBrowser, shopLink } from '../support/buying';
+import { setInFront } from '../support/chat';
 import {
-  fillCheckout,
-  payInBrowser,
+  button,
+  link,
   radio,
   screen,
   screenButton,
   sheetButton,
-  shopLink,
-} from '../support/buying';
-import { setInFront } from '../support/chat';
+} from '../support/locators';
 import { actOnOrder, orderCard, orderSummary } from '../support/orders';
-import { button, link } from '../support/storePages';
-import {
-  confirmOnTheWeb,
-  expectPayout,
-  openPaidOrder,
-  payOnTheWeb,
-  saveItem,
-  tap,
-  test,
-  type,
-} from './tradingDay';
+import { confirmOnTheWeb, payOnTheWeb } from '../support/storePages';
+import { expectPayout, openPaidOrder, saveItem, test } from './tradingDay';
 
 test('a make-up artist takes a booking, declines one that clashes, and is paid after the day', async ({
   buyer,

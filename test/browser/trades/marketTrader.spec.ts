@@ -1,19 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible } from '../fixtures';
-import { openTab } from '../support/actions';
-import { radio, screen, sheet } from '../support/buying';
+import { openTab, tap, type } from '../support/actions';
+import { button, link, radio, screen, sheet } from '../support/locators';
 import { actOnOrder } from '../support/orders';
-import { button, fillDetails, link } from '../support/storePages';
 import {
   confirmOnTheWeb,
-  expectPayout,
-  openPaidOrder,
+  fillDetails,
   payOnTheWeb,
-  tap,
-  test,
-  type,
-} from './tradingDay';
+} from '../support/storePages';
+import { expectPayout, openPaidOrder, test } from './tradingDay';
 
 /** 600 rows as a trader saves them: a title, a gap, semicolons and naira signs. */
 function stockBook(beansPrice: string, garriPrice: string) {

@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 import { DAY_MS, lagosDay, parseLagosTime } from '@rumfa/contract';
 import { MINUTES, type Market } from '../../support/market';
 import { expect, test as shared } from '../fixtures';
-import { openFromMenu, openTab } from '../support/actions';
-import { screen } from '../support/buying';
+import { openFromMenu, openTab, tap, type } from '../support/actions';
+import { screen } from '../support/locators';
 import { orderCard, orderSummary } from '../support/orders';
-import { button, link } from '../support/storePages';
 
 interface Calendar {
   /** A Lagos time, some days after the test's first day. */
@@ -39,12 +38,6 @@ export const test = shared.extend<{ buyer: Page; calendar: Calendar }>({
   },
 });
 
-export const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-export const type = (page: Page, name: string | RegExp, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-
 export async function addOptions(
   app: Page,
   label: string,
@@ -67,21 +60,6 @@ export async function saveItem(app: Page) {
   );
   await tap(app, 'Save');
   await synced;
-}
-
-/** From a filled checkout page to the paid order's page. */
-export async function payOnTheWeb(buyer: Page, total: string) {
-  await button(buyer, 'Place order').click();
-  await link(buyer, `Pay ${total}`).click();
-  await button(buyer, /^Pay ₦/).click();
-  await expect(buyer.locator('.pill')).toHaveText('Paid');
-}
-
-export async function confirmOnTheWeb(buyer: Page, orderUrl: string) {
-  await buyer.goto(orderUrl);
-  await link(buyer, 'I received it').click();
-  await button(buyer, 'Yes, I received it').click();
-  await expect(buyer.locator('.pill')).toHaveText('Completed');
 }
 
 export async function openPaidOrder(app: Page, total: string) {
