@@ -144,6 +144,29 @@ test.each(['error', 'started'] as const)(
   },
 );
 
+test.each([
+  ['never finishes', () => (meta.state.batchEnding = 'started')],
+  [
+    'cannot be sent',
+    () => meta.faults.failNext('POST items_batch', 'server_error', Infinity),
+  ],
+])('a batch that %s fails no item that stays off Meta', async (_how, spoil) => {
+  const seller = await newSeller();
+  await seller.addProduct();
+  await seller.addItem({ name: 'No photo' });
+  await seller.addItem({ name: 'Fitting', type: 'service', stock: null });
+  spoil();
+
+  await seller.link('meta');
+  await sync();
+  await advance(1 * HOURS);
+
+  expect((await seller.channels()).meta.items).toMatchObject({
+    failed: 1,
+    skipped: 2,
+  });
+});
+
 test('waits as long as a throttle asks, even if the seller retries', async () => {
   meta.faults.failNext('POST items_batch', 'rate_limit');
   const batches = callCounter(meta, 'POST items_batch');

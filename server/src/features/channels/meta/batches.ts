@@ -31,6 +31,8 @@ export interface CatalogTurn extends Turn {
 interface Plan {
   items: SentItem[];
   products: MetaProduct[];
+  /** Items that Meta neither holds nor should, such as services. */
+  leftOut: SentItem[];
 }
 
 async function planBatch(turn: CatalogTurn, itemIds: string[]): Promise<Plan> {
@@ -41,17 +43,19 @@ async function planBatch(turn: CatalogTurn, itemIds: string[]): Promise<Plan> {
   }
   // Meta reports a batch that is too large as a passing fault.
   let room = Math.max(MIN_ENTRIES, MAX_ENTRIES / 2 ** turn.attempts);
-  const plan: Plan = { items: [], products: [] };
+  const plan: Plan = { items: [], products: [], leftOut: [] };
   for (const item of await findItems(ctx, store.id, itemIds)) {
     const products = productsOf(ctx, store, item);
     const removedIds = (held.get(item.id) ?? []).filter(id =>
       products.every(product => product.id !== id),
     );
-    room -= products.length + removedIds.length;
+    const entries = products.length + removedIds.length;
+    room -= entries;
     if (room < 0) {
       break;
     }
-    plan.items.push({ itemId: item.id, mark: markOf(products), removedIds });
+    const list = entries > 0 ? plan.items : plan.leftOut;
+    list.push({ itemId: item.id, mark: markOf(products), removedIds });
     plan.products.push(...products);
   }
   return plan;
@@ -119,13 +123,14 @@ export async function sendBatch(
   itemIds: string[],
 ): Promise<TurnEnd> {
   const { ctx, storeId, token, catalogId } = turn;
-  const { items, products } = await planBatch(turn, itemIds);
-  const removedIds = items.flatMap(item => item.removedIds);
-  if (products.length + removedIds.length === 0) {
-    await settle(turn, items, {});
+  const { items, products, leftOut } = await planBatch(turn, itemIds);
+  // Settled first, so that a failure of the batch is not shown as theirs.
+  await settle(turn, leftOut, {});
+  if (items.length === 0) {
     return { dueAt: ctx.clock.now() };
   }
 
+  const removedIds = items.flatMap(item => item.removedIds);
   const ids = products.map(product => product.id);
   await duringTurn(turn, tx => noteListed(tx, turn, ids));
   const { handle, rejections } = await gatewayOf(ctx, 'meta')
