@@ -1,8 +1,9 @@
 import { DEFERRAL_LINE } from '@rumfa/contract';
 import { describe, expect, test } from 'vitest';
+import { authorsOf, openChat } from '../support/chats';
 import { MINUTES } from '../support/market';
+import { listen } from '../support/sockets';
 import { startTestServer } from '../support/testServer';
-import { authorsOf, listen, openChat } from './chatting';
 
 const server = await startTestServer();
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { caughtUpTo, mergeMessages } from '@rumfa/contract';
 import { describe, expect, test } from 'vitest';
+import { authorsOf, bodiesOf, openChat, sidesOf } from '../support/chats';
 import { MINUTES, newPhone } from '../support/market';
+import { listen } from '../support/sockets';
 import { startTestServer } from '../support/testServer';
-import { authorsOf, bodiesOf, listen, openChat, sidesOf } from './chatting';
 
 const server = await startTestServer({
   rateLimits: {

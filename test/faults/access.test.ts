@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { rooms } from '../../server/src/realtime';
-import { listen } from '../chat/chatting';
+import { listen } from '../support/sockets';
 import { startRouteServer, type Call } from './routes/calls';
 import { setScene, type Scene } from './routes/scene';
 import { routes, type Route } from './routes/table';

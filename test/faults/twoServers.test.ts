@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { migrations } from '../../server/src/db/migrations';
 import { auditBooks } from '../../server/src/features/audit';
-import { listen, openChat } from '../chat/chatting';
+import { openChat } from '../support/chats';
 import { clientFor } from '../support/client';
 import { DAYS, HOURS, newPhone } from '../support/market';
+import { listen } from '../support/sockets';
 import { openCluster } from './cluster';
 import { persist } from './cluster/trading';
 

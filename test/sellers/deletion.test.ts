@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { afterEach, expect, test } from 'vitest';
 import { auditBooks } from '../../server/src/features/audit';
 import { startChannelServer } from '../channels/support';
-import { listen } from '../chat/chatting';
 import { DAYS, MINUTES, newPhone } from '../support/market';
+import { listen } from '../support/sockets';
 import { statusOf, upload } from './pictures';
 
 const server = await startChannelServer();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { listen } from '../chat/chatting';
 import { newPhone } from '../support/market';
+import { listen } from '../support/sockets';
 import { startTestServer } from '../support/testServer';
 import { upload } from './pictures';
 

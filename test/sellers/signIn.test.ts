@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { standardRateLimits } from '../../server/src/http/rateLimits';
-import { listen } from '../chat/chatting';
 import { clientFor } from '../support/client';
 import { DAYS, MINUTES, newPhone } from '../support/market';
+import { listen } from '../support/sockets';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer({ rateLimits: standardRateLimits });
