@@ -17,7 +17,7 @@ export const rooms = {
   order: (id: string): string => `order:${id}`,
   conversation: (id: string): string => `conversation:${id}`,
   /** Every buyer who has a chat with the store open. */
-  storeChats: (id: string): string => `store-chats:${id}`,
+  storeChats: (id: string): string => `storeChats:${id}`,
 };
 
 /** Keeps queries in order without making each wait for the reply to the last. */
