@@ -19,7 +19,7 @@ const buyerActionSchema = z.enum([
   'giveRefundAccount',
 ]);
 
-export const buyerRefundSchema = moneyNoteSchema.extend({
+const buyerRefundSchema = moneyNoteSchema.extend({
   id: idSchema,
   amountKobo: koboSchema,
   status: z.enum([

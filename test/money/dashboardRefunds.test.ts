@@ -89,6 +89,27 @@ test('one for part comes off the payout', async () => {
   expect(await stall.transfers()).toMatchObject([{ amountKobo: 3800_00 }]);
 });
 
+test('a seller who was paid the rest needs only that much to refund it', async () => {
+  const { stall, order } = await shippedSale({ protectDefault: false });
+  await refundAtDashboard(order, 960_00);
+  await server.advance(10 * MINUTES);
+  expect((await stall.act(order, 'refund')).body.error.message).toContain(
+    '₦3,840.00',
+  );
+  await stall.paidOrder(
+    await stall.addItem({ priceKobo: 4000_00, protectDefault: false }),
+  );
+
+  await stall.act(order, 'refund');
+  await server.advance();
+
+  expect(refundedKobo(order)).toEqual([960_00, 4040_00]);
+  expect(await stall.payouts()).toMatchObject({
+    availableKobo: 0,
+    debtKobo: 0,
+  });
+});
+
 test('two equal halves are two refunds, which together end the order', async () => {
   const { stall, order } = await shippedSale();
 

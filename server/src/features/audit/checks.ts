@@ -48,7 +48,7 @@ const orderRules: Rules = {
     status = 'refunded' and payout_id is not null and advanced < total_kobo - fee_kobo`,
   'Its seller was not credited with exactly their share': `
     held + unfunded + available + debt <>
-      case when stands then total_kobo - fee_kobo - charged_back_kobo else 0 end`,
+      case when stands then total_kobo - fee_kobo - reversed_kobo else 0 end`,
 };
 
 function orderBooks(stores: RawBuilder<unknown>): RawBuilder<unknown> {
@@ -77,7 +77,7 @@ function orderBooks(stores: RawBuilder<unknown>): RawBuilder<unknown> {
     lateral (
       select coalesce(sum(received_kobo) filter (where naira), 0) as received_kobo,
         coalesce(sum(received_kobo) filter (where stage = 'accepted'), 0) as accepted_kobo,
-        coalesce(sum(returned_kobo) filter (where stage = 'accepted'), 0) as charged_back_kobo,
+        coalesce(sum(returned_kobo) filter (where stage = 'accepted'), 0) as reversed_kobo,
         coalesce(sum(greatest(received_kobo - returned_kobo, 0))
           filter (where naira and (goes_back or stage = 'mismatched')), 0) as owed_kobo,
         bool_or(goes_back and (

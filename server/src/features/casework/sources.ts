@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, later } from '@rumfa/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { isOpenRefund } from '../../db/conditions';
 import { MIN_PAYOUT_KOBO } from '../payouts';
 
 /**
@@ -7,7 +8,12 @@ import { MIN_PAYOUT_KOBO } from '../payouts';
  * task ends the moment its cause does.
  */
 export function waitingForStaff(now: Date): RawBuilder<unknown> {
-  const ago = (milliseconds: number): Date => later(now, -milliseconds);
+  const [hourAgo, dayAndHourAgo, weekAgo, fortnightAgo] = [
+    HOUR_MS,
+    DAY_MS + HOUR_MS,
+    7 * DAY_MS,
+    14 * DAY_MS,
+  ].map(milliseconds => later(now, -milliseconds));
   return sql`
     select kind, order_id::text as id, order_id,
       null::uuid as store_id, amount_kobo, 'NGN' as currency,
@@ -29,12 +35,10 @@ export function waitingForStaff(now: Date): RawBuilder<unknown> {
         then 'It waits for the buyer' end),
       refunds.created_at, null
     from refunds join payments on payments.id = payment_id
-    where refunds.stage not in ('processed', 'settled') and received_kobo > returned_kobo
+    where ${isOpenRefund} and received_kobo > returned_kobo
       and (refunds.stage = 'failed' or problem is not null
         or refunds.created_at < case refunds.stage
-          when 'queued' then ${ago(HOUR_MS)}::timestamptz else ${ago(
-    14 * DAY_MS,
-  )} end)
+          when 'queued' then ${hourAgo}::timestamptz else ${fortnightAgo} end)
     union all
     select 'failed_payout', payouts.id::text, null, store_id, amount_kobo, 'NGN',
       coalesce('The last transfer was marked ' || problem,
@@ -56,18 +60,14 @@ export function waitingForStaff(now: Date): RawBuilder<unknown> {
       end end,
       created_at, null
     from payouts where stage in ('sending', 'pending')
-      and (problem is not null or coalesce(sent_at, created_at) < ${ago(
-        DAY_MS + HOUR_MS,
-      )})
+      and (problem is not null or coalesce(sent_at, created_at) < ${dayAndHourAgo})
     union all
     select 'crypto_to_fund', id::text, id, null, null, 'NGN', null, paid_at, null
     from orders
     where unfunded and escrow <> 'held' and status <> 'disputed'
     union all
     select 'overdue_order', id::text, id, null, null, 'NGN', null, ship_by, null
-    from orders where status = 'paid' and reminded and ship_by <= ${ago(
-      7 * DAY_MS,
-    )}
+    from orders where status = 'paid' and reminded and ship_by <= ${weekAgo}
     union all
     select 'stray_event', min(id::text), null, null, null, 'NGN', problem,
       min(created_at), null
@@ -75,5 +75,5 @@ export function waitingForStaff(now: Date): RawBuilder<unknown> {
     union all
     select 'stuck_event', id::text, null, null, null, 'NGN',
       'Its kind is ' || (event ->> 'kind'), created_at, null
-    from webhook_events where problem is null and created_at < ${ago(HOUR_MS)}`;
+    from webhook_events where problem is null and created_at < ${hourAgo}`;
 }

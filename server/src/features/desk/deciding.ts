@@ -1,7 +1,7 @@
 import { MINUTE_MS, later, paragraphSchema, parseNaira } from '@rumfa/contract';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { lockName } from '../../db/locks';
 import { inTransaction, type Tx } from '../../db/transaction';
 import { conflict, invalid } from '../../http/refusal';
 import { isPaidByHand, operations, type DeskAction } from './actions';
@@ -50,9 +50,7 @@ async function carryOut(tx: Tx, matter: Matter, ruling: Ruling): Promise<void> {
 export function decide(ctx: Context, ruling: Ruling): Promise<number> {
   return inTransaction(ctx, async tx => {
     // Reviewers take turns, so the later one can be told who came first.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${ruling.id}, 0))`.execute(
-      tx.db,
-    );
+    await lockName(tx, ruling.id);
     const repeated = await earlierPress(tx, ruling);
     if (repeated) {
       return repeated;

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@rumfa/contract';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import type { Database } from '../../db/tables';
 import type { Tx } from '../../db/transaction';
 import type { DeskAction } from './actions';
@@ -54,9 +54,7 @@ export async function listDecisions(
       sql`(select name from stores where id = store_id)`.as('storeName'),
     ])
     .where(eb => eb.and(about))
-    .where('seq', '<', seqBefore(query))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .$castTo<Decision>()
     .execute();
   return pageOf(rows, query, row => row);

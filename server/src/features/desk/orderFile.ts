@@ -10,7 +10,7 @@ import type { Database } from '../../db/tables';
 import { notFound } from '../../http/refusal';
 import { listStaffTasks, type StaffTask } from '../casework';
 import { listPostings, type Posting } from '../ledger';
-import { getOrder, presentLine } from '../orders';
+import { getOrder, isInStateTable, presentLine } from '../orders';
 import { photoUrl } from '../photos';
 import type { DeskAction } from './actions';
 import { listDecisions, type Decision } from './log';
@@ -59,14 +59,15 @@ export interface OrderFile {
   decisions: Decision[];
 }
 
-const rulings: Partial<Record<OrderStatus, DeskAction[]>> = {
-  paid: ['refundOrder'],
-  shipped: ['refundOrder'],
-  disputed: ['refundOrder', 'releaseOrder'],
-};
+const rulings: [DeskAction, OrderStatus][] = [
+  ['refundOrder', 'refunded'],
+  ['releaseOrder', 'completed'],
+];
 
 export function rulingsOn({ status }: Order): DeskAction[] {
-  return rulings[status] ?? [];
+  return rulings
+    .filter(([, to]) => isInStateTable(status, { to, actor: 'reviewer' }))
+    .map(([action]) => action);
 }
 
 async function readListing(

@@ -7,7 +7,7 @@ import {
 } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
-import { pageOf, seqBefore } from '../../db/paging';
+import { newestFirst, pageOf } from '../../db/paging';
 import { refundUnderWay } from '../orders';
 import { getStoreCard, searchStores, type StoreCard } from './storeSearch';
 
@@ -66,9 +66,7 @@ async function ordersWith(
       ),
     )
     .where(eb => eb.and(key))
-    .where('seq', '<', seqBefore(query))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
+    .$call(newestFirst(query))
     .execute();
   return pageOf(rows, query, row => row);
 }

@@ -51,7 +51,8 @@ export async function getStoreCard(
   return store;
 }
 
-function matching(typed: string): RawBuilder<unknown> {
+/** A word can match every store, so only the first `most` go on to be joined. */
+function matching(typed: string, most: number): RawBuilder<unknown> {
   const contact = parsePhone(typed) ?? emailSchema.safeParse(typed).data;
   if (contact) {
     return sql`auth_id = ${contact}`;
@@ -61,11 +62,12 @@ function matching(typed: string): RawBuilder<unknown> {
     stores.id in (
       ${storeIdByHandle(handle)}
       union all
-      select id from stores
+      (select id from stores
       where erased_at is null and plain_words(name || ' ' || handle) @@ (
         select string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery
         from unnest(plain_words(${typed}))
       )
+      order by name, handle limit ${most})
     )`;
 }
 
@@ -78,7 +80,9 @@ export function searchStores(
   typed: string | undefined,
   { offset, limit }: { offset: number; limit: number },
 ): Promise<StoreCard[]> {
-  const which = typed ? matching(typed) : sql`suspended_at is not null`;
+  const which = typed
+    ? matching(typed, offset + limit)
+    : sql`suspended_at is not null`;
   return readCards(
     ctx,
     sql`${which} order by name, handle offset ${offset} limit ${limit}`,

@@ -8,18 +8,13 @@ import type {
 import type { Context } from '../../context';
 import { conflict } from '../../http/refusal';
 import { hideOrderLinks } from '../../links';
-import {
-  getOrder,
-  getPurchase,
-  moveOrder,
-  saveOrder,
-  withOrder,
-} from '../orders';
+import { getOrder, getPurchase, moveOrder, saveOrder } from '../orders';
 import { photoIdsOf, savePhoto } from '../photos';
 import {
   addToTimeline,
   announce,
   findOrder,
+  withOrder,
   type OrderKey,
   type OrderRow,
 } from '../timeline';

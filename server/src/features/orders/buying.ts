@@ -16,8 +16,9 @@ import { newAttempt, openCheckout, requireMethod } from '../payments';
 import { sendRefundsToAccount } from '../refunds';
 import { renewClaims } from '../stock';
 import { getStore } from '../stores';
-import { findOrder } from '../timeline';
-import { cancelUnpaid, catchUp, withOrder } from './actions';
+import { findOrder, withOrder } from '../timeline';
+import { cancelUnpaid } from './cancelling';
+import { lookForLatePayment } from './missingWebhooks';
 import { moveOrder } from './moveOrder';
 import { readOrder, refundUnderWay } from './reading';
 import { saveOrder } from './saving';
@@ -48,7 +49,7 @@ export async function payAgain(
       'This store is suspended and cannot be paid',
     );
   }
-  await catchUp(ctx, found);
+  await lookForLatePayment(ctx, found);
   const attempt = await withOrder(ctx, { buyerToken }, async (tx, order) => {
     const obstacle = obstacleToPaying(order, tx.now);
     if (obstacle) {

@@ -1,20 +1,19 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { sweepDue } from '../../db/leases';
-import { inTransaction, type Tx } from '../../db/transaction';
+import type { Tx } from '../../db/transaction';
 import type { Sweep } from '../../feature';
 import { sendSellerNotice } from '../notices';
-import { scheduleNextCheck, type PaymentRow } from '../payments';
 import {
   addToTimeline,
   announce,
-  lockOrder,
   tellBuyer,
+  withOrder,
   type OrderRow,
 } from '../timeline';
+import { checkOpenAttempts, watchAttempt } from './missingWebhooks';
 import { moveOrder } from './moveOrder';
 import { overdueNews, releaseReminder } from './news';
-import { checkAttempt, checkOpenAttempts } from './receiving';
 import { watchReversal } from './reversals';
 import { nextDeadline, saveOrder } from './saving';
 
@@ -32,8 +31,7 @@ async function reportOverdue(tx: Tx, order: OrderRow): Promise<void> {
 }
 
 function meetDeadline(ctx: Context, { id }: { id: string }): Promise<void> {
-  return inTransaction(ctx, async tx => {
-    const order = await lockOrder(tx, { id });
+  return withOrder(ctx, { id }, async (tx, order) => {
     const deadline = nextDeadline(order);
     if (!deadline || deadline > tx.now) {
       await saveOrder(tx, order, {});
@@ -54,11 +52,6 @@ function meetDeadline(ctx: Context, { id }: { id: string }): Promise<void> {
 async function expire(ctx: Context, order: { id: string }): Promise<void> {
   await checkOpenAttempts(ctx, order.id);
   await meetDeadline(ctx, order);
-}
-
-async function watchAttempt(ctx: Context, attempt: PaymentRow): Promise<void> {
-  await checkAttempt(ctx, attempt);
-  await scheduleNextCheck(ctx, attempt);
 }
 
 // Expiry waits on the processor, so it is swept apart from releases.

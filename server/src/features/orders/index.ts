@@ -7,7 +7,6 @@ import { deadlineSweeps } from './deadlines';
 import { hearOfReversal } from './reversals';
 import { sellerRoutes } from './sellerRoutes';
 
-export { withOrder } from './actions';
 export { purchaseRoute } from './buyerRoutes';
 export {
   confirmReceipt,
@@ -19,8 +18,9 @@ export {
   requestOrderCode,
 } from './buying';
 export { moveOrder } from './moveOrder';
+export { closePayLink } from './payLinkClosing';
 export { refundUnderWay } from './reading';
-export { closePayLink, receivePayment } from './receiving';
+export { receivePayment } from './receiving';
 export { hearOfReversal } from './reversals';
 export { saveOrder } from './saving';
 export { orderRoute, ownOrder } from './sellerRoutes';
@@ -32,6 +32,7 @@ export {
   recordCryptoFunding,
   refundParkedPayment,
 } from './staff';
+export { isInStateTable } from './stateTable';
 export { presentLine } from './views';
 
 export const ordersFeature: Feature = {

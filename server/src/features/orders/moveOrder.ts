@@ -68,7 +68,7 @@ async function refundPayment(
     await openRefund(tx, payment, refundReasonOf(actor, byChargeback));
     await takeBackShare(tx, order, {
       onCredit: actor !== 'seller',
-      chargedKobo: payment.returnedKobo,
+      reversedKobo: payment.returnedKobo,
     });
   }
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction, type Tx } from '../../db/transaction';
 import {
@@ -6,9 +5,7 @@ import {
   describeAmount,
   isInLedger,
   lockPayment,
-  lookUpReceipt,
   paymentUpdate,
-  paymentsOf,
   type LockedPayment,
   type PaymentRow,
   type Receipt,
@@ -18,39 +15,8 @@ import { takeStock } from '../stock';
 import type { OrderRow } from '../timeline';
 import { moveOrder } from './moveOrder';
 import { parkPayment } from './parking';
+import { closePayLink, isPayLinkOpen } from './payLinkClosing';
 import { returnPayment } from './returns';
-
-async function isPayLinkOpen(tx: Tx, payLinkId: string): Promise<boolean> {
-  const { status } = await tx.db
-    .selectFrom('payLinks')
-    .select('status')
-    .where('id', '=', payLinkId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  return status === 'open';
-}
-
-/** Ends an open pay link, and lets its other unpaid orders expire at once. */
-export async function closePayLink(
-  tx: Tx,
-  payLinkId: string,
-  paidByRef: string | null,
-): Promise<void> {
-  await tx.db
-    .updateTable('payLinks')
-    .set({ status: paidByRef ? 'paid' : 'withdrawn', orderRef: paidByRef })
-    .where(eb => eb.and({ id: payLinkId, status: 'open' }))
-    .execute();
-  // A locked order may be waiting for this link, and will find it closed.
-  await sql`
-    update orders set expires_at = ${tx.now}, check_at = ${tx.now}
-    where id in (
-      select id from orders
-      where pay_link_id = ${payLinkId} and status = 'awaiting_payment'
-        and not unconfirmed
-      for no key update skip locked
-    )`.execute(tx.db);
-}
 
 async function payOrder(
   tx: Tx,
@@ -131,23 +97,4 @@ export function receivePayment(
       return `A further ${extra} came under ${reference}, and is owed to the buyer`;
     }
   });
-}
-
-/** Finds a payment whose webhook has gone missing. */
-export async function checkAttempt(
-  ctx: Context,
-  attempt: PaymentRow,
-): Promise<void> {
-  const receipt = await lookUpReceipt(ctx, attempt);
-  if (receipt) {
-    await receivePayment(ctx, attempt.providerRef, receipt, 'look-up');
-  }
-}
-
-export async function checkOpenAttempts(
-  ctx: Context,
-  orderId: string,
-): Promise<void> {
-  const open = await paymentsOf(ctx, orderId, ['open', 'rejected']);
-  await Promise.all(open.map(attempt => checkAttempt(ctx, attempt)));
 }

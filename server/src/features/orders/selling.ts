@@ -13,10 +13,11 @@ import { isStillHere, lockShare, placeShare } from '../payouts';
 import {
   addToTimeline,
   announce,
+  withOrder,
   type OrderKey,
   type OrderRow,
 } from '../timeline';
-import { cancelUnpaid, withOrder } from './actions';
+import { cancelUnpaid } from './cancelling';
 import { moveOrder } from './moveOrder';
 import { readOrder, readOrders } from './reading';
 import { saveOrder } from './saving';

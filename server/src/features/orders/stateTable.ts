@@ -40,6 +40,13 @@ export interface Move {
   actor: Actor;
 }
 
+export function isInStateTable(
+  from: OrderStatus,
+  { to, actor }: Move,
+): boolean {
+  return stateTable[from][to]?.includes(actor) ?? false;
+}
+
 type Guard = (order: OrderRow, move: Move, now: Date) => string | false | null;
 
 const guards: Guard[] = [
@@ -84,7 +91,7 @@ export function obstacleTo(
   move: Move,
   now: Date,
 ): string | null {
-  if (!stateTable[order.status][move.to]?.includes(move.actor)) {
+  if (!isInStateTable(order.status, move)) {
     return wrongStatus(order);
   }
   return guards.map(guard => guard(order, move, now)).find(Boolean) || null;

@@ -5,6 +5,7 @@ export {
   requireMethod,
   scheduleNextCheck,
 } from './attempts';
+export { arrivalOf, keepForBuyer, recordReturn } from './booking';
 export {
   cryptoGatewayOf,
   lookUpReceipt,
@@ -13,17 +14,14 @@ export {
   type Receipt,
 } from './receipts';
 export {
-  arrivalOf,
   describeAmount,
   findPayment,
   getPayment,
   isInLedger,
-  keepForBuyer,
   lockPayment,
   owedOn,
   paymentUpdate,
   paymentsOf,
-  recordReturn,
   savePayment,
   type LockedPayment,
   type PaymentRow,

@@ -140,14 +140,14 @@ interface TakeBack {
   /** Whether the platform advances what the store cannot cover. */
   onCredit: boolean;
   /** What a partial reversal has already cost the store. */
-  chargedKobo: number;
+  reversedKobo: number;
 }
 
 /** Makes an order's whole total the buyer's again. Escrow of others is never used. */
 export async function takeBackShare(
   tx: Tx,
   order: OrderRow,
-  { onCredit, chargedKobo }: TakeBack,
+  { onCredit, reversedKobo }: TakeBack,
 ): Promise<void> {
   const { share, balances } = await lockShare(tx, order);
   const { orderId, storeId } = share;
@@ -156,11 +156,11 @@ export async function takeBackShare(
     share.state === 'unsent' ? Math.min(missing, balances.available) : 0;
   const owed = missing - unsent;
   const spare = Math.max(0, balances.available - unsent - balances.debt);
-  if (owed > spare && !onCredit) {
+  if (owed - reversedKobo > spare && !onCredit) {
     throw conflict(
       'balance_too_low',
       `This order's money has already left, and your available balance does not cover the ${formatNaira(
-        missing,
+        missing - reversedKobo,
       )} to return. Refund it after your next sale, or ask the buyer to report a problem so that Rumfa can decide`,
     );
   }
@@ -170,7 +170,7 @@ export async function takeBackShare(
     ['debt', 'buyers', owed],
     [feeAccountBeside(share.account), 'buyers', order.feeKobo],
     ['available', 'debt', onCredit ? 0 : owed],
-    ['buyers', 'available', chargedKobo],
+    ['buyers', 'available', reversedKobo],
   ]);
   await tx.db
     .updateTable('shares')

@@ -1,8 +1,9 @@
 import type { Feature } from '../../feature';
 import { sweepRefunds } from './sending';
 
-export { reversalFound, reviewRefunds } from './lookingUp';
-export { openRefund, wakeRefunds } from './progress';
+export { reviewRefunds } from './lookingUp';
+export { reversalFound } from './outside';
+export { openRefund, wakeRefunds } from './records';
 export { sendRefundsToAccount } from './redirecting';
 export { recordRefundByHand, retryRefund } from './staff';
 export { presentRefund, type RefundStanding } from './wording';

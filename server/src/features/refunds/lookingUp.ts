@@ -1,28 +1,11 @@
 import type { Context } from '../../context';
-import type { Job } from '../../db/jobs';
 import type { Reversal, WebhookEvent } from '../../db/tables/money';
-import { inTransaction } from '../../db/transaction';
 import { GatewayError } from '../../gateways/gatewayError';
-import type {
-  ProcessorRefund,
-  ProcessorRefundStatus,
-} from '../../gateways/paymentProcessor';
+import type { ProcessorRefund } from '../../gateways/paymentProcessor';
 import type { PaymentRow } from '../payments';
-import { recordAnswer, type Progress, type RefundRow } from './progress';
-
-export const reversalFound: Job<Reversal> = { name: 'reversal_found' };
-
-const reversalStatuses: Record<ProcessorRefundStatus, Reversal['status']> = {
-  pending: 'open',
-  needs_account: 'open',
-  processed: 'lost',
-  failed: 'won',
-};
-
-/** Names one try at the provider, so that it is found if its reply is lost. */
-export function noteOf(refund: RefundRow): string {
-  return `${refund.id}/${refund.attempt}`;
-}
+import { outsideAmong } from './outside';
+import { recordAnswer, type Progress } from './progress';
+import { isTryOf, noteOf, type RefundRow } from './records';
 
 export function progressOf({
   id,
@@ -41,10 +24,6 @@ export async function listRefunds(
   return id ? processor.listRefunds(id) : [];
 }
 
-function isTryOf(refund: RefundRow, { id, note }: ProcessorRefund): boolean {
-  return id === refund.providerId || (note?.startsWith(refund.id) ?? false);
-}
-
 /** Any live try of our refund, or else this try's failure. */
 export function ownAmong(
   made: ProcessorRefund[],
@@ -54,47 +33,6 @@ export function ownAmong(
     made.find(one => one.status !== 'failed' && isTryOf(refund, one)) ??
     made.find(one => one.note === noteOf(refund))
   );
-}
-
-function outsideAmong(
-  made: ProcessorRefund[],
-  payment: PaymentRow,
-  refund: RefundRow | undefined,
-): Reversal[] {
-  return made
-    .filter(one => !refund || !isTryOf(refund, one))
-    .map(({ id, status, amountKobo }) => ({
-      kind: 'outside_refund',
-      // Refunds and chargebacks are numbered apart.
-      id: `refund-${id}`,
-      chargeReference: payment.providerRef,
-      status: reversalStatuses[status],
-      amountKobo,
-      dueAt: null,
-    }));
-}
-
-/** Passes on outside refunds whose webhook has not come. False if there are none. */
-export function reportUnheard(
-  ctx: Context,
-  made: ProcessorRefund[],
-  payment: PaymentRow,
-  refund: RefundRow,
-): Promise<boolean> {
-  return inTransaction(ctx, async tx => {
-    const heard = await tx.db
-      .selectFrom('chargebacks')
-      .select(['id', 'status'])
-      .where('orderId', '=', payment.orderId)
-      .execute();
-    const unheard = outsideAmong(made, payment, refund).filter(
-      ({ id, status }) =>
-        status !== 'won' &&
-        !heard.some(one => one.id === id && one.status === status),
-    );
-    unheard.forEach(reversal => tx.enqueue(reversalFound, reversal));
-    return unheard.length > 0;
-  });
 }
 
 type RefundEvent = Extract<WebhookEvent, { kind: 'refund' }>;

@@ -1,11 +1,13 @@
 import type { BankAccount } from '@rumfa/contract';
 import type { Context } from '../../context';
-import { GatewayError } from '../../gateways/gatewayError';
-import { conflict, invalid, unavailable } from '../../http/refusal';
+import { wasRefused } from '../../gateways/gatewayError';
+import { asOutage } from '../../http/outage';
+import { conflict, invalid } from '../../http/refusal';
 import { getPayment } from '../payments';
 import { resolveAccountName } from '../stores';
 import { listRefunds, ownAmong, progressOf } from './lookingUp';
-import { recordAnswer, type RefundRow } from './progress';
+import { recordAnswer } from './progress';
+import type { RefundRow } from './records';
 
 async function redirect(
   ctx: Context,
@@ -41,15 +43,12 @@ export async function sendRefundsToAccount(
   await resolveAccountName(ctx, account, orderId);
   for (const refund of waiting) {
     await redirect(ctx, refund, account).catch(err => {
-      if (!(err instanceof GatewayError)) {
-        throw err;
-      }
-      throw err.fault === 'refused'
+      throw wasRefused(err)
         ? invalid(
             'That account cannot take the refund. Use another',
             'accountNumber',
           )
-        : unavailable('We could not reach the bank. Try again');
+        : asOutage(ctx, err, 'We could not reach the bank. Try again');
     });
   }
 }

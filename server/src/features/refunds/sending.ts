@@ -11,19 +11,10 @@ import {
   type PaymentRow,
 } from '../payments';
 import { findOrder } from '../timeline';
-import {
-  listRefunds,
-  noteOf,
-  ownAmong,
-  progressOf,
-  reportUnheard,
-} from './lookingUp';
-import {
-  recordAnswer,
-  saveRefund,
-  type Progress,
-  type RefundRow,
-} from './progress';
+import { listRefunds, ownAmong, progressOf } from './lookingUp';
+import { reportUnheard } from './outside';
+import { recordAnswer, type Progress } from './progress';
+import { noteOf, saveRefund, type RefundRow } from './records';
 
 function progressOfClaim({ id, claimUrl }: RefundClaim): Progress {
   return { stage: 'claimable', providerId: id, claimUrl };

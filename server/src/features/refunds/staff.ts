@@ -2,12 +2,8 @@ import type { Tx } from '../../db/transaction';
 import { conflict } from '../../http/refusal';
 import { owedOn, recordReturn } from '../payments';
 import { announce } from '../timeline';
-import {
-  lockRefund,
-  recordProgress,
-  saveRefund,
-  type LockedRefund,
-} from './progress';
+import { recordProgress } from './progress';
+import { lockRefund, saveRefund, type LockedRefund } from './records';
 
 async function lockUnfinished(tx: Tx, id: string): Promise<LockedRefund> {
   const locked = await lockRefund(tx, id);

@@ -2,7 +2,7 @@ import type { BuyerRefund, MoneyNote } from '@rumfa/contract';
 import type { RefundStage } from '../../db/tables/money';
 import { describeAmount, owedOn, type PaymentRow } from '../payments';
 import type { BuyerNotice, OrderRow } from '../timeline';
-import type { RefundRow } from './progress';
+import type { RefundRow } from './records';
 
 export type RefundStanding = Pick<
   RefundRow,

@@ -2,6 +2,7 @@ export {
   findOrder,
   lockOrder,
   matching,
+  withOrder,
   type OrderKey,
   type OrderRow,
 } from './orderRows';

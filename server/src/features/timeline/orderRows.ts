@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
-import type { Tx } from '../../db/transaction';
+import { inTransaction, type Tx } from '../../db/transaction';
 import { notFound } from '../../http/refusal';
 
 export interface OrderRow extends Omit<Selectable<Database['orders']>, 'seq'> {
@@ -44,4 +44,12 @@ export function findOrder(ctx: Context, key: OrderKey): Promise<OrderRow> {
 /** This lock also guards the order's payments, refunds, claims and dispute. */
 export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
   return readOrder(tx, key, sql`for no key update`);
+}
+
+export function withOrder<Result>(
+  ctx: Context,
+  key: OrderKey,
+  act: (tx: Tx, order: OrderRow) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(ctx, async tx => act(tx, await lockOrder(tx, key)));
 }

@@ -34,9 +34,8 @@ export function timelineEntry(
   return sql`
     insert into order_events (order_id, status, actor, title, note, at)
     values (
-      ${order.id}, ${order.status}, ${actor}, ${title}, ${note || null}, ${
-    tx.now
-  }
+      ${order.id}, ${order.status}, ${actor},
+      ${title}, ${note || null}, ${tx.now}
     )`;
 }
 

@@ -29,12 +29,10 @@ export async function workOff(
 export async function takeIn(ctx: Context, event: WebhookEvent): Promise<void> {
   const id = randomUUID();
   const now = ctx.clock.now();
+  const retryAt = later(now, FIRST_RETRY_MS);
   await sql`
     insert into webhook_events (id, event, check_at, created_at)
-    values (${id}, ${JSON.stringify(event)}, ${later(
-    now,
-    FIRST_RETRY_MS,
-  )}, ${now})
+    values (${id}, ${JSON.stringify(event)}, ${retryAt}, ${now})
   `.execute(ctx.db);
   await new Promise<void>(answer => {
     const patience = setTimeout(answer, ANSWER_WITHIN_MS);
