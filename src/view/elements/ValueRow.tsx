@@ -1,8 +1,10 @@
 import { space } from '@rumfa/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useLargeText } from './largeText';
 import { Text } from './Text';
+
+const LARGEST_AMOUNT_WIDTH = 120;
 
 /** A label facing its value: text, or an element such as an amount or a pill. Large text goes under it. */
 export function ValueRow({
@@ -15,13 +17,14 @@ export function ValueRow({
   value: ReactNode;
 }): ReactElement {
   const isText = typeof value !== 'object';
+  const minWidth = LARGEST_AMOUNT_WIDTH * useWindowDimensions().fontScale;
   const beside = useLargeText() ? undefined : styles;
   return (
     <View style={[beside?.row, isText && beside?.fromFirstLine]}>
       <Text variant="support" typed={typedLabel} style={beside?.label}>
         {label}
       </Text>
-      <View style={beside?.value}>
+      <View style={beside && [beside.value, { minWidth }]}>
         {isText ? (
           <Text typed weight="Medium" style={beside?.text}>
             {value}
@@ -38,10 +41,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   fromFirstLine: { alignItems: 'flex-start' },
   label: { maxWidth: '55%', flexShrink: 1, minWidth: 0 },
-  // Wide enough for the largest amount.
   value: {
     flex: 1,
-    minWidth: 120,
+
     flexDirection: 'row',
     justifyContent: 'flex-end',
   },

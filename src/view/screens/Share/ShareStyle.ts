@@ -21,7 +21,7 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: space.lg,
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 440,
   },
   tile: { width: '25%', alignItems: 'center', gap: space.sm },
   wideTile: { width: '50%' },
