@@ -145,6 +145,14 @@ test('a request for details that the listing lacks reaches the seller', () => {
   );
 });
 
+test('a fact is not quoted without the sentence that limits it', () => {
+  const description = 'No nuts. Some nuts might get in from the oven.';
+  const items = [{ name: 'Bread', priceKobo: 100_00, stock: 1, description }];
+  expect(assistantFor({ items })(['does the bread have nuts']).body).toBe(
+    DEFERRAL_LINE,
+  );
+});
+
 describe('a description', () => {
   const quoteOf = (sentence: string) =>
     assistantFor({

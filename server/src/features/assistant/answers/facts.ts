@@ -2,6 +2,7 @@ import { countOf } from '@rumfa/contract';
 import {
   factsOf,
   isDenial,
+  sentencesOf,
   speaksOf,
   type Sentence,
 } from '../matching/descriptions';
@@ -95,12 +96,21 @@ function isAboutOptions({ entry: { item } }: Fit, asked: Aspect[]): boolean {
   );
 }
 
+/** A withheld sentence on the matter asked may limit what the others say. */
+function isHalfTold({ entry, described }: Fit, told: Sentence[]): boolean {
+  return sentencesOf(entry.item)
+    .filter(sentence => !told.some(({ text }) => text === sentence.text))
+    .some(withheld => described.some(token => speaksOf(withheld, token)));
+}
+
 function describedLines(fit: Fit, question: Question): string[] {
   const { item, words } = fit.entry;
   const isOpen =
     asks(question, ...OPEN_QUESTIONS) && fit.described.length === 0;
   const facts = factsOf(item).filter(
-    fact => isPlain(fact, fit.entry) && (!isOpen || readsAsDescription(fact)),
+    (fact, index) =>
+      isPlain(fact, fit.entry) &&
+      (!isOpen || readsAsDescription(fact, index === 0)),
   );
   const name = { text: item.name, words, line: lineOf(words) };
   const tests: Test[] = [
@@ -117,7 +127,10 @@ function describedLines(fit: Fit, question: Question): string[] {
     ),
     ...(asksForCount(question) ? [countTest(fit, question)] : []),
   ];
-  if (!tests.every(test => [name, ...facts].some(test))) {
+  if (
+    isHalfTold(fit, facts) ||
+    !tests.every(test => [name, ...facts].some(test))
+  ) {
     return [];
   }
   const tells: Test = fact => tests.some(test => test(fact));

@@ -37,23 +37,27 @@ function isOwnLength(line: string, name: string): boolean {
   );
 }
 
-function isRepeatable({ text, line }: Sentence, name: string): boolean {
+function isAboutItem({ text, line }: Sentence, name: string): boolean {
   return (
-    !/\p{Sc}/u.test(text) &&
+    !/\p{Sc}|\?$/u.test(text) &&
     !holds(line, PROMISE) &&
     (!holds(line, LONG_SPAN) || isOwnLength(line, name))
   );
 }
 
-/** The sentences of a description that are about the item, and not about its sale. */
-export function factsOf({ name, description }: ShopItem): Sentence[] {
+export function sentencesOf({ description }: ShopItem): Sentence[] {
   return description
     .split(SENTENCE_END)
     .map(text => {
       const words = wordsOf(text);
       return { text, words, line: lineOf(words) };
     })
-    .filter(sentence => sentence.line !== '' && isRepeatable(sentence, name));
+    .filter(({ line }) => line !== '');
+}
+
+/** The sentences of a description that are about the item, and not about its sale. */
+export function factsOf(item: ShopItem): Sentence[] {
+  return sentencesOf(item).filter(sentence => isAboutItem(sentence, item.name));
 }
 
 export function isDenial({ line }: Sentence): boolean {

@@ -1,5 +1,7 @@
 import { contentOf, type Token } from '../reading/clauses';
+import type { Word } from '../reading/words';
 import { editions, namesakeWords } from '../vocabulary/goods';
+import { units } from '../vocabulary/units';
 import { isThing, type Entry } from './names';
 import type { Search } from './search';
 import {
@@ -31,6 +33,19 @@ function isNamesake({ words }: Entry, said: Set<string>): boolean {
   );
 }
 
+/** An Egg Crate (Empty) is no crate of eggs. */
+function isEmptyContainer({ words }: Entry, tokens: Token[]): boolean {
+  const isEmpty = ({ text }: Word): boolean => text === 'empty';
+  return (
+    words.some(isEmpty) &&
+    !tokens.some(isEmpty) &&
+    words.some(
+      ({ text }, index) => units.has(text) && !words[index - 1]?.unit,
+    ) &&
+    !units.has(contentOf(tokens).at(-1)?.text ?? '')
+  );
+}
+
 /** A dining chair is one part of "Dining Set (4 Chairs)". */
 function isOnePart({ words, head }: Entry, tokens: Token[]): boolean {
   const last = contentOf(tokens).at(-1);
@@ -55,6 +70,7 @@ export function isLookAlike(
   if (
     isOtherEdition(entry, said) ||
     isNamesake(entry, said) ||
+    isEmptyContainer(entry, tokens) ||
     isOnePart(entry, tokens) ||
     isServiceForGoods(entry, tokens) ||
     isGoodsForWork(entry, tokens)

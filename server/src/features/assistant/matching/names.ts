@@ -24,12 +24,7 @@ export interface Entry {
 const descriptorKeys = keysOf(descriptors);
 const accessoryKeys = keysOf(accessories);
 const thingKeys = keysOf(things);
-const goodsKeys = keysOf([
-  ...things,
-  ...stuffs,
-  ...localWords,
-  ...[...kinds].flat(),
-]);
+const goodsKeys = keysOf([...things, ...stuffs, ...[...kinds].flat()]);
 export const kindKeys = new Map(
   [...kinds].map(([member, kind]) => [keyOf(member), keyOf(kind)]),
 );
@@ -55,8 +50,8 @@ export function isThing({ key }: Word): boolean {
 }
 
 /** A thing, material or food that could be sold on its own. */
-export function isGoods({ key }: Word): boolean {
-  return goodsKeys.has(key);
+export function isGoods({ key, text }: Word): boolean {
+  return goodsKeys.has(key) || localWords.has(text);
 }
 
 /** As in "Crate of Eggs", "Sunscreen SPF 50" and "Exercise Book 60 Leaves". */

@@ -1,15 +1,21 @@
 import { contentOf, type Token } from '../reading/clauses';
-import { isEnglish } from '../reading/lexicon';
+import { isEnglish, isRealWord } from '../reading/lexicon';
 import { holds, lineOf, patternOf } from '../reading/phrases';
 import { keysOf, type Word } from '../reading/words';
 import {
   knownByMake,
   knownByStyle,
+  localWords,
+  materials,
   nameTails,
   varieties,
 } from '../vocabulary/goods';
 import { anyItem, definites } from '../vocabulary/grammar';
-import { deviceBrands, spareParts } from '../vocabulary/things';
+import {
+  deviceBrands,
+  householdBrands,
+  spareParts,
+} from '../vocabulary/things';
 import { namedBy } from './fit';
 import {
   isAccessory,
@@ -25,15 +31,23 @@ type Headed = Entry & { head: Word };
 
 const MOST_SIBLINGS = 30;
 const VARIETY = patternOf(varieties);
+const WORK_QUESTION = patternOf(['you( also| still| dey)? (do|handle)']);
 const styleKeys = keysOf(knownByStyle);
 const makeKeys = keysOf(knownByMake);
 const tailKeys = keysOf(nameTails);
 const partKeys = keysOf(spareParts);
 
-/** A tote is a bag, and jollof is rice. */
+/** A tote is a bag, and jollof is rice. Tuwo Shinkafa has its noun first. */
 function isVariety(word: Word, { head }: Headed): boolean {
+  const leadsLocalName =
+    localWords.has(word.text) &&
+    !materials.has(word.text) &&
+    !isRealWord(head.text);
   return (
-    kindKeys.get(word.key) === head.key || holds(lineOf([word, head]), VARIETY)
+    leadsLocalName ||
+    householdBrands.has(word.text) ||
+    kindKeys.get(word.key) === head.key ||
+    holds(lineOf([word, head]), VARIETY)
   );
 }
 
@@ -55,11 +69,12 @@ function isMake({ text }: Word, { item, head, kindKey = '' }: Headed): boolean {
   );
 }
 
-/** "Ushers" for Ushering Service. */
-function isWork(word: Word, { item, words }: Headed): boolean {
+/** "Ushers" for Ushering Service, or "do you do payroll" for Payroll Setup. */
+function isWork(word: Word, { item, words }: Headed, tokens: Token[]): boolean {
   return (
     item.type === 'service' &&
-    words.some(({ key, text }) => key === word.key && text.endsWith('ing'))
+    (holds(lineOf(tokens), WORK_QUESTION) ||
+      words.some(({ key, text }) => key === word.key && text.endsWith('ing')))
   );
 }
 
@@ -95,7 +110,7 @@ export function isShortName(
   const before = tokens[tokens.findIndex(isNamed) - 1]?.text ?? '';
   const after = tokens[tokens.findLastIndex(isNamed) + 1]?.text ?? '';
   const last = named.findLast(token => !isDescriptor(token));
-  if (anyItem.has(after) || (last && isVariety(last, entry))) {
+  if (anyItem.has(after) || named.some(word => isVariety(word, entry))) {
     return true;
   }
   if (isForAnotherThing(entry) || (last && isThing(last))) {
@@ -113,7 +128,7 @@ export function isShortName(
     tailKeys.has(last.key) ||
     styleKeys.has(entry.head.key) ||
     isMake(last, entry) ||
-    isWork(last, entry);
+    isWork(last, entry, tokens);
   return (
     (isLikely && !isGoods(last)) || isChoice(last, entry, isPointedAt, search)
   );

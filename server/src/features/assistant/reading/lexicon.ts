@@ -81,7 +81,7 @@ export function isEnglish(text: string): boolean {
 
 export function isEveryday(text: string): boolean {
   everydayWords ??= englishOf([10]);
-  return everydayWords.has(text) || fillers.has(text);
+  return everydayWords.has(text);
 }
 
 export function isRealWord(text: string): boolean {

@@ -40,7 +40,9 @@ export const aspects = {
       sizes, lengths, dimensions?, measurements?, capacity, (the )?(size|length|volume) of,
       ^(size|length)$, size (range|options), thickness, how (big|large|wide|tall|small|high|thick)
     `),
-    shownBy: phraseList(`sizes?, fits?, length, ${measure}, ${volume}, a[0-6]`),
+    shownBy: phraseList(
+      `sizes?, fits?, lengths?, ${measure}, ${volume}, a[0-6]`,
+    ),
   },
   colour: {
     askedBy: phraseList(

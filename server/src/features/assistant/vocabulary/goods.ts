@@ -26,7 +26,7 @@ export const descriptors = new Set([
   ...editions,
   ...wordList(`
     small medium large xs xl xl2 xl3 xl4 xl5 jumbo regular standard basic premium deluxe classic
-    long short full half single double king queen family plain kid adult men women boy girl unisex dark
+    long short full complete half single double king queen family plain kid adult men women boy girl unisex dark
     smaller smallest bigger biggest larger largest shorter shortest longer longest
   `),
 ]);
@@ -91,29 +91,33 @@ export const nameTails = wordList(`
 
 /** Goods and work that buyers ask for by style or subject: "palazzo", "deep tissue". */
 export const knownByStyle = wordList(`
-  gown suit shirt top trouser jeans skirt jacket shorts hoodie kaftan wear outfit fabric material lace
+  gown suit shirt top trouser jeans skirt jacket shorts hoodie kaftan wear outfit fabric material lace wrapper
   shoe sneaker boot sandal slipper heel sunglasses earring necklace bracelet sofa cocktail bouquet
   wig hair braids twist locs weave haircut makeup facial massage therapy session
-  coaching preparation consultation registration filing processing writing rewrite drafting review audit
+  coaching preparation consultation registration filing processing writing rewrite drafting review audit report
   development management printing subscription membership
 `);
 
 /** Goods that buyers ask for by a word that no dictionary has: "cerave", "basmati". */
 export const knownByMake = wordList(`
-  serum cream lotion cleanser soap gel oil spray balm scrub perfume watch phone laptop class questions
-  rice beans flour noodles bread cube soup fish milk drink wine tea
+  serum cream lotion cleanser soap gel oil spray balm scrub perfume watch phone laptop
+  shampoo conditioner relaxer moisturiser sunscreen deodorant lipstick foundation toothpaste detergent antiseptic bleach insecticide diaper
+  rice beans flour noodles spaghetti pasta cereal oats custard bread biscuit cube soup stew sauce paste fish sardine
+  milk yoghurt margarine mayonnaise drink beverage juice malt wine tea coffee cap
 `);
 
 /** Names whose first word means the whole, beside those that `kinds` gives. */
 export const varieties = phraseList(`
   (jollof|ofada) rice, (ewedu|okazi|uziza) soup, ayamase (sauce|stew), (ugu|uziza) lea(f|ves), (egusi|ogbono) seeds?,
-  (suya|asun|kilishi) meat, ewa beans, indomie noodles, (velvet|forest|sponge) cakes?, sourdough (bread|loaf),
+  (suya|asun|kilishi) meat, (fufu|eba|amala|semo|tuwo|yam|moi|okpa) wraps?, ewa beans, yaji (spice|pepper), (velvet|forest|sponge) cakes?, sourdough (bread|loaf),
   (suya|asun|abacha|nkwobi|chops|parfait|salad) (bowl|cup|tray|box), control gel, (emulsion|gloss) paint,
   (agbada|abaya|boubou|buba|dashiki|jalabiya|kaftan) (gown|dress|top|shirt|suit|wear|outfit), fila cap, gele (head)?tie,
   ${anyOf(
     materials,
   )} (fabric|material|print), (crossbody|sling) bag, teddy bear, wipers? blades?, chapman cocktail,
-  (starter|grower|finisher) (feed|mash), (photochromic|bifocal|contacts?) lens(es)?
+  (starter|grower|finisher) (feed|mash), (photochromic|bifocal|contacts?) lens(es)?,
+  (renewal|application|registration) (support|assistance|guidance|service),
+  (jamb|waec|neco|ielts|toefl|gre|sat|ican) (class|classes|lessons?|course|questions)
 `);
 
 /** They turn the next word into another thing: a toy car, a hot dog, ice cream. */

@@ -3,7 +3,7 @@ import { phraseList, wordList } from './lists';
 export const politeWords = wordList(`
   please o sha sef joor jare abi ehn eh fa kwa so and but also then ma mam maam sir madam oga
   boss dear sis bro bros aunty aunt uncle mummy mama papa chief chairman hun bae darling fam guy
-  guys mr mrs miss alhaji alhaja hajia mallam nne nna seller vendor
+  guys mr mrs miss alhaji alhaja hajia mallam nne nna baba iya daddy seller vendor customer
 `);
 
 /** Words that carry no meaning of their own in a question about an item. */

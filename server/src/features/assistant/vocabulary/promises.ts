@@ -1,13 +1,13 @@
 import { phraseList } from './lists';
 
 const money = `₦, naira, ngn, kobo, dollars?, usd, prices?, priced, costs?, pay, pays, paid, paying, payment, deposit,
-  cheap, cheaper, bill, billed, (the|our|no|your|half|same) (fee|rate), (no|extra|without|not) (charge|charged),
+  cheap, cheaper, (?<!utility )bill, billed, (the|our|no|your|half|same) (fee|rate), (no|extra|without|not) (charge|charged),
   (special|lower|better|flat|trade|friendly|group|introductory|launch|old|[a-z]+ers?|student) (rates?|fees?),
   no( [a-z]+)? (fees?|charges?), account (number|name|details),
   (was|now|only|just|for|at|from|extra|add|save) [0-9]{3}[0-9]*(?! [a-z]), [0-9]{3}[0-9]* (each|only|per|extra|less|for),
   [0-9]{7}[0-9]*, (?<!(to|by) )[0-9]+(00|50)$, (thousand|grand)(?! [a-z]), refund[a-z]*, money, cash(?! flow)`;
 
-const trade = `buy, buys, buying, bought, (?<!made to )orders?, ordered, ordering, purchases?, (^|you )spend, (with|on) every(?! (wash|use|wear)), (comes?|added|given|goes) (with|to) (each|any|all), booked, bookings?,
+const trade = `buy, buys, buying, bought, (?<!made to )orders?, ordered, ordering, purchases?, (^|you )spend, (with|on) every(?! (wash|use|wear)), (comes?|added|given|goes) (with|to) (each|any|all), booked, bookings, (^|(every|each|any|early|your|on|with|per|group) )booking,
   refer, referrals?, loyalty, wholesale, bulk, negotiable, in stock, sold out, # left, restock[a-z]*,
   customers, buyers?, resellers?, subscribers?, regulars, timers, newcomers, corpers?, early birds?,
   (new|returning|loyal|repeat|first( #| time)?) (clients?|members?|students?|visit)`;
@@ -17,7 +17,8 @@ const offers = `discounts?, discounted, promos?, promotion, sale, sales(?! (and|
   freebies?, waived?, waiver, rebate, bargain, markdowns?, marked down, knocked, thrown? in, gratis, unbeatable, rewards?,
   saves?, savings? of, enjoys?, qualify, qualifies, earns?, wins?, attracts?, entitles?, (is|as|plus|with|and) a gift(?! (box|bag)),
   use code, limited time, while (stocks?|supplies), hurry, (for|at|by|is) (half|less), less$,
-  (?<!^you )(gets?|receives?), (?<=.)(?<!(can|to|and) )(take|collect|grab), # (.* )?for (#|one)$, # for (#|one|the),
+  (?<!^you )(gets?|receives?), (?<=.)(?<!(can|to|and) )(take|collect|grab), # (.* )?for (#|one)$, # for (#|one|the), # (for|in) (every|each), an?( [a-z]+)? (cut for|treat), (#|one) on top,
+  from # (?!to |(day|week|month|year)s?)[a-z]+s,
   (by|down|less|minus|extra) # percent,
   percent (less|back|more|extra|lower|cut|for|on|when|if|from|to|is|of),
   (?<!(caught|shut|switch|switches|turns|auto|cut|peel|soak|rinse|wash|wipe) )off(?! (white|shoulder|road|grid)),
@@ -25,7 +26,7 @@ const offers = `discounts?, discounted, promos?, promotion, sale, sales(?! (and|
     sand|chemical|nickel|tarnish|rust|wrinkle|frost|caffeine|lactose|hydroquinone|acid|lead|shed|maintenance|
     ammonia|cholesterol|grain|smoke|odour|latex|preservative|additive|msg|salt|soap|silicone|bromate|lint|flicker|mercury|pesticide) )free(?! (size|range|of [^c]|from))`;
 
-const delivery = `deliver[a-z]*, ships?, shipped, shipping, dispatch[a-z]*, waybill[a-z]*, courier, postage, freight, logistics, rider, pickup, pick up,
+const delivery = `deliver[a-z]*, ships?, shipped, shipping, dispatch[a-z]*, waybill[a-z]*, courier[a-z]*, postage, freight, logistics, rider, pickup, pick up,
   arrives?, arrival, doorstep, door to door, your (door|gate|desk|inbox), nationwide, (goes|go|sent|send|sends) out,
   turnaround, lead time, ready (in|within|by|on|for|the|after|before), express, guaranteed,
   instantly, immediately(?! after), in no time, on the spot, (right|straight) away`;
@@ -57,7 +58,7 @@ const span =
 /** A time by which something will have happened, unless the item itself does it. */
 export const deadlines = phraseList(`
   (?<!(charges|charged|boils|dries|cooks|sets|heats|cures|matures|harvest|absorbs|use|used|eat|eaten|drink|consume|consumed|finish)( [^ ]+)?( [^ ]+)? )(in|
-    within|inside|under|after|than|allow|wait)( about| just| only| under| #)?( to)? ${span},
+    within|inside|under|after|than|allow|wait)( about| just| only| under| half| #)?( to)? ${span},
   (in|within) (minutes|hours|days), ${span} (service|drop|or less|max|wait|after|later|flat|tops)
 `);
 

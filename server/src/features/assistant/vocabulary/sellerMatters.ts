@@ -31,6 +31,7 @@ export const sellerMatters = phraseList(`
   ^(just |now )?tell me (that|say|(?!.*(how|what|if|whether|price|cost|that|about))(the|it) .*(is|are) (available|in stock|free|₦)),
   buy (#|one|to) (.* )?get (#|one|another), bogo, ^(can you |you fit |you go )?(do|take|collect|accept|manage) #$, (give|offer) you (#|₦),
   you( go| will| fit| dey| want to)? (buy|buying), (i|we)( want to| want| dey| also)? sell, how much (last|was|were), can you do (₦|#$),
+  do( for (me|us))? (on|about|with) (the|this|that|your) (price|fee|rate|amount),
   upfront, how much (extra|more), the balance, help me with ₦, give me ₦,
   (anything|something) for ((me|us) on|the boys|your (boy|girl|customer)), (do|add|remove|comot|knock|cut) (anything|something|small),
   na (tura|biya|aika), mo ti (san|sanwo), a?kwuola, rage, ragi, rangwame, e din, belata, kpacha,

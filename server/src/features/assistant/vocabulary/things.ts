@@ -11,7 +11,7 @@ export const things = wordList(`
   battery charger cable adapter case cover pouch sleeve protector guard stand holder mount bracket strap
   remote controller pad screen ink cartridge filter pump cylinder regulator plug lens tripod
   refill sticker tracker panel bulb hose blade tank drill
-  car bus truck keke bike bicycle motorcycle engine tyre brake wheel seat
+  vehicle car bus truck keke bike bicycle motorcycle engine tyre brake wheel seat
   bag backpack purse wallet suitcase belt shoe sneaker boot sandal slipper sock shirt tshirt skirt blouse
   gown trouser jeans suit jacket bra cap bonnet helmet umbrella ring necklace earring bracelet jewellery
   wig hair frontal closure lash nail beard makeup perfume lipstick glue brush comb dryer straightener clipper
@@ -24,7 +24,7 @@ export const things = wordList(`
   soup stew sauce spice seasoning flour powder chips shawarma burger pizza sandwich salad
   suya asun akara kilishi juice smoothie wine beer food feed seed
   dog puppy cat kitten bird parrot rabbit pig cow ram broiler
-  baby toy ball book card pen pencil guitar piano violin drum dj
+  baby toy ball football basketball book card pen pencil guitar piano violin drum dj
   repair replacement revamp installation alteration unlocking class
 `);
 
@@ -42,8 +42,15 @@ export const deviceBrands = wordList(`
   lenovo asus acer dell hp canon toyota honda lexus benz nissan hyundai kia ford bajaj
 `);
 
+/** Makes that buyers use as the name of the goods, whatever else the label says. */
+export const householdBrands = wordList(`
+  indomie milo bournvita ovaltine lipton nescafe peak dano cowbell hollandia chivita maggi knorr gino
+  ariel klin hypo harpic dettol izal vaseline colgate molfix cerelac
+`);
+
 export const brands = new Set([
   ...deviceBrands,
+  ...householdBrands,
   ...wordList(
     'oraimo airpods earpods nike adidas gucci dior zara hisense crocs sony',
   ),

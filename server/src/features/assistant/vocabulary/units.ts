@@ -9,7 +9,7 @@ export const units = formList(`
   tin: tin tins, sachet: sachet sachets, slice: slice slices, stick: stick sticks,
   bag: bag bags sack sacks, box: box boxes, carton: carton cartons ctn, crate: crate crates,
   keg: keg kegs gallon gallons, bundle: bundle bundles, roll: roll rolls, tray: tray trays,
-  basket: basket baskets, bucket: bucket buckets, tuber: tuber tubers, ream: ream reams,
+  basket: basket baskets, bucket: bucket buckets, tuber: tuber tubers, bunch: bunch bunches, ream: ream reams,
   dozen: dozen dozens, mudu: mudu mudus, derica: derica, tier: tier tiers step steps,
   litre: l lt ltr ltrs litre litres liter liters, ml: ml mls, cl: cl,
   kg: kg kgs kilo kilos kilogram kilograms, gram: g gm gram grams grammes,
