@@ -69,15 +69,17 @@ export function isOnlyCard(message: {
 /** Heads the card on a buyer's message: the item whose page they wrote from. */
 export const VIEWED_ITEM_LABEL = 'While viewing';
 
+const PAY_HERE =
+  'Never pay into an account given in a chat: Rumfa cannot protect that money.';
+
 /** What a buyer is told about who answers. */
 export const chatModeWords = {
   assistant: {
     status: 'Assistant active',
-    invitation:
-      'Ask about prices or what is in stock. The assistant answers at once, and passes anything else to the seller.',
+    invitation: `Ask about prices or what is in stock. The assistant answers at once, and passes anything else to the seller.\n\n${PAY_HERE}`,
   },
   seller: {
     status: 'The seller replies here',
-    invitation: 'Write to the seller. Their reply shows here.',
+    invitation: `Write to the seller. Their reply shows here.\n\n${PAY_HERE}`,
   },
 };

@@ -34,6 +34,11 @@ export function deliveryWays(
   ];
 }
 
+/** False when there is no choice, or a way that needs no choosing. */
+export function mustChooseWay(ways: DeliveryWay[]): boolean {
+  return ways.length > 0 && ways.every(way => way.id !== '');
+}
+
 export function hasBooking({ lines }: Pick<Quote, 'lines'>): boolean {
   return lines.some(line => line.kind === 'service');
 }

@@ -44,7 +44,8 @@ export type StackParams = {
   ShopCart: { handle: string };
   Checkout: { handle: string; buyNow?: true };
   Purchases: undefined;
-  Purchase: { buyerToken: string };
+  /** `unreached` is set when checkout got no payment page from the processor. */
+  Purchase: { buyerToken: string; unreached?: boolean };
   BuyerChat: { handle: string; buyerToken?: string; itemId?: string };
 };
 

@@ -79,6 +79,21 @@ test('a paused store can be browsed and takes no orders', async () => {
   expect((await seller.get('/api/orders')).data).toEqual([]);
 });
 
+test('a suspended store warns buyers against paying it directly', async () => {
+  const seller = await server.newSeller();
+  const item = await seller.addItem();
+  await server.ctx.db
+    .updateTable('stores')
+    .set({ suspendedAt: new Date() })
+    .where('id', '=', seller.store.id)
+    .execute();
+
+  expect((await open(seller.store.url)).text).toContain('Kano · Suspended');
+  for (const path of [seller.store.url, itemPath(seller, item)]) {
+    expect((await open(path)).text).toContain('Do not pay it any other way');
+  }
+});
+
 test('an option carries its own price and its note into the cart', async () => {
   const seller = await server.newSeller();
   const item = await seller.addItem({

@@ -152,6 +152,11 @@ test.each([2, 9])(
       {},
       { deliveryAreas, pickupAddress: 'Stall 4' },
     );
+    const blank = await checkout.press('Place order');
+    expect([blank.noteOf('buyerName'), blank.noteOf('delivery')]).toEqual([
+      'Enter your name',
+      'Choose how to get your order',
+    ]);
     const unchosen = await checkout.press('Place order', buyerDetails());
     expect(unchosen.noteOf('delivery')).toMatch(/^Choose/);
 

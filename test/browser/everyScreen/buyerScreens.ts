@@ -1,11 +1,13 @@
 import { say, startChat } from '../support/chat';
 import { orderSummary } from '../support/orders';
+import { REASON, answeringAgain, refusing, stalling } from './mishaps';
 import type { Scene } from './scene';
 import {
+  asSeller,
   closingSheet,
   inTurn,
   openingSheet,
-  press,
+  seeing,
   tapping,
   typing,
   type Screen,
@@ -52,19 +54,44 @@ export const buyerScreens: Record<string, Screen> = {
       about: openingSheet('Buyer protection'),
       item: item('sized'),
       photo: tapping('Enlarge photo 1', '1 of 2'),
+      'sold out': item('soldOut'),
+      'few left': item('scarce'),
+      closed: asSeller('closed', shop, seeing('paused orders')),
+      'closed item': openingSheet(long.item),
+      'out of hours': asSeller('outOfHours', shop, seeing('Closed now')),
+      suspended: asSeller('suspended', shop, seeing('is suspended')),
+      missing: inTurn(
+        ({ launch }) => launch(null, 's/nowhere'),
+        seeing('could not find'),
+      ),
     },
   },
   ShopCart: {
     open: cart,
     shows: 'Check out',
-    views: { empty: tapping(/^Remove/, 'Your cart is empty') },
+    views: {
+      loading: inTurn(stalling(/quote$/), tapping(/^More/)),
+      failed: inTurn(refusing(/quote$/), tapping(/^More/, 'could not check')),
+      empty: tapping(/^Remove/, 'Your cart is empty'),
+    },
   },
   Checkout: {
     open: inTurn(cart, tapping('Check out')),
     shows: 'Your details',
+    reads: /quote$/,
     views: {
       refused: tapping('Place order', 'Enter your name'),
       booking: inTurn(item('service'), tapping('Buy now', 'Date (optional)')),
+      'processor unreachable': inTurn(
+        typing('Name', long.buyer),
+        typing('Phone number', '0803 123 4567'),
+        ({ market }) =>
+          market.anyone.post('/dev/fault', {
+            call: 'startCharge',
+            fault: 'drop',
+          }),
+        tapping('Place order', 'could not open the payment page'),
+      ),
     },
   },
   Purchases: {
@@ -72,17 +99,25 @@ export const buyerScreens: Record<string, Screen> = {
     shows: 'No orders on this phone',
     views: {
       finding: openingSheet('Find my order'),
-      async code({ page, buyerPhone }) {
-        await page.getByRole('dialog').getByRole('textbox').fill(buyerPhone);
-        await press(page, 'Send code');
-        await see(page, 'We sent 6 digits');
-      },
+      failed: inTurn(
+        refusing(/purchase-search/),
+        ({ page, buyerPhone }) =>
+          page.getByRole('dialog').getByRole('textbox').fill(buyerPhone),
+        tapping('Send code', REASON),
+        answeringAgain,
+      ),
+      code: tapping('Send code', 'We sent 6 digits'),
       async found({ page, market, buyerPhone }) {
         const code = await market.lastCode(buyerPhone);
         await page.getByLabel('6-digit code').fill(code);
         await see(page, /Found \d+ orders/);
         await page.getByText(/Found \d+ orders/).waitFor({ state: 'hidden' });
       },
+      'out of date': inTurn(
+        refusing(/api\/purchases\//),
+        ({ page }) => page.reload(),
+        tapping('My orders', 'May be out of date'),
+      ),
     },
   },
   Purchase: {
@@ -96,6 +131,12 @@ export const buyerScreens: Record<string, Screen> = {
       reporting: inTurn(closingSheet, openingSheet('Report a problem')),
       'adding a photo': tapping(/Add.*photo/, 'Choose from gallery'),
       unpaid: purchase('unpaid'),
+      expired: purchase('expired'),
+      cancelled: purchase('cancelled'),
+      refunded: purchase('refunded'),
+      'crypto unpaid': purchase('cryptoUnpaid'),
+      'crypto paid': purchase('cryptoPaid'),
+      'crypto to claim': purchase('cryptoToClaim'),
       disputed: purchase('disputed'),
       owed: purchase('owed'),
       'giving an account': openingSheet('Give your bank details'),
@@ -118,6 +159,11 @@ export const buyerScreens: Record<string, Screen> = {
         await say(page, 'Can I return it?');
         await see(page, 'While viewing');
       },
+      unsent: inTurn(
+        refusing(/messages$/),
+        ({ page }) => say(page, long.note),
+        seeing('Not sent'),
+      ),
     },
   },
 };

@@ -29,7 +29,8 @@ export const deskPages: Pages = {
   '/admin/*': { missing: at('/admin/nowhere', 'could not find') },
   '/admin/orders': {
     blank: at('/admin/orders', 'Reference'),
-    found: at('/admin/orders?q=olaiya', LARGEST_AMOUNT),
+    'several stores': at('/admin/orders?q=olaiya', long.handle),
+    found: at(`/admin/orders?q=${long.handle}`, LARGEST_AMOUNT),
   },
   '/admin/stores': {
     suspended: at('/admin/stores', long.store),

@@ -5,6 +5,7 @@
 export function overlapFaults(): string[] {
   const root = document.documentElement;
   const TOLERANCE = 2;
+  const ROUNDED_CORNER = 12;
 
   /** The ancestor that an element moves with. */
   function layerOf(element: Element, pinned = /fixed/): Element {
@@ -60,11 +61,16 @@ export function overlapFaults(): string[] {
       visibilityProperty: true,
     });
 
+  const paragraphOf = (element: Element): Element =>
+    getComputedStyle(element).display === 'inline'
+      ? paragraphOf(element.parentElement!)
+      : element;
+
   const collide = (a: Piece, b: Piece) =>
     a.layer === b.layer &&
-    a.element !== b.element &&
     Math.max(a.left, b.left) < Math.min(a.right, b.right) &&
-    Math.max(a.top, b.top) < Math.min(a.bottom, b.bottom);
+    Math.max(a.top, b.top) < Math.min(a.bottom, b.bottom) &&
+    paragraphOf(a.element) !== paragraphOf(b.element);
 
   /** Works out where scrolling could bring it, since really scrolling would load more rows. */
   function staysCovered({ element, left, right, bottom }: Piece) {
@@ -78,9 +84,13 @@ export function overlapFaults(): string[] {
     const scrolls = layer === root || /auto|scroll/.test(overflowY);
     const highest = bottom - (scrolls ? unseen : 0);
     const layerTop = layer === root ? 0 : layer.getBoundingClientRect().top;
+    const inset = Math.max(
+      (right - left) / 10,
+      Math.min(ROUNDED_CORNER, (right - left) / 2),
+    );
     return (
       highest > layerTop + clientHeight / 2 &&
-      [left + (right - left) / 10, right - (right - left) / 10].some(x => {
+      [left + inset, right - inset].some(x => {
         const above = document
           .elementsFromPoint(x, highest)
           .find(found => !isInToast(found));

@@ -1,18 +1,16 @@
 import { newPhone } from '../../support/market';
 import { say, startChat } from '../support/chat';
 import type { Scene } from './scene';
+import { press } from './screen';
 import { see } from './tour';
 import { at, pressing, sending, type Pages } from './visits';
-import { LARGEST_AMOUNT, long } from './words';
+import { long } from './words';
 
 const store = `/s/${long.handle}`;
-const item = (kind: keyof Scene['items']) =>
-  at(({ items }) => `${store}/i/${items[kind].id}`, 'Add to cart');
-const order = (
-  kind: keyof Scene['orders'],
-  part = '',
-  shown = LARGEST_AMOUNT,
-) => at(({ orders }) => `/o/${orders[kind].buyerToken}${part}`, shown);
+const item = (kind: keyof Scene['items'], shown = 'Add to cart') =>
+  at(({ items }) => `${store}/i/${items[kind].id}`, shown);
+const troubled = (who: keyof Scene['sellers'], shown: string) =>
+  at(({ sellers }) => `/s/${sellers[who].store.handle}`, shown);
 
 export const storePages: Pages = {
   '/': { landing: at('/', 'Find my order') },
@@ -23,9 +21,24 @@ export const storePages: Pages = {
       'Test Stall',
     ),
     unmatched: at(`${store}?q=${long.buyer.slice(0, 40)}`, 'Nothing matches'),
+    closed: troubled('closed', 'paused orders'),
+    'out of hours': troubled('outOfHours', 'Closed now'),
+    suspended: troubled('suspended', 'is suspended'),
     filled: at(store, long.item),
   },
   '/s/:handle/i/:itemId': {
+    closed: at(
+      ({ sellers: { closed } }) =>
+        `/s/${closed.store.handle}/i/${closed.item.id}`,
+      'The store is closed',
+    ),
+    'sold out': item('soldOut', 'Sold out'),
+    async 'too few left'(tour) {
+      await item('scarce')(tour);
+      await tour.page.getByLabel('Quantity').fill('3');
+      await press(tour.page, 'Add to cart');
+      await tour.page.locator('[aria-invalid]').waitFor();
+    },
     options: item('sized'),
     product: item('product'),
     'chat start': pressing('Chat with the store', 'Start chat'),
@@ -37,6 +50,12 @@ export const storePages: Pages = {
       await say(page, long.unbroken);
       await say(page, 'Can I return it?');
       await see(page, 'While viewing');
+    },
+    async 'chat unsent'({ page }) {
+      await page.route(/messages$/, route => route.abort(), { times: 1 });
+      await page.getByRole('textbox', { name: 'Message' }).fill(long.note);
+      await page.keyboard.press('Enter');
+      await see(page, 'did not go through');
     },
     async 'chat offline'({ page }) {
       await page.context().setOffline(true);
@@ -70,34 +89,7 @@ export const storePages: Pages = {
       )(tour);
     },
   },
-  '/p/:token': {
-    open: at(({ payLink }) => new URL(payLink.url).pathname, long.item),
-  },
-  '/o/:token': {
-    unpaid: order('unpaid'),
-    underpaid: order('underpaid'),
-    booked: order('booked'),
-    shipped: order('shipped'),
-    disputed: order('disputed'),
-    owed: order('owed'),
-    completed: order('completed'),
-  },
-  '/o/:token/confirm': {
-    asked: order('shipped', '/confirm', 'Yes, I received'),
-  },
-  '/o/:token/report': { blank: order('shipped', '/report', 'Send report') },
-  '/o/:token/refund': { blank: order('owed', '/refund', 'Send my refund') },
-  '/o/:token/receipt': { paid: order('completed', '/receipt', 'Receipt') },
-  '/find': {
-    blank: at('/find?by=email', 'Send code'),
-    code: sending('E-mail', () => long.email, 'Send code', 'Enter your code'),
-  },
-  '/find/orders': {
-    found: sending(
-      'Code',
-      ({ market }) => market.lastCode(long.email),
-      'Show my orders',
-      LARGEST_AMOUNT,
-    ),
+  '/channels/:channel/return': {
+    expired: at('/channels/meta/return', 'Open Rumfa'),
   },
 };

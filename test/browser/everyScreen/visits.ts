@@ -1,7 +1,22 @@
 import type { Page } from '@playwright/test';
 import type { Scene } from './scene';
 import { press } from './screen';
-import { see, type Tour } from './tour';
+import { expectFit, inspect, see, type Tour } from './tour';
+
+const WIDTHS = [320, 390, 768, 1280];
+const USUAL_TEXT_SIZE = 16;
+
+/** At every width, and at the narrowest with the browser's text size doubled. */
+export async function inspectPage(page: Page, name: string) {
+  await page.waitForLoadState();
+  const browser = await page.context().newCDPSession(page);
+  const setTextSize = (standard: number) =>
+    browser.send('Page.setFontSizes', { fontSizes: { standard } });
+  await setTextSize(2 * USUAL_TEXT_SIZE);
+  await expectFit(page, `${name} in large text`, Math.min(...WIDTHS));
+  await setTextSize(USUAL_TEXT_SIZE);
+  await inspect(page, name, WIDTHS);
+}
 
 type Steps = (tour: Tour) => Promise<unknown>;
 

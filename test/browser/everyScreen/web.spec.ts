@@ -1,11 +1,12 @@
 import { expect } from '../fixtures';
 import { deskPages } from './deskPages';
+import { orderPages } from './orderPages';
 import { storePages } from './storePages';
-import { attempt, inspect, test } from './tour';
+import { attempt, test } from './tour';
+import { inspectPage } from './visits';
 
-const WIDTHS = [320, 390, 768, 1280];
-const groups = { store: storePages, desk: deskPages };
-const NOT_A_PAGE = /^\/(api|assets|channels|health|ready)\b|\.\w+$/;
+const groups = { store: storePages, order: orderPages, desk: deskPages };
+const NOT_A_PAGE = /^\/(api|assets|health|ready)\b|\.\w+$/;
 
 test.describe.configure({ timeout: 600_000 });
 
@@ -30,8 +31,7 @@ for (const [group, pages] of Object.entries(groups)) {
         const name = `${group} ${route} ${view}`;
         await attempt(name, async () => {
           await steps({ ...scene, page, market });
-          await page.waitForLoadState();
-          await inspect(page, name, WIDTHS);
+          await inspectPage(page, name);
         });
         await page.context().setOffline(false);
       }

@@ -43,10 +43,10 @@ export function Timeline({
           </time>
         </li>
       ))}
-      {order.stepsAhead.map((title, index) => (
+      {order.stepsAhead.map(title => (
         <li>
           <span class="marker" />
-          {index === 0 ? 'Next' : 'Then'}: {title.toLowerCase()}
+          {title} <p class="quiet">Not yet</p>
         </li>
       ))}
     </ol>

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { ChoiceRow } from '../ChoiceRow';
 import { FieldFrame } from '../form/FieldFrame';
 import { Icon } from '../Icon';
+import { Ornament } from '../largeText';
 
 interface MethodChoiceProps {
   methods: PaymentMethod[];
@@ -33,10 +34,12 @@ export function MethodChoice({
             checked={method === value}
             title={methodLabels[method]}
             right={
-              <Icon
-                name={methodIcons[method]}
-                color={method === value ? colors.pink : colors.grey}
-              />
+              <Ornament>
+                <Icon
+                  name={methodIcons[method]}
+                  color={method === value ? colors.pink : colors.grey}
+                />
+              </Ornament>
             }
             onPress={() => onChange(method)}
           />

@@ -6,14 +6,12 @@ function sayUnreached(): void {
   toast.failed(purchaseWords.paymentPageUnreached);
 }
 
-/** Opens the processor's page in the system browser, or says that it could not. */
+/** Opens the processor's page in the system browser, if it gave one. */
 export function usePaymentPage(): (start: PaymentStart) => void {
   const { links } = useDevice();
   return ({ checkoutUrl }) => {
     if (checkoutUrl) {
       links.open(checkoutUrl).catch(sayUnreached);
-    } else {
-      sayUnreached();
     }
   };
 }

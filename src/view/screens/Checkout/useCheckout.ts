@@ -2,11 +2,14 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import {
   buyerDetailsSchema,
   cartFrom,
+  deliveryChoiceSchema,
   deliveryWays,
   hasBooking,
+  mustChooseWay,
   totalOf,
   type BuyerDetails,
   type DeliveryWay,
+  type PlacedOrder,
   type Quote,
   type Shop,
 } from '@rumfa/contract';
@@ -24,10 +27,11 @@ import type { RootState } from '../../../shared/redux/types';
 import { useSchemaForm, type SchemaForm } from '../../elements';
 import { usePaymentPage } from '../../elements/buyer';
 
-export type DetailsForm = SchemaForm<
-  z.input<typeof buyerDetailsSchema>,
-  BuyerDetails
->;
+type TypedDetails = z.input<typeof buyerDetailsSchema>;
+export type DetailsForm = SchemaForm<TypedDetails, BuyerDetails>;
+
+const detailsWithWaySchema: z.ZodType<BuyerDetails, TypedDetails> =
+  buyerDetailsSchema.extend({ delivery: deliveryChoiceSchema });
 
 export interface Sale {
   shop: Shop;
@@ -44,14 +48,14 @@ interface CheckoutState {
 }
 
 /** Shows the order in place of the cart and checkout, so that Back leads to the store. */
-function useShowOrder(): (buyerToken: string) => void {
+function useShowOrder(): (placed: PlacedOrder) => void {
   const navigation = useNavigation();
-  return buyerToken =>
+  return ({ buyerToken, checkoutUrl }) =>
     navigation.dispatch(state => {
       const order = {
         key: `Purchase-${buyerToken}`,
         name: 'Purchase',
-        params: { buyerToken },
+        params: { buyerToken, unreached: !checkoutUrl },
       };
       const kept = state.routes.filter(
         ({ key, name }) =>
@@ -78,7 +82,7 @@ export function useCheckout({ shop, cart, quote }: Sale): CheckoutState {
     ? details.method
     : shop.paymentMethods[0];
   const form: DetailsForm = useSchemaForm(
-    buyerDetailsSchema,
+    mustChooseWay(ways) ? detailsWithWaySchema : buyerDetailsSchema,
     { ...details, method, delivery: null, bookedFor: null },
     place,
   );
@@ -104,7 +108,7 @@ export function useCheckout({ shop, cart, quote }: Sale): CheckoutState {
     const placed = await dispatch(
       placeOrder({ ...cart.name, checkout, summary }),
     );
-    showOrder(placed.buyerToken);
+    showOrder(placed);
     openPaymentPage(placed);
   }
 

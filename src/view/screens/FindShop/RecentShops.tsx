@@ -5,7 +5,7 @@ import { selectProfile, useCartLines } from '../../../shared/buyer';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { useLastResults } from '../../../shared/redux/keptQueries';
 import { keptShops } from '../../../shared/services/shopService';
-import { Avatar, MenuGroup, MenuEntry } from '../../elements';
+import { Avatar, MenuGroup, MenuEntry, Ornament } from '../../elements';
 
 function ShopRow({
   shop: { name, handle, city, logoUrl },
@@ -17,7 +17,11 @@ function ShopRow({
   return (
     <MenuEntry
       typed
-      left={<Avatar name={name} uri={logoUrl} size={42} />}
+      left={
+        <Ornament>
+          <Avatar name={name} uri={logoUrl} size={42} />
+        </Ornament>
+      }
       title={name}
       detail={
         units > 0 ? `${city} · ${countOf(units, 'item')} in your cart` : city

@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import {
   canOrderAgain,
   formatNaira,
+  purchaseWords,
   type PaymentMethod,
   type Purchase,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { ScreenProps } from '../../../constants/routes';
 import { buyNowChosen } from '../../../shared/buyer';
 import { useAppDispatch, useOnline } from '../../../shared/redux/hooks';
 import { problemOf } from '../../../shared/services/apiError';
@@ -20,7 +22,12 @@ type PayProps = PurchaseProps & { method: PaymentMethod };
 function PayButton({ buyerToken, purchase, method }: PayProps): ReactElement {
   const online = useOnline();
   const openPaymentPage = usePaymentPage();
-  const [startPayment, { error, isLoading }] = useStartPaymentMutation();
+  const [startPayment, { data: started, error, isLoading, isUninitialized }] =
+    useStartPaymentMutation();
+  const { params } = useRoute<ScreenProps<'Purchase'>['route']>();
+  const unreached = isUninitialized
+    ? params.unreached
+    : started?.checkoutUrl === null;
 
   async function pay(): Promise<void> {
     const { data } = await startPayment({ buyerToken, method });
@@ -31,6 +38,9 @@ function PayButton({ buyerToken, purchase, method }: PayProps): ReactElement {
 
   return (
     <>
+      {online && unreached && (
+        <Notice tone="bad" detail={purchaseWords.paymentPageUnreached} />
+      )}
       {online && error && (
         <Notice tone="bad" detail={problemOf(error).message} />
       )}

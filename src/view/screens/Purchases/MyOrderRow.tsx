@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import type { MyOrder } from '../../../shared/buyer';
+import { useOnline } from '../../../shared/redux/hooks';
 import { usePurchaseQuery } from '../../../shared/services/purchaseService';
 import { OrderSlip, type OrderHint } from '../../elements/order';
 
@@ -14,19 +15,26 @@ const hints: Record<NonNullable<MyOrder['task']>, OrderHint> = {
   },
 };
 
+const STALE: OrderHint = {
+  icon: 'refresh',
+  label: 'May be out of date. Pull down to try again',
+  tone: 'neutral',
+};
+
 export const MyOrderRow = memo(
   ({ order }: { order: MyOrder }): ReactElement => {
     const { buyerToken, lines, status, storeName, task } = order;
     const navigation = useNavigation();
     // Fetching an order brings its kept copy up to date. Even a lapsed one can gain a refund.
-    usePurchaseQuery(buyerToken, {
+    const { isError } = usePurchaseQuery(buyerToken, {
       skip: status === 'completed' && lines !== undefined && !task,
     });
+    const staleHint = useOnline() && isError ? STALE : undefined;
     return (
       <OrderSlip
         order={order}
         name={storeName}
-        hint={task ? hints[task] : undefined}
+        hint={staleHint ?? (task ? hints[task] : undefined)}
         onPress={() => navigation.navigate('Purchase', { buyerToken })}
       />
     );

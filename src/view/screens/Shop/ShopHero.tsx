@@ -12,6 +12,7 @@ import {
   Avatar,
   Hero,
   Icon,
+  Ornament,
   StatStrip,
   Text,
   Touchable,
@@ -36,7 +37,9 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
   return (
     <Hero>
       <View style={[layout.row, styles.identity]}>
-        <Avatar name={name} uri={shop.logoUrl} size={54} />
+        <Ornament>
+          <Avatar name={name} uri={shop.logoUrl} size={54} />
+        </Ornament>
         <View style={layout.fill}>
           <Text variant="header" color="white" role="heading" typed>
             {name}

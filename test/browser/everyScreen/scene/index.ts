@@ -29,12 +29,11 @@ export async function setScene(market: Market) {
   await linkChannel(market, seller, 'meta');
   await linkChannel(market, seller, 'google');
   const payLinks = await makePayLinks(market, seller, items.product);
-  const payLink = payLinks.open;
   const { orders, buyerPhone } = await trade(market, seller, items);
 
   const aboutOrder = await chatWith(market, seller, orders.disputed);
   await aboutOrder.buyerSays(long.unbroken);
-  await aboutOrder.sellerSays(`Ẹ má bínú. ${payLink.url}`);
+  await aboutOrder.sellerSays(`Ẹ má bínú. ${payLinks.open.url}`);
   const aboutItem = await chatWith(market, seller);
   await aboutItem.buyerSays('hw much', items.product.id);
   await aboutItem.buyerSays('Can I return it?', items.sized.id);
@@ -47,7 +46,6 @@ export async function setScene(market: Market) {
     items,
     orders,
     buyerPhone,
-    payLink,
     payLinks,
     sellers,
   };

@@ -58,7 +58,7 @@ export function Thread({ place, token, onToken }: ThreadProps): VNode {
               Earlier messages
             </button>
           )}
-          {!first && <p class="quiet centred">{words?.invitation}</p>}
+          {!first && <p class="quiet centred written">{words?.invitation}</p>}
           {messages.map(message => (
             <Bubble key={message.id} message={message} />
           ))}

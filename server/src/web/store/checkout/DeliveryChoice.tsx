@@ -2,6 +2,7 @@ import {
   DELIVERY_HINT,
   MOST_DELIVERY_ROWS,
   feeLabel,
+  mustChooseWay,
   type DeliveryWay,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
@@ -29,7 +30,7 @@ export function DeliveryChoice({
   // The area stays chosen even if its fee has changed since.
   const delivery = chosen && pricedChoice(chosen.id, chosen.feeKobo);
   // Told with the other fields' errors, it costs the buyer no further try.
-  const missed = form.status === 400 && !chosen && ways.every(way => way.id);
+  const missed = form.status === 400 && !chosen && mustChooseWay(ways);
   const errors = missed
     ? { delivery: DELIVERY_HINT, ...form.errors }
     : form.errors;

@@ -146,6 +146,7 @@ small,
   height: 1px;
   overflow: hidden;
   clip-path: inset(50%);
+  white-space: nowrap;
 }
 
 @keyframes rise {
