@@ -73,18 +73,30 @@ export const itemFields = {
 };
 
 /** With options, the item's price is their lowest and its stock their sum. */
+/** What a new item has until the seller says otherwise. */
+export const itemDefaults = {
+  stock: null,
+  description: '',
+  protectDefault: true,
+  active: true,
+  optionLabel: null,
+  daysToMake: null,
+};
+
 export const newItemSchema = z
   .strictObject({
     ...itemFields,
     id: idSchema,
-    stock: itemFields.stock.default(null),
-    description: itemFields.description.default(''),
+    stock: itemFields.stock.default(itemDefaults.stock),
+    description: itemFields.description.default(itemDefaults.description),
     photos: itemFields.photos.default([]),
-    protectDefault: itemFields.protectDefault.default(true),
-    active: itemFields.active.default(true),
-    optionLabel: itemFields.optionLabel.default(null),
+    protectDefault: itemFields.protectDefault.default(
+      itemDefaults.protectDefault,
+    ),
+    active: itemFields.active.default(itemDefaults.active),
+    optionLabel: itemFields.optionLabel.default(itemDefaults.optionLabel),
     options: optionListSchema(itemOptionSchema).default([]),
-    daysToMake: itemFields.daysToMake.default(null),
+    daysToMake: itemFields.daysToMake.default(itemDefaults.daysToMake),
   })
   .refine(
     item =>

@@ -1,5 +1,6 @@
 import {
   applyItemChanges,
+  itemDefaults,
   type Item,
   type ItemChanges,
   type NewItem,
@@ -25,18 +26,13 @@ export interface Edit {
 
 export function blankItem(id: string, name = ''): SellerItem {
   return {
+    ...itemDefaults,
     id,
     name,
     type: 'product',
     priceKobo: 0,
-    stock: null,
-    description: '',
     photos: [],
-    protectDefault: true,
-    active: true,
-    optionLabel: null,
     options: [],
-    daysToMake: null,
     syncState: null,
     syncNote: null,
   };

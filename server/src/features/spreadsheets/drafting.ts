@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { settleItem, type ItemOption } from '@rumfa/contract';
+import { itemDefaults, settleItem, type ItemOption } from '@rumfa/contract';
 import type { ItemDraft } from '../catalogue';
 import type { RowGroup } from './matching';
 import type { ItemRow } from './reading/rows';
@@ -24,18 +24,13 @@ export const sharedFields = [
 
 function blankItem(): ItemDraft {
   return {
+    ...itemDefaults,
     id: randomUUID(),
     name: '',
     type: 'product',
     priceKobo: 0,
-    stock: null,
-    description: '',
     photoIds: [],
-    protectDefault: true,
-    active: true,
-    optionLabel: null,
     options: [],
-    daysToMake: null,
     deletedAt: null,
   };
 }
