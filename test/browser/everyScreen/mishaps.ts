@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTES } from '../../support/market';
+import { expect } from '../fixtures';
 import type { Steps } from './screen';
 import { long } from './words';
 
@@ -33,12 +34,15 @@ export const answeringAgain: Steps = ({ page }) =>
 export const failingToSync =
   (how: 'down' | 'reject'): Steps =>
   async ({ market, seller, items }) => {
+    const item = `/api/items/${items.product.id}`;
     await market.anyone.post(`/dev/channels/meta/${how}`);
-    await seller.patch(`/api/items/${items.product.id}`, {
+    await seller.patch(item, {
       description: `${long.note} ${randomUUID()}`,
     });
-    // Time to send the change, then to ask how it went.
-    await market.advance(MINUTES);
-    await market.advance(MINUTES);
+    const stateAMinuteOn = async () => {
+      await market.advance(MINUTES);
+      return (await seller.get(item)).syncState;
+    };
+    await expect.poll(stateAMinuteOn, { intervals: [0] }).toBe('failed');
     await market.anyone.post('/dev/channels/meta/recover');
   };
