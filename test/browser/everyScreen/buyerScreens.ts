@@ -116,7 +116,7 @@ export const buyerScreens: Record<string, Screen> = {
       'out of date': inTurn(
         refusing(/api\/purchases\//),
         ({ page }) => page.reload(),
-        tapping('My orders', 'May be out of date'),
+        tapping('My orders', 'Not updated'),
       ),
     },
   },

@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import {
+  DELIVERY_HINT,
   buyerDetailsSchema,
   cartFrom,
-  deliveryChoiceSchema,
   deliveryWays,
   hasBooking,
   mustChooseWay,
@@ -27,11 +27,14 @@ import type { RootState } from '../../../shared/redux/types';
 import { useSchemaForm, type SchemaForm } from '../../elements';
 import { usePaymentPage } from '../../elements/buyer';
 
-type TypedDetails = z.input<typeof buyerDetailsSchema>;
-export type DetailsForm = SchemaForm<TypedDetails, BuyerDetails>;
+export type DetailsForm = SchemaForm<
+  z.input<typeof buyerDetailsSchema>,
+  BuyerDetails
+>;
 
-const detailsWithWaySchema: z.ZodType<BuyerDetails, TypedDetails> =
-  buyerDetailsSchema.extend({ delivery: deliveryChoiceSchema });
+const detailsWithWaySchema = buyerDetailsSchema.extend({
+  delivery: buyerDetailsSchema.shape.delivery.refine(Boolean, DELIVERY_HINT),
+});
 
 export interface Sale {
   shop: Shop;

@@ -17,7 +17,7 @@ const hints: Record<NonNullable<MyOrder['task']>, OrderHint> = {
 
 const STALE: OrderHint = {
   icon: 'refresh',
-  label: 'May be out of date. Pull down to try again',
+  label: 'Not updated. Pull down to retry',
   tone: 'neutral',
 };
 

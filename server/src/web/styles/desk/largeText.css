@@ -37,10 +37,6 @@
     flex-basis: 100%;
   }
 
-  .subjects {
-    line-height: inherit;
-  }
-
   .pager {
     grid-template-columns: 1fr;
   }

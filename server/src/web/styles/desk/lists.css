@@ -21,7 +21,7 @@
   flex-wrap: wrap;
   gap: 0 var(--space-lg);
   font-size: var(--text-support);
-  line-height: 24px;
+  line-height: 1.5rem;
   isolation: isolate;
 }
 

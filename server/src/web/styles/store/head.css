@@ -135,7 +135,7 @@
 
 .about {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(17.5rem, 100%), 1fr));
   gap: var(--space-md);
   margin-top: var(--space-md);
 }
