@@ -20,8 +20,8 @@ function runAuditCommand() {
   const env = { ...process.env, DATABASE_URL: settings.databaseUrl };
   return new Promise(resolve =>
     execFile(
-      'npm',
-      ['run', '-s', 'audit', '-w', 'server'],
+      process.execPath,
+      ['--import', 'tsx', 'server/src/audit.ts'],
       { env },
       (error, printed) => resolve({ code: error?.code ?? 0, printed }),
     ),

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  DELIVERY_HINT,
   MAX_PRICE_KOBO,
   MIN_ORDER_KOBO,
   formatNaira,
@@ -53,7 +54,7 @@ function checkDelivery(
   { address }: BuyerDetails,
 ): void {
   if (store.deliveryAreas.length > 0 && !delivery) {
-    throw invalid('Choose how to get your order', 'delivery');
+    throw invalid(DELIVERY_HINT, 'delivery');
   }
   if (delivery && !address) {
     throw invalid('Enter the address to deliver to', 'address');

@@ -22,7 +22,7 @@ const wordsFor: Record<Reversal['kind'], (amount: string) => Words> = {
   outside_refund: amount => ({
     open: [
       'Refund started by Rumfa',
-      `${amount} is going back to the buyer. The order's money is frozen until it has`,
+      `${amount} is going back to the buyer. The order's money is frozen meanwhile`,
     ],
     won: ['Refund did not go through', 'The payment stands'],
     lost: ['Refund sent', `Rumfa returned ${amount} to the buyer`],

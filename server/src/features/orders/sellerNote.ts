@@ -56,7 +56,7 @@ const whyFrozen: Record<Reversal['kind'], string> = {
   chargeback:
     "The buyer's bank is deciding a chargeback. Keep your proof of delivery, as our staff may ask for it.",
   outside_refund:
-    'Rumfa is sending the buyer a refund. Hand nothing over until it has gone.',
+    'Rumfa is sending the buyer a refund. See its amount in the timeline before you hand anything over.',
 };
 
 function contestedNote(order: FullOrder, share: ShareStanding): MoneyNote {

@@ -80,9 +80,11 @@ const guards: Guard[] = [
 ];
 
 function wrongStatus(order: OrderRow): string {
-  return `That cannot be done, as this order is ${statusLabel(
-    order,
-  ).toLowerCase()}`;
+  const standing =
+    order.status === 'refunded'
+      ? 'has ended in a refund'
+      : `is ${statusLabel(order).toLowerCase()}`;
+  return `That cannot be done, as this order ${standing}`;
 }
 
 /** Why a move cannot be made now, in words for whoever tried; null if it can. */
