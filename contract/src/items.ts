@@ -72,7 +72,6 @@ export const itemFields = {
   daysToMake: z.int(DAYS_HINT).min(1, DAYS_HINT).max(90, DAYS_HINT).nullable(),
 };
 
-/** With options, the item's price is their lowest and its stock their sum. */
 /** What a new item has until the seller says otherwise. */
 export const itemDefaults = {
   stock: null,
@@ -83,6 +82,7 @@ export const itemDefaults = {
   daysToMake: null,
 };
 
+/** With options, the item's price is their lowest and its stock their sum. */
 export const newItemSchema = z
   .strictObject({
     ...itemFields,
