@@ -73,9 +73,11 @@ function scaleTexts(): void {
 
 const redraws = new MutationObserver(scaleTexts);
 
-// A browser reports a scale of 1. This listener runs before the app's own.
+// A browser reports a scale of 1, and its own width rather than the phone frame's.
+// This listener runs before the app's own.
 Dimensions.addEventListener('change', ({ window }) => {
   window.fontScale = fontScale;
+  window.width = document.body.clientWidth;
   requestAnimationFrame(scaleTexts);
 });
 
