@@ -3,10 +3,12 @@ import { handshakeSchema, type ServerEvents } from '@rumfa/contract';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool, PoolClient } from 'pg';
-import { Server } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import type { Context } from './context';
 import type { RelayPools } from './db/connection';
 import type { Feature } from './feature';
+import { countUse } from './http/rateLimits';
+import { Refusal } from './http/refusal';
 
 /** Clients only listen: everything they do goes through HTTP. */
 export type Sockets = Server<Record<string, never>, ServerEvents>;
@@ -68,10 +70,22 @@ export function openSockets(
   return sockets;
 }
 
+/** Sockets bypass Fastify, and so its reading of the proxies' header. */
+function ipOf(
+  { address, headers }: Socket['handshake'],
+  proxyHops: number,
+): string {
+  const forwarded = String(headers['x-forwarded-for'] ?? '').match(/[^\s,]+/g);
+  const [ip = address] = [...(forwarded ?? []), address].slice(-1 - proxyHops);
+  return ip;
+}
+
 /** Puts each socket in the rooms its handshake earns, or turns it away. */
 export function admitSockets(ctx: Context, features: Feature[]): void {
   ctx.sockets.use(async (socket, next) => {
     try {
+      const ip = ipOf(socket.handshake, ctx.settings.proxyHops);
+      await countUse(ctx, 'socketsPerIp', ip);
       const proof = handshakeSchema.safeParse(socket.handshake.auth).data ?? {};
       const earned = await Promise.all(
         features.map(feature => feature.rooms?.(ctx, proof) ?? []),
@@ -80,7 +94,9 @@ export function admitSockets(ctx: Context, features: Feature[]): void {
       await socket.join(names);
       next(names.length > 0 ? undefined : new Error('unauthorized'));
     } catch (err) {
-      ctx.log.error({ err }, 'socket handshake failed');
+      if (!(err instanceof Refusal)) {
+        ctx.log.error({ err }, 'socket handshake failed');
+      }
       next(new Error('unavailable'));
     }
   });

@@ -113,6 +113,9 @@ test.each(routes.map(route => [route.name, route.takes, route] as const))(
     if (route.takes === 'the owner’s sign-in' || route.takes === 'its link') {
       expect(status, text).toBeLessThan(400);
     }
+    if (route.url.startsWith('/admin')) {
+      expect([401, 403]).not.toContain(status);
+    }
     if (route.takes !== 'its link') {
       expect(text).not.toContain(scene.order.buyerToken);
     }
@@ -138,6 +141,14 @@ test('each kind of socket room admits its own token alone', async () => {
     socketsOf(scene),
     socketsOf(other),
   ]);
+  // The same store's other buyer shares its room for news of the assistant.
+  const { buyerToken } = await scene.seller.order(scene.item);
+  const nextDoor = await server.anyone.post(
+    `/api/purchases/${buyerToken}/chat`,
+  );
+  strangers.push(
+    await listen(server, { buyerToken, chatToken: nextDoor.chatToken }),
+  );
   const joined = [...server.ctx.sockets.of('/').adapter.rooms.keys()];
   const kinds = joined.flatMap(room => /^\w+(?=:)/.exec(room) ?? []);
   expect(new Set(kinds)).toEqual(new Set(Object.keys(rooms)));
@@ -160,14 +171,15 @@ test('each kind of socket room admits its own token alone', async () => {
   for (const {
     seller: sender,
     chat: { id },
-  } of [scene, other]) {
+  } of [scene, other, { seller, chat: nextDoor }]) {
     await sender.post(`/api/conversations/${id}/messages`, {
       id: randomUUID(),
       body: 'Sent',
     });
   }
+  await server.anyone.post(`/api/purchases/${other.order.buyerToken}/confirm`);
   await expect
-    .poll(() => [...own, strangers[2]].every(({ events }) => events.length > 0))
+    .poll(() => [...own, ...strangers].every(({ events }) => events.length > 0))
     .toBe(true);
   expect(JSON.stringify(strangers.map(({ events }) => events))).not.toMatch(
     new RegExp(`${order.ref}|${chat.id}`),

@@ -11,6 +11,7 @@ import { endings, persist, tradersOf, type Stall } from './cluster/trading';
 
 const KILLS = Number(process.env.KILLS ?? 5);
 const STALLS = 6;
+const MONEY_CALLS = ['startCharge', 'sendTransfer', 'createRefund'] as const;
 
 const cluster = await openCluster();
 const { db, paystack, members } = cluster;
@@ -26,7 +27,7 @@ const rounds = fc.sample(
     victim: fc.nat(1),
     killAt: moment,
     cutAt: moment,
-    unanswered: fc.subarray(['startCharge', 'sendTransfer', 'createRefund'], {
+    unanswered: fc.subarray([...MONEY_CALLS], {
       minLength: 1,
     }),
   }),
@@ -43,15 +44,35 @@ async function reach({ replies, ms }) {
   await sleep(ms);
 }
 
+const timedOut = new Set<string>();
+let connectionsCut = 0;
+
+async function cutConnections() {
+  connectionsCut += (await cluster.cutConnections()).rows.length;
+}
+
+/** The chosen calls, and any that has yet to, act once without answering. */
+async function withTimeOuts<Result>(
+  chosen: string[],
+  work: () => Promise<Result>,
+) {
+  const calls = MONEY_CALLS.filter(
+    call => chosen.includes(call) || !timedOut.has(call),
+  );
+  calls.forEach(call => paystack.faults.failNext(call, 'timeout_after_acting'));
+  const result = await work();
+  calls
+    .filter(call => !paystack.faults.waiting.some(plan => plan.call === call))
+    .forEach(call => timedOut.add(call));
+  paystack.faults.clear();
+  return result;
+}
+
 async function play(
   round: (typeof rounds)[number],
   stalls: Stall[],
   cuts: boolean,
 ) {
-  paystack.faults.clear();
-  round.unanswered.forEach(call =>
-    paystack.faults.failNext(call, 'timeout_after_acting'),
-  );
   const [orders] = await Promise.all([
     Promise.all(stalls.map((stall, at) => trade(stall, round.endings[at]))),
     // The last round's payouts and this one's refunds are sent meanwhile.
@@ -59,7 +80,7 @@ async function play(
       .then(cluster.sweep)
       .catch(() => {}),
     reach(round.killAt).then(() => cluster.kill(members[round.victim])),
-    cuts && reach(round.cutAt).then(cluster.cutConnections),
+    cuts && reach(round.cutAt).then(cutConnections),
   ]);
   await persist(() => cluster.advance(11 * MINUTES));
   await cluster.start();
@@ -83,14 +104,18 @@ test(
     );
     const orders: any[] = [];
     for (const [at, round] of rounds.entries()) {
-      orders.push(...(await play(round, stalls, at % 2 === 0)));
+      orders.push(
+        ...(await withTimeOuts(round.unanswered, () =>
+          play(round, stalls, at % 2 === 0),
+        )),
+      );
     }
 
     paystack.reset();
     await cluster.ageJobLocks();
     for (const seconds of [8 * DAYS, 2 * DAYS, 2 * DAYS, 0]) {
       await persist(async () => expect(paystack.webhooks.owed).toBe(0));
-      await cluster.advance(seconds);
+      await withTimeOuts([], () => cluster.advance(seconds));
     }
 
     const stored = await db
@@ -133,6 +158,8 @@ test(
 
     const broken = tally.sent - tally.answered;
     expect(broken).toBeGreaterThan(0);
+    expect(connectionsCut).toBeGreaterThan(0);
+    expect(timedOut).toEqual(new Set(MONEY_CALLS));
     await annotate(
       `${orders.length} orders, ${refunds.length} refunds, ${transfers.length} payouts, ${broken} requests broken off`,
     );

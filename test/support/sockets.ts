@@ -3,9 +3,10 @@ import { onTestFinished } from 'vitest';
 import type { Market } from './market';
 
 /** A real socket that records what it hears, and closes with the test. */
-export async function listen(market: Market, auth: object) {
+export async function listen(market: Market, auth: object, extraHeaders = {}) {
   const socket = io(market.url, {
     auth,
+    extraHeaders,
     transports: ['websocket'],
     reconnection: false,
   });

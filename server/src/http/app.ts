@@ -11,7 +11,6 @@ import Fastify, {
   type RawServerDefault,
 } from 'fastify';
 import {
-  jsonSchemaTransform,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -21,6 +20,7 @@ import { MAX_JSON_BYTES, allowEmptyJson } from './bodies';
 import { dropConnectionsAsTheyFinish } from './closing';
 import { answerError } from './errors';
 import { logReply, loggerOptions } from './logging';
+import { openApiOptions } from './openApi';
 import { tooManyTries } from './rateLimits';
 import { notFound } from './refusal';
 
@@ -53,15 +53,7 @@ async function addPlugins(app: Routes, settings: Settings): Promise<void> {
     globalDecompression: false,
   });
   await app.register(cookie, { secret: settings.secret });
-  await app.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      info: { title: 'Rumfa', version: '1' },
-      components: {
-        securitySchemes: { seller: { type: 'http', scheme: 'bearer' } },
-      },
-    },
-  });
+  await app.register(swagger, openApiOptions(settings.publicUrl));
   const perIp = settings.rateLimits.requestsPerIp;
   if (perIp) {
     await app.register(rateLimit, {
@@ -80,6 +72,8 @@ export async function createHttpApp(settings: Settings): Promise<Routes> {
     bodyLimit: MAX_JSON_BYTES,
     // Long enough for a photo on a very slow connection.
     requestTimeout: 5 * 60_000,
+    // A request that has reached a closing server is still answered.
+    return503OnClosing: false,
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();

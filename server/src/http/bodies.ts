@@ -18,6 +18,9 @@ export function allowEmptyJson(app: FastifyInstance): void {
 
 /** Makes every route in the scope take its body as bytes, whatever its type. */
 export function takeRawBodies(scope: FastifyInstance, bodyLimit: number): void {
+  scope.addHook('onRoute', route => {
+    route.schema = { ...route.schema, consumes: ['application/octet-stream'] };
+  });
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser(
     '*',

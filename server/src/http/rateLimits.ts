@@ -15,6 +15,7 @@ const HOUR = 3600;
 /** Limits per IP address are generous, as a carrier's users share one. */
 export const standardRateLimits = {
   requestsPerIp: { max: 6000, seconds: MINUTE },
+  socketsPerIp: { max: 6000, seconds: MINUTE },
   codesPerContact: { max: 5, seconds: 15 * MINUTE },
   codesPerContactDaily: { max: 20, seconds: 24 * HOUR },
   codesPerIp: { max: 300, seconds: HOUR },

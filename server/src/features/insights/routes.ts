@@ -19,6 +19,7 @@ export function addViewRoute(app: Routes, ctx: Context): void {
       schema: {
         params: z.object({ handle: handleSchema, id: idSchema }),
         body: itemViewSchema,
+        response: { 204: z.undefined() },
       },
     },
     async ({ params, body }, reply) => {
