@@ -57,7 +57,9 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
       }
       return runOnce(
         withDatabaseName(databaseUrl, 'postgres'),
-        `create database ${quotedName(databaseUrl)}`,
+        `create database ${quotedName(
+          databaseUrl,
+        )} template template0 encoding 'UTF8'`,
       );
     });
   } catch (error) {

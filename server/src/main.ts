@@ -3,7 +3,9 @@ import { runUntilSignalled } from './lifetime';
 import { serveMetrics } from './metrics';
 import { buildServer } from './server';
 import { readConfiguration } from './settings';
+import { requireUtf8 } from './startChecks';
 import { cannotUse } from './startErrors';
+import { logSettings, tryServices } from './startReport';
 import { loadAssets } from './web';
 
 function preparePhotoFolder(folder: string): Promise<void> {
@@ -18,22 +20,27 @@ await runUntilSignalled(async () => {
   if (photoFolder) {
     await preparePhotoFolder(photoFolder);
   }
-  const { app } = await buildServer({
+  const { app, ctx } = await buildServer({
     settings,
     gateways,
     clock: { now: () => new Date() },
     assets: await loadAssets(),
-    async extend(routes, ctx) {
+    async extend(routes, context) {
+      await requireUtf8(context.db);
       if (metricsAddress) {
-        await serveMetrics(routes, ctx, metricsAddress).catch(
+        await serveMetrics(routes, context, metricsAddress).catch(
           cannotUse('that address', 'Check METRICS_HOST and METRICS_PORT.'),
         );
       }
     },
   });
   await app.ready();
-  await app
-    .listen(address)
-    .catch(cannotUse('that address', 'Check HOST and PORT.'));
+  await app.listen(address).catch(async error => {
+    // Jobs have started by now, and would be left locked and half done.
+    await app.close();
+    cannotUse('that address', 'Check HOST and PORT.')(error);
+  });
+  logSettings(ctx, photoFolder);
+  tryServices(ctx);
   return { close: () => app.close() };
 });

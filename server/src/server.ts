@@ -8,7 +8,8 @@ import { requireSeller } from './features/accounts';
 import type { Gateways } from './gateways';
 import { createHttpApp, type Routes } from './http/app';
 import { admitSockets, openSockets } from './realtime';
-import { cannotUseDatabase } from './startErrors';
+import { keepToOneMode } from './startChecks';
+import { cannotMigrate, cannotUseDatabase } from './startErrors';
 import { webFeatures, type Assets } from './web';
 
 export interface ServerParts {
@@ -49,7 +50,8 @@ export async function buildServer(parts: ServerParts): Promise<RumfaServer> {
     app.log.warn({ err }, 'database connection lost'),
   );
   await pool.query('select 1').catch(cannotUseDatabase(settings.databaseUrl));
-  await migrate(db, pool);
+  await migrate(db, pool).catch(cannotMigrate);
+  await keepToOneMode(db, gateways.processor.mode);
 
   const sockets = openSockets(app.server, relay, app.log);
   const ctx: Context = { db, clock, settings, gateways, sockets, log: app.log };

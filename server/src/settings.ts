@@ -1,4 +1,4 @@
-import { join } from 'node:path';
+import { isAbsolute, join } from 'node:path';
 import { z } from 'zod';
 import type { Settings } from './context';
 import type { Gateways } from './gateways';
@@ -32,14 +32,21 @@ interface Configuration {
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
+/** The address of a Unix socket has a user and no host, which a URL may not. */
+function isDatabaseUrl(url: string): boolean {
+  return (
+    /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@host/'))
+  );
+}
+
 const serverGroup = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSetting,
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: countSetting(65_535).optional(),
-  DATABASE_URL: textSetting(
-    /^postgres(ql)?:\/\//,
-    'must be an address like postgres://user:password@host/rumfa',
+  DATABASE_URL: requiredSetting.refine(
+    isDatabaseUrl,
+    'must be an address like postgres://user:password@host/rumfa, with the password percent-encoded',
   ),
   PUBLIC_URL: httpsUrlSetting.refine(
     url => url === new URL(url).origin,
@@ -56,6 +63,11 @@ const serverGroup = z.object({
     /^([a-z\d-]+\.)+(?!(local|test|example)$)[a-z]{2,}$/i,
     'must be a real domain of yours, like buyers.example.com',
   ),
+  // A relative one would lie in the release, and be left behind by an upgrade.
+  PHOTO_FOLDER: z
+    .string()
+    .refine(isAbsolute, 'must be a full path, like /var/lib/rumfa')
+    .optional(),
   PROXY_HOPS: countSetting(10).default(0),
   LOG_LEVEL: z
     .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)

@@ -47,6 +47,11 @@ test('values are read as people write them', () => {
   });
 });
 
+test('a database may be reached by its Unix socket', () => {
+  const DATABASE_URL = 'postgres://rumfa@/rumfa?host=/run/postgresql';
+  expect(complaint({ ...least, DATABASE_URL })).toBe('');
+});
+
 test('a fee of 0 is not the default fee', () => {
   const { settings } = readConfiguration({
     ...least,
@@ -71,6 +76,8 @@ test.each([
   ['REVIEWER_EMAILS', 'desk@example.com, nobody'],
   ['SMTP_URL', 'mail.example.com'],
   ['PORT', '70000'],
+  ['DATABASE_URL', 'postgres://rumfa:se/cr#et@db.example.com/rumfa'],
+  ['PHOTO_FOLDER', '~/photos'],
 ])('%s=%s is refused by name, without repeating the value', (name, value) => {
   const message = complaint({ ...least, [name]: value });
   expect(namesIn(message)).toEqual([name]);

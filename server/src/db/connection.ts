@@ -37,15 +37,24 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
+/** A newer process has migrated a table, so the statement can never run again. */
+function isOutdated(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.routine === 'RevalidateCachedQuery'
+  );
+}
+
 /** Names each statement, so that a connection parses and plans it once. */
 function preparing(pool: pg.Pool): PostgresPool {
   const names = new Map<string, string>();
+  let named = 0;
 
   function nameOf(text: string): string | undefined {
     const worthKeeping =
       names.size < MAX_PREPARED_STATEMENTS && text.length < MAX_PREPARED_LENGTH;
     if (worthKeeping && !names.has(text)) {
-      names.set(text, `s${names.size}`);
+      names.set(text, `s${named++}`);
     }
     return names.get(text);
   }
@@ -56,7 +65,12 @@ function preparing(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       // pg's own promise keeps each result alive until a full garbage collection.
       const send = promisify<pg.QueryConfig, unknown>((config, done) =>
-        client.query(config, done),
+        client.query(config, (error, result) => {
+          if (isOutdated(error)) {
+            names.clear();
+          }
+          done(error, result);
+        }),
       );
       const query = (text: string, values: unknown[]): Promise<unknown> =>
         send({

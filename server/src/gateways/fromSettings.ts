@@ -33,7 +33,10 @@ const paystackGroup = z.object({
 });
 
 const mailGroup = z.object({
-  SMTP_URL: urlSetting(/^smtps?$/, 'smtps://user:password@host'),
+  SMTP_URL: urlSetting(
+    /^smtps?$/,
+    'smtps://user:password@host, with the password percent-encoded',
+  ),
   MAIL_FROM: textSetting(
     /^([^<>]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/,
     'must be a sender like Rumfa <orders@example.com>',

@@ -79,11 +79,15 @@ export type ProcessorEvent =
   | { kind: 'unreadable'; reason: string }
   | { kind: 'ignored'; reason: string };
 
+export type PaymentMode = 'test' | 'live';
+
 /**
  * Card and transfer payments, banks, payouts and refunds. Calls fail with a
  * GatewayError; the codes that callers act on are named beside each.
  */
 export interface PaymentProcessor {
+  /** Whether the money that it moves is real. */
+  mode: PaymentMode;
   /** Where its checkout pages live, as content security policy sources. */
   checkoutOrigins: string[];
   /** Gives the checkout page's address. */

@@ -6,6 +6,8 @@ export interface Mail {
 
 export interface MailSender {
   send(mail: Mail): Promise<void>;
+  /** Connects and signs in, but sends nothing. */
+  verify?(): Promise<unknown>;
 }
 
 export const MAX_SMS_LENGTH = 160;

@@ -42,6 +42,7 @@ export function createSmtpSender({
     socketTimeout: timeoutMs,
   });
   return {
+    verify: () => transport.verify(),
     async send({ to, subject, text }) {
       await transport
         .sendMail({ from, to: { name: '', address: to }, subject, text })

@@ -65,10 +65,10 @@ const measures: Record<string, Measure> = {
     },
   },
   rumfa_audit_age_seconds: {
-    help: 'Time since the latest daily audit',
+    help: 'Time since the latest daily audit, or this process’s start before the first',
     async read(ctx) {
       const audit = await latestAudit(ctx);
-      return audit ? [[secondsSince(ctx, audit.finishedAt)]] : [];
+      return [[audit ? secondsSince(ctx, audit.finishedAt) : process.uptime()]];
     },
   },
   rumfa_open_sockets: {

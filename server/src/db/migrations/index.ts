@@ -10,6 +10,7 @@ import channels from './009_channels';
 import desk from './010_desk';
 import home from './011_home';
 import reversals from './012_reversals';
+import installation from './013_installation';
 
 /** Run in order of name. Never change a released one; add the next number. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010_desk': desk,
   '011_home': home,
   '012_reversals': reversals,
+  '013_installation': installation,
 };

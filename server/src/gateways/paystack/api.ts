@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { GatewayError } from '../gatewayError';
 import { sendJsonCall } from '../jsonCall';
+import type { PaymentMode } from '../paymentProcessor';
 
 export interface PaystackSettings {
   baseUrl: string;
@@ -8,6 +9,10 @@ export interface PaystackSettings {
   /** Once set, only webhooks with the timestamped signature are accepted. */
   signingSecret?: string;
   timeoutMs?: number;
+}
+
+export function modeOf(secretKey: string): PaymentMode {
+  return secretKey.startsWith('sk_live_') ? 'live' : 'test';
 }
 
 interface Answer<Data> {

@@ -7,6 +7,7 @@ import type {
 } from '../paymentProcessor';
 import {
   answerOf,
+  modeOf,
   paystackApi,
   type PaystackApi,
   type PaystackSettings,
@@ -179,6 +180,7 @@ export function createPaystack(settings: PaystackSettings): PaymentProcessor {
   const api = paystackApi(settings);
   const banks = bankDirectory(api);
   return {
+    mode: modeOf(settings.secretKey),
     checkoutOrigins: [
       'https://checkout.paystack.com',
       new URL(settings.baseUrl).origin,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { sameSecret } from '../../secrets';
 import { jsonIn } from '../httpCall';
 import type { PaymentProcessor, ProcessorEvent } from '../paymentProcessor';
-import type { PaystackSettings } from './api';
+import { modeOf, type PaystackSettings } from './api';
 import {
   amountSchema,
   chargeSchema,
@@ -136,7 +136,7 @@ export function webhookReader({
   secretKey,
   signingSecret,
 }: PaystackSettings): PaymentProcessor['readWebhook'] {
-  const domain = secretKey.startsWith('sk_live_') ? 'live' : 'test';
+  const domain = modeOf(secretKey);
   return (body, headers, now) => {
     const signed = signingSecret
       ? hasTimedSignature(signingSecret, body, headers, now)
