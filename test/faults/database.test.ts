@@ -1,8 +1,19 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { keepToOneMode } from '../../server/src/startChecks';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
+
+test('a database changes between test and live money only until it has a store', async () => {
+  await keepToOneMode(server.ctx.db, 'live');
+  await server.newSeller();
+
+  await expect(keepToOneMode(server.ctx.db, 'test')).rejects.toThrow(
+    'trade in live money',
+  );
+  await keepToOneMode(server.ctx.db, 'live');
+});
 
 test('a server whose database does not answer says that it is not ready', async () => {
   const { db } = server.ctx;
