@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { colors, space } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOnline } from '../../shared/redux/hooks';
+import { useAppSelector, useOnline } from '../../shared/redux/hooks';
+import { selectStage } from '../../shared/redux/slices/session';
 import { layout } from '../assets/styles/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 export function OfflineBanner(): ReactElement | null {
   const online = useOnline();
   const focused = useIsFocused();
+  const selling = useAppSelector(selectStage) === 'selling';
   if (online || !focused) {
     return null;
   }
@@ -22,7 +24,7 @@ export function OfflineBanner(): ReactElement | null {
         color="amber"
         style={layout.shrink}
       >
-        Offline — changes will sync
+        {selling ? 'Offline — changes will sync' : 'Offline — reconnecting'}
       </Text>
     </View>
   );

@@ -9,7 +9,7 @@ import { attempt, expectFit, inspect, see, test as base } from './tour';
 
 const WIDTHS = [320, 390, 768];
 const LARGEST_FONT_SCALE = 2;
-const OFFLINE = 'Offline — changes will sync';
+const OFFLINE = /^Offline — (changes will sync|reconnecting)$/;
 const screens = { ...sellerScreens, ...accountScreens, ...buyerScreens };
 
 async function resetPhone(token?: string) {
