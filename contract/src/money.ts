@@ -28,6 +28,10 @@ export function shareOf(kobo: number, basisPoints: number): number {
   return whole * basisPoints + Math.floor((rest * basisPoints + 5000) / 10_000);
 }
 
+export function formatPercent(basisPoints: number): string {
+  return `${basisPoints / 100}%`;
+}
+
 export const koboSchema = z.int();
 
 const amountSchema = z

@@ -36,6 +36,7 @@ test('a first product shows in the catalogue and on the store page', async ({
   await expectAccessible(page);
   await field(page, 'Name').fill('Àdìrẹ Wrapper');
   await field(page, 'Price').fill('5,000');
+  await expect(shown(page, 'You get ₦4,800.00 after our 4% fee')).toBeVisible();
   await field(page, 'Stock').fill('4');
   await button(page, /Add photo/).click();
   await choosePhotos(page, 'teal', 'orange');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { SellerItem } from '../../../shared/catalogue';
 import { Card, MoneyField, SegmentedField, TextField } from '../../elements';
+import { SellersShare } from '../../elements/store';
 import type { ItemForm } from './itemForm';
 import { itemTypes } from './itemTypes';
 import { PriceAndStock } from './PriceAndStock';
@@ -13,7 +14,11 @@ export function DetailsCard({
   form: ItemForm;
   item?: SellerItem;
 }): ReactElement {
-  const [type, options] = useWatch({ control, name: ['type', 'options'] });
+  const [type, options, priceKobo] = useWatch({
+    control,
+    name: ['type', 'options', 'priceKobo'],
+  });
+  const hasOptions = type === 'product' && options.length > 0;
   return (
     <Card>
       <TextField control={control} name="name" label="Name" />
@@ -26,9 +31,10 @@ export function DetailsCard({
       {type === 'service' && (
         <MoneyField control={control} name="priceKobo" label="Price" />
       )}
-      {type === 'product' && options.length === 0 && (
+      {type === 'product' && !hasOptions && (
         <PriceAndStock control={control} stockNow={item?.stock} />
       )}
+      {!hasOptions && <SellersShare kobo={priceKobo} />}
       <TextField
         control={control}
         name="description"

@@ -1,10 +1,11 @@
-import { formatNaira, shareOf, totalOf } from '@rumfa/contract';
+import { totalOf } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useMyStore, useOnline } from '../../../shared/redux/hooks';
+import { useOnline } from '../../../shared/redux/hooks';
 import { Button, FormProblem, Text } from '../../elements';
 import { TotalRow } from '../../elements/order';
+import { SellersShare } from '../../elements/store';
 import type { DraftForm } from './draft';
 
 export function DraftFooter({
@@ -15,20 +16,13 @@ export function DraftFooter({
   label: string;
 }): ReactElement {
   const online = useOnline();
-  const { feeBasisPoints } = useMyStore();
   const lines = useWatch({ control: form.control, name: 'lines' });
   const totalKobo = totalOf(lines.filter(line => line.unitKobo && line.qty));
-  const feeKobo = shareOf(totalKobo, feeBasisPoints);
   return (
     <>
       <View>
         <TotalRow label="Buyer pays" kobo={totalKobo} />
-        {totalKobo > 0 && (
-          <Text typed variant="caption">
-            You get {formatNaira(totalKobo - feeKobo)} after our{' '}
-            {feeBasisPoints / 100}% fee
-          </Text>
-        )}
+        <SellersShare kobo={totalKobo} />
       </View>
       {online ? (
         <FormProblem form={form} />

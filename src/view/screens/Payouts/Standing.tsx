@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   formatDateAndTime,
   formatNaira,
+  formatPercent,
   type PayoutsPage,
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
@@ -22,6 +23,7 @@ import { styles } from './PayoutsStyle';
 export function Standing({ page }: { page: PayoutsPage }): ReactElement {
   const navigation = useNavigation();
   const store = useMyStore();
+  const fee = formatPercent(store.feeBasisPoints);
   // A queued payout's own note tells of the pause.
   const pausedUntil = page.availableKobo === 0 && store.payoutsPausedUntil;
   return (
@@ -35,9 +37,7 @@ export function Standing({ page }: { page: PayoutsPage }): ReactElement {
             ]}
           />
           <Text variant="support" color="muted" centered>
-            {
-              'Both are after our fee.\nAvailable money goes to your bank by itself.'
-            }
+            {`Both are after our ${fee} fee.\nAvailable money goes to your bank by itself.`}
           </Text>
         </Hero>
       </View>
