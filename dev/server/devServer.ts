@@ -68,6 +68,7 @@ function settingsFrom(options: DevServerOptions, publicUrl: string): Settings {
     secret: 'for development only, so it is no secret',
     feeBasisPoints: options.feeBasisPoints ?? 400,
     reviewerEmails: options.reviewerEmails ?? [DEV_REVIEWER],
+    supportEmail: 'help@example.com',
     buyerEmailDomain: 'buyers.example.com',
     proxyHops: 0,
     logLevel: options.logLevel ?? 'warn',

@@ -16,6 +16,8 @@ export interface Settings {
   secret: string;
   feeBasisPoints: number;
   reviewerEmails: string[];
+  /** Where sellers and buyers write for help. */
+  supportEmail: string;
   /** Gives the processor an address for a buyer who gave none. */
   buyerEmailDomain: string;
   /** How many proxies stand between the internet and this server. */

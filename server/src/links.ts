@@ -11,6 +11,7 @@ export const links = {
     `${settings.publicUrl}/o/${buyerToken}`,
   payLink: ({ settings }: Located, token: string): string =>
     `${settings.publicUrl}/p/${token}`,
+  help: ({ settings }: Located): string => `${settings.publicUrl}/help`,
 };
 
 /** For a buyer's words: with an order's link, a seller could confirm its receipt. */

@@ -59,6 +59,7 @@ const serverGroup = z.object({
       (list): string[] => list.toLowerCase().match(/[^\s,;]+/g) ?? [list],
     )
     .pipe(z.array(z.email('must be e-mail addresses with commas between'))),
+  SUPPORT_EMAIL: requiredSetting.pipe(z.email('must be an e-mail address')),
   BUYER_EMAIL_DOMAIN: textSetting(
     /^([a-z\d-]+\.)+(?!(local|test|example)$)[a-z]{2,}$/i,
     'must be a real domain of yours, like buyers.example.com',
@@ -88,6 +89,7 @@ function readServer(given: Variables): Omit<Configuration, 'gateways'> {
       secret: env.SERVER_SECRET,
       feeBasisPoints: env.PLATFORM_FEE_PERCENT,
       reviewerEmails: env.REVIEWER_EMAILS,
+      supportEmail: env.SUPPORT_EMAIL,
       buyerEmailDomain: env.BUYER_EMAIL_DOMAIN,
       proxyHops: env.PROXY_HOPS,
       logLevel: env.LOG_LEVEL,

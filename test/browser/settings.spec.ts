@@ -1,5 +1,5 @@
 import { HOURS } from '../support/market';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, phoneOf, test } from './fixtures';
 import { choosePhotos, openFromMenu, tap } from './support/actions';
 
 test('a seller edits the store, switches the assistant off, pauses and resumes', async ({
@@ -39,6 +39,9 @@ test('a seller edits the store, switches the assistant off, pauses and resumes',
   await expect
     .poll(saved)
     .toMatchObject({ paused: true, assistantEnabled: false });
+
+  await tap(page, /^Help and safety/);
+  expect((await phoneOf(page).log()).opened).toEqual([`${market.url}/help`]);
 
   await tap(page, 'Back');
   await expect(page.getByText('Your store is paused')).toBeVisible();

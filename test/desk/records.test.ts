@@ -107,6 +107,7 @@ test('a suspended store takes no orders and is paid nothing until it is reinstat
   expect(found(await desk.open('/admin/stores'))).toEqual(['Quick Deals']);
   const told = JSON.stringify(await server.outbox(stall.phone));
   expect(told).toContain('suspended your store');
+  expect(told).toContain(`To appeal: ${server.url}/help`);
   expect(told).not.toContain('Fake waybills');
 
   await confirm(suspended, 'Reinstate store', 'Reinstate Quick Deals?');

@@ -23,6 +23,17 @@ test('a new product shows on the store page, always at its current price and sto
   }
 });
 
+test("a store's page leads to Rumfa's address and fee", async () => {
+  const seller = await server.newSeller();
+
+  const help = await (await open(seller.store.url)).follow('Help and safety');
+
+  expect(help.text).toContain('We keep 4% of each paid order');
+  expect(help.dom.querySelector('a[href^="mailto:"]')!.attrs.href).toBe(
+    'mailto:help@example.com',
+  );
+});
+
 test('search ignores case and accents, and pages reach every item once', async () => {
   const seller = await server.newSeller();
   await seller.addItem({ name: 'Ẹ̀fọ́ Rírò' });

@@ -26,6 +26,7 @@ export { Select } from './form/Select';
 export { StoreFields, StoreFormHero } from './form/StoreFields';
 export { TextField } from './form/TextField';
 export { useSchemaForm, type SchemaForm } from './form/useSchemaForm';
+export { HelpEntry } from './Help';
 export { Hero, StatStrip } from './Hero';
 export { Icon, IconDisc, IconTile } from './Icon';
 export { IconButton } from './IconButton';

@@ -14,6 +14,7 @@ const troubled = (who: keyof Scene['sellers'], shown: string) =>
 
 export const storePages: Pages = {
   '/': { landing: at('/', 'Find my order') },
+  '/help': { filled: at('/help', 'E-mail Rumfa') },
   '/*': { missing: at('/nowhere', 'could not find') },
   '/s/:handle': {
     empty: at(

@@ -50,7 +50,7 @@ const routeTable = {
   nothing: {
     ...all(
       'GET',
-      `/health /ready /openapi.json / /* /assets/:name /favicon.svg /preview.jpg
+      `/health /ready /openapi.json / /help /* /assets/:name /favicon.svg /preview.jpg
       /photos/:id/thumb.webp /photos/:id/card.webp /photos/:id/full.webp
       /photos/:id/preview.jpg /photos/:id/square.jpg /channels/:channel/return
       /api/shops/:handle /api/shops/:handle/items /api/shops/:handle/items/:id

@@ -1,22 +1,29 @@
 import type { Tx } from '../../db/transaction';
+import { links } from '../../links';
 import { sendSellerNotice } from '../notices';
 import { announceChange } from '../stores';
 
-const news = {
+type Standing = 'suspended' | 'reinstated';
+
+const newsOf = (
+  tx: Tx,
+): Record<Standing, { subject: string; text: string }> => ({
   suspended: {
     subject: 'Your Rumfa store is suspended',
-    text: 'Rumfa has suspended your store. It takes no new orders and payouts are on hold. You can still finish orders that are paid.',
+    text: `Rumfa has suspended your store and paused payouts. You can still finish paid orders. To appeal: ${links.help(
+      tx,
+    )}`,
   },
   reinstated: {
     subject: 'Your Rumfa store is reinstated',
     text: 'Rumfa has reinstated your store. It can take orders again, and payouts that were on hold will now be sent.',
   },
-};
+});
 
 export async function setStanding(
   tx: Tx,
   storeId: string,
-  standing: keyof typeof news,
+  standing: Standing,
 ): Promise<void> {
   const store = await tx.db
     .updateTable('stores')
@@ -25,6 +32,6 @@ export async function setStanding(
     .returningAll()
     .executeTakeFirstOrThrow();
   announceChange(tx, store);
-  const { subject, text } = news[standing];
+  const { subject, text } = newsOf(tx)[standing];
   await sendSellerNotice(tx, storeId, { subject, text, smsText: text });
 }

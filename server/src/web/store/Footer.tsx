@@ -4,7 +4,7 @@ export function Footer(): VNode {
   return (
     <footer class="wrap foot">
       <a href="/find">Find my order</a>
-      <a href="/">About Rumfa</a>
+      <a href="/help">Help and safety</a>
     </footer>
   );
 }

@@ -5,6 +5,7 @@ import { Document } from '../parts/Document';
 import { Icon } from '../parts/Icon';
 import { Section } from '../parts/Section';
 import { TopBar } from '../parts/TopBar';
+import { Footer } from './Footer';
 import { LinkPreview, previewImage } from './LinkPreview';
 
 const TITLE = 'Rumfa: buy from small sellers, safely';
@@ -76,6 +77,7 @@ export function LandingPage({ ctx }: { ctx: Context }): VNode {
           </div>
         </div>
       </main>
+      <Footer />
     </Document>
   );
 }

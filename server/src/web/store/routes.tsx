@@ -7,6 +7,7 @@ import { cartRoutes } from './cart/routes';
 import { payLinkRoutes } from './checkout/payLinkRoutes';
 import { checkoutRoutes } from './checkout/routes';
 import { findRoutes } from './find/routes';
+import { HelpPage } from './HelpPage';
 import { LandingPage } from './LandingPage';
 import { refundRoutes } from './order/refundRoutes';
 import { reportRoutes } from './order/reportRoutes';
@@ -14,6 +15,9 @@ import { orderRoutes } from './order/routes';
 
 export async function buyerRoutes(app: Routes, ctx: Context): Promise<void> {
   app.get('/', (_request, reply) => reply.page(<LandingPage ctx={ctx} />));
+  app.get('/help', (_request, reply) =>
+    reply.page(<HelpPage settings={ctx.settings} />),
+  );
   storeRoutes(app, ctx);
   itemRoutes(app, ctx);
   cartRoutes(app, ctx);

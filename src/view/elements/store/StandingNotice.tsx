@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useChangeStoreMutation } from '../../../shared/services/accountService';
 import { useStoreStanding } from '../../../shared/utils/useStoreStanding';
 import { Button } from '../Button';
+import { useOpenHelp } from '../Help';
 import { Notice } from '../Notice';
 import { toast } from '../toast';
 
 /** Why the store takes no orders, with the way to open it. Nothing while it does. */
 export function StandingNotice(): ReactElement | null {
   const navigation = useNavigation();
+  const openHelp = useOpenHelp();
   const { kind, tone, notice } = useStoreStanding();
   const [changeStore, { isLoading }] = useChangeStoreMutation();
 
@@ -34,6 +36,9 @@ export function StandingNotice(): ReactElement | null {
         label="Change hours"
         onPress={() => navigation.navigate('OpeningHours')}
       />
+    ),
+    suspended: (
+      <Button size="small" label="Ask why, or appeal" onPress={openHelp} />
     ),
     deleting: (
       <Button

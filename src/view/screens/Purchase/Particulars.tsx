@@ -7,6 +7,7 @@ import { useOnline } from '../../../shared/redux/hooks';
 import {
   Avatar,
   Button,
+  HelpEntry,
   MenuGroup,
   MenuEntry,
   SectionPanel,
@@ -73,6 +74,7 @@ export function Particulars({ purchase, onOpen }: OpensSheets): ReactElement {
             navigation.dispatch(StackActions.popTo('Shop', { handle }))
           }
         />
+        <HelpEntry />
       </MenuGroup>
       <OrderLink url={purchase.url} />
       {purchase.actions.includes('drop') && (

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { MenuGroup, MenuEntry, Screen, SignOutSheet } from '../../elements';
+import {
+  HelpEntry,
+  MenuGroup,
+  MenuEntry,
+  Screen,
+  SignOutSheet,
+} from '../../elements';
 import { NotificationsRow } from './NotificationsRow';
 import { Profile } from './Profile';
 import { StoreSwitch } from './StoreSwitch';
@@ -59,6 +65,7 @@ export function SettingsScreen({
           onPress={() => navigate('PayoutAccount')}
         />
         <NotificationsRow />
+        <HelpEntry />
         <MenuEntry
           icon="signOut"
           tone="neutral"
