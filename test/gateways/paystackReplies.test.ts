@@ -98,10 +98,17 @@ test("another charge's refund is never listed as ours", async () => {
   const refund = { status: 'processed', amount: 100_00 };
   const data = [
     { ...refund, id: 1, transaction: 71 },
-    { ...refund, id: 2, transaction: 72 },
+    { ...refund, id: 2, transaction: 72, dispute: null },
   ];
   const paystack = await paystackAnswering(200, { status: true, data });
   expect(await paystack.listRefunds('72')).toEqual([
-    { id: '2', status: 'processed', amountKobo: 100_00, note: null },
+    {
+      id: '2',
+      chargeId: '72',
+      status: 'processed',
+      amountKobo: 100_00,
+      note: null,
+      forChargeback: false,
+    },
   ]);
 });

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { DAYS, HOURS, MINUTES } from '../support/market';
-import { startMoneyServer } from './support';
+import { ledgerHolds, startMoneyServer } from './support';
 
 const server = await startMoneyServer();
 
@@ -118,3 +118,50 @@ test.each([
     expect(await stall.tasks()).toEqual([]);
   },
 );
+
+test('a lost one that the processor also lists as a refund is booked once', async () => {
+  const stall = await server.stall();
+  const order = await stall.paidOrder(stall.item);
+  const before = await ledgerHolds(server, 'processor');
+
+  await server.dev('chargeback', { ref: order.ref, step: 'lost' });
+  await server.advance(HOURS);
+
+  expect(before - (await ledgerHolds(server, 'processor'))).toBe(5000_00);
+  expect(
+    (await server.textsTo(order)).filter(text => text.includes('returned')),
+  ).toHaveLength(1);
+});
+
+test('half a payment lost, and listed as a refund, costs the store only that half', async () => {
+  const stall = await server.stall();
+  const order = await stall.paidOrder(stall.item);
+  const [reference] = await server.attemptsOf(order);
+  await server.webhook('charge.dispute.resolve', {
+    id: 8,
+    status: 'resolved',
+    resolution: 'merchant-accepted',
+    refund_amount: 2500_00,
+    transaction: { reference, amount: 5000_00 },
+  });
+  vi.spyOn(server.ctx.gateways.processor, 'listRefunds').mockResolvedValueOnce([
+    {
+      id: '1',
+      status: 'processed',
+      amountKobo: 2500_00,
+      note: null,
+      forChargeback: true,
+    },
+  ]);
+
+  await server.webhook('refund.processed', {
+    transaction_reference: reference,
+    status: 'processed',
+    amount: '250000',
+  });
+
+  expect(await stall.payouts()).toMatchObject({
+    heldKobo: 4800_00,
+    debtKobo: 2500_00,
+  });
+});

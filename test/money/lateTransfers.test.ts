@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import {
   handBackPayout,
   takeOverPayout,
 } from '../../server/src/features/payouts';
+import { GatewayError } from '../../server/src/gateways/gatewayError';
+import type { Transfer } from '../../server/src/gateways/paymentProcessor';
 import { DAYS, MINUTES } from '../support/market';
 import { startMoneyServer } from './support';
 
@@ -11,10 +13,14 @@ const { paystack } = server;
 
 const SQUARE = { availableKobo: 0, heldKobo: 0, debtKobo: 0 };
 
-async function failedPayout() {
+afterEach(() => {
+  vi.restoreAllMocks();
+});
+
+async function failedPayout(how: 'failed' | 'reversed' = 'failed') {
   const stall = await server.stall({ protectDefault: false });
   const order = await stall.paidOrder(stall.item);
-  paystack.behaviour.transfers = 'failed';
+  paystack.behaviour.transfers = how;
   await server.advance(10 * MINUTES);
   paystack.behaviour.transfers = 'success';
   const [{ reference }] = await stall.transfers();
@@ -23,6 +29,15 @@ async function failedPayout() {
     order,
     end: (ending: string) => server.dev('end-transfer', { reference, ending }),
     resend: () => paystack.webhooks.resend(one => one.reference === reference),
+    /** From now on, a look-up of this transfer gives that status. */
+    looksUpAs(status: () => Transfer['status']) {
+      const { processor } = server.ctx.gateways;
+      const { findTransfer } = processor;
+      vi.spyOn(processor, 'findTransfer').mockImplementation(async asked => {
+        const found = await findTransfer(asked);
+        return asked === reference ? { ...found!, status: status() } : found;
+      });
+    },
     received: async () =>
       (await stall.transfers())
         .filter(one => one.status === 'success')
@@ -149,4 +164,49 @@ test('news of the failure that comes after the success changes nothing', async (
     ...SQUARE,
     data: [{ status: 'sent' }],
   });
+});
+
+test('one that was sent back is paid again though a look-up still shows its success', async () => {
+  const { stall, resend, looksUpAs, received } = await failedPayout('reversed');
+  looksUpAs(() => 'success');
+
+  await resend();
+  await server.advance(DAYS);
+
+  expect(await received()).toEqual([4800_00]);
+  expect(await stall.alerts('payout')).toHaveLength(1);
+});
+
+test('a failure heard twice stands though a look-up lags behind it', async () => {
+  const { stall, resend, looksUpAs } = await failedPayout();
+  looksUpAs(() => 'pending');
+
+  await resend();
+
+  expect((await stall.payouts()).availableKobo).toBe(4800_00);
+});
+
+test('one found to be under way again is not said to have gone through', async () => {
+  const { stall, looksUpAs } = await failedPayout();
+  looksUpAs(() => 'pending');
+
+  await server.advance(DAYS);
+
+  expect((await stall.alerts('payout'))[0]).toMatchObject({
+    title: 'An earlier payout is on its way',
+  });
+  expect(await stall.transfers()).toHaveLength(1);
+});
+
+test('one that cannot be looked up holds the next payout for a day, and no longer', async () => {
+  const { looksUpAs, received } = await failedPayout();
+  looksUpAs(() => {
+    throw new GatewayError('unavailable', 'An error occurred');
+  });
+
+  await server.advance(DAYS);
+  expect(await received()).toEqual([]);
+  await server.advance(DAYS);
+
+  expect(await received()).toEqual([4800_00]);
 });

@@ -62,8 +62,18 @@ test('payouts and refunds made since a backup are not made again from it', async
     Promise.all(
       refunded.map(({ ref }) => stall.post(`/api/orders/${ref}/refund`)),
     );
+  const forgotten = await stall.shippedOrder(stall.item);
+  const delayed = await stall.paidOrder(stall.item);
+  server.standIns.paystack.behaviour.balance = 'low';
+  await stall.act(delayed, 'refund');
+  await server.advance();
   await takeBackup();
+  await server.anyone.post('/dev/dashboard-refund', {
+    ref: delayed.ref,
+    amountKobo: 1000_00,
+  });
   await refundBoth();
+  await stall.act(forgotten, 'refund');
   for (const order of [second, first]) {
     await stall.buyerAct(order, 'confirm');
     await server.advance(10 * MINUTES);
@@ -80,7 +90,13 @@ test('payouts and refunds made since a backup are not made again from it', async
   expect(transfers.map(one => one.amountKobo)).toEqual([
     9600_00, 4800_00, 19_200_00,
   ]);
-  expect([refunds.length, crypto.statement().claims.length]).toEqual([1, 1]);
+  expect([refunds.length, crypto.statement().claims.length]).toEqual([4, 1]);
+  for (const order of [forgotten, delayed]) {
+    expect(await stall.view(order)).toMatchObject({
+      status: 'refunded',
+      refundUnderWay: false,
+    });
+  }
   expect(await stall.payouts()).toMatchObject({
     availableKobo: 0,
     heldKobo: 0,

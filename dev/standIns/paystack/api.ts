@@ -4,7 +4,11 @@ import type { Faults } from '../faults';
 import { keyIn, wireApi } from '../loopback';
 import { bankRows } from './banks';
 import type { Books } from './books';
-import { chargebackOnWire, chargebackWithId } from './chargebacks';
+import {
+  chargebackOnWire,
+  chargebackRefunds,
+  chargebackWithId,
+} from './chargebacks';
 import {
   chargeOnWire,
   chargeWithId,
@@ -12,7 +16,7 @@ import {
   openCharge,
 } from './charges';
 import { checkoutPath } from './checkoutPages';
-import { refundOnWire, refundsOf, retryRefund, startRefund } from './refunds';
+import { refundOnWire, retryRefund, startRefund } from './refunds';
 import {
   resolveAccount,
   saveRecipient,
@@ -50,6 +54,7 @@ const listQuerySchema = z.object({
   page: z.coerce.number().default(1),
   perPage: z.coerce.number().max(100).default(50),
   transaction: z.string().optional(),
+  from: z.iso.datetime().optional(),
 });
 
 function success(data: unknown, meta?: object): object {
@@ -90,8 +95,14 @@ function answersFrom(
       success(transferOnWire(transferWithReference(books, keyIn(request)))),
     createRefund: ({ body }) => success(refundOnWire(startRefund(books, body))),
     listRefunds({ query }) {
-      const { transaction, page, perPage } = listQuerySchema.parse(query);
-      const refunds = refundsOf(books, Number(transaction)).map(refundOnWire);
+      const { transaction, from, page, perPage } = listQuerySchema.parse(query);
+      const refunds = [...books.refunds.values(), ...chargebackRefunds(books)]
+        .filter(
+          row =>
+            transaction === undefined || row.chargeId === Number(transaction),
+        )
+        .filter(row => !from || row.createdAt >= from)
+        .map(refundOnWire);
       return success(refunds.slice((page - 1) * perPage, page * perPage));
     },
     sendRefundToAccount: request =>

@@ -57,6 +57,8 @@ export interface RefundRow {
   currency: string;
   note: string;
   accountNumber?: string;
+  chargebackId?: number;
+  createdAt: string;
 }
 
 export interface ChargebackRow {
@@ -65,6 +67,7 @@ export interface ChargebackRow {
   status: 'open' | 'won' | 'lost';
   amountKobo: number;
   dueAt: string;
+  updatedAt: string;
 }
 
 /** One merchant's account at the stand-in. */

@@ -1,6 +1,12 @@
 import { later } from '@rumfa/contract';
 import { Refusal, conflict } from '../../../server/src/http/refusal';
-import { announce, newId, type Books, type ChargebackRow } from './books';
+import {
+  announce,
+  newId,
+  type Books,
+  type ChargebackRow,
+  type RefundRow,
+} from './books';
 import { chargeOnWire, chargeWithReference, saveCharge } from './charges';
 
 const ANSWER_WITHIN_MS = 16 * 3600_000;
@@ -47,6 +53,21 @@ export function chargebackOnWire(
   };
 }
 
+/** Paystack lists a lost chargeback among the refunds too. */
+export function chargebackRefunds(books: Books): RefundRow[] {
+  return [...books.chargebacks.values()]
+    .filter(row => row.status === 'lost')
+    .map(row => ({
+      ...row,
+      chargebackId: row.id,
+      chargeId: chargeWithReference(books, row.chargeReference).id,
+      status: 'processed',
+      currency: 'NGN',
+      note: '',
+      createdAt: row.updatedAt,
+    }));
+}
+
 /** A payment has one chargeback at most, which any step opens if need be. */
 export function stepChargeback(
   books: Books,
@@ -69,6 +90,7 @@ export function stepChargeback(
     dueAt: later(books.clock.now(), ANSWER_WITHIN_MS).toISOString(),
     ...earlier,
     status,
+    updatedAt: books.clock.now().toISOString(),
   };
   books.chargebacks.set(reference, chargeback);
   if (status === 'lost') {

@@ -36,7 +36,7 @@ const accountDetailsSchema = z.object({
   }),
 });
 
-export function refundsOf(books: Books, chargeId: number): RefundRow[] {
+function refundsOf(books: Books, chargeId: number): RefundRow[] {
   return [...books.refunds.values()].filter(row => row.chargeId === chargeId);
 }
 
@@ -46,6 +46,7 @@ export function refundOnWire(refund: RefundRow): object {
     domain: 'test',
     status: refund.status,
     transaction: refund.chargeId,
+    dispute: refund.chargebackId ?? null,
     amount: refund.amountKobo,
     currency: refund.currency,
     merchant_note: refund.note,
@@ -155,6 +156,7 @@ export function startRefund(books: Books, body: unknown): RefundRow {
     amountKobo,
     currency: charge.currency,
     note: asked.merchant_note,
+    createdAt: books.clock.now().toISOString(),
   });
   if (books.behaviour.refunds !== 'pending') {
     endRefund(books, refund.id, books.behaviour.refunds);

@@ -28,6 +28,8 @@ export const productFeatures: Feature[] = [
   accountsFeature,
   storesFeature,
   catalogueFeature,
+  // Swept first, so that a payout follows what the processor has said.
+  webhooksFeature,
   payoutsFeature,
   refundsFeature,
   ordersFeature,
@@ -37,7 +39,6 @@ export const productFeatures: Feature[] = [
   channelsFeature,
   auditFeature,
   checkoutFeature,
-  webhooksFeature,
   homeFeature,
   spreadsheetsFeature,
   payLinksFeature,

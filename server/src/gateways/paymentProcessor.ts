@@ -54,6 +54,12 @@ export interface ProcessorRefund {
   amountKobo: number;
   /** The note given at creation, by which a lost reply's refund is found. */
   note: string | null;
+  /** The processor pays a lost chargeback by a refund of its own. */
+  forChargeback: boolean;
+}
+
+export interface ListedRefund extends ProcessorRefund {
+  chargeId: string;
 }
 
 export interface Chargeback {
@@ -111,6 +117,8 @@ export interface PaymentProcessor {
     note: string;
   }): Promise<ProcessorRefund>;
   listRefunds(chargeId: string): Promise<ProcessorRefund[]>;
+  /** Those of every charge, by when they were made. */
+  listRefundsSince(time: Date): Promise<ListedRefund[]>;
   sendRefundToAccount(
     refundId: string,
     account: BankAccount,

@@ -64,8 +64,8 @@ async function unblock(trade: Trade) {
 
 /**
  * Ends the faults and lets time pass. Lost webhooks stay lost, but for those
- * that we may never ask about: the opening of a chargeback or a dashboard
- * refund, and a transfer's very late change.
+ * that we may never ask about: the opening of a chargeback, and a transfer's
+ * very late change.
  */
 export async function windDown(server: TestServer, trades: Trade[]) {
   const { paystack, crypto } = server.standIns;

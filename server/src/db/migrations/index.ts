@@ -11,6 +11,7 @@ import desk from './010_desk';
 import home from './011_home';
 import reversals from './012_reversals';
 import installation from './013_installation';
+import refundWatch from './014_refund_watch';
 
 /** Run in order of name. Never change a released one; add the next number. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '011_home': home,
   '012_reversals': reversals,
   '013_installation': installation,
+  '014_refund_watch': refundWatch,
 };

@@ -130,6 +130,12 @@ export interface MoneyTables {
     checkAt: Date | null;
     createdAt: Date;
   };
+  /** One row: how far the processor's list of all refunds has been read. */
+  refundWatch: {
+    id: Generated<boolean>;
+    seenUntil: Date;
+    checkAt: Date;
+  };
   /** Reversals of both kinds. */
   chargebacks: {
     id: string;

@@ -125,6 +125,11 @@ export async function hearOfReversal(
   if (!attempt || charge === null) {
     return `A chargeback names payment ${reference}, which Rumfa did not take`;
   }
+  // The processor returns a transfer that it turned away. That was never ours.
+  const unpaid = charge?.status === 'open' || charge?.status === 'failed';
+  if (unpaid && reversal.kind === 'outside_refund') {
+    return;
+  }
   await inTransaction(ctx, async tx => {
     const locked = await lockPayment(tx, reference);
     if (locked && (await saveReversal(tx, locked.payment, reversal))) {

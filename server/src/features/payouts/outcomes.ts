@@ -43,7 +43,7 @@ export async function failPayout(
 async function countTransfer(
   tx: Tx,
   known: PayoutRow,
-  { amountKobo }: Transfer,
+  { amountKobo, status }: Transfer,
 ): Promise<PayoutRow> {
   const failed =
     known.stage === 'failed'
@@ -55,11 +55,15 @@ async function countTransfer(
         owedKobo,
       )} of it, which comes out of your next payouts`
     : 'It has left your available balance, and will not be sent again';
+  const [title, verb] =
+    status === 'success'
+      ? ['An earlier payout went through', 'was sent']
+      : ['An earlier payout is on its way', 'is being sent'];
   await alertSeller(tx, {
     storeId: payout.storeId,
     kind: 'payout',
-    title: 'An earlier payout went through',
-    body: `${formatNaira(amountKobo)} was sent to your bank. ${effect}`,
+    title,
+    body: `${formatNaira(amountKobo)} ${verb} to your bank. ${effect}`,
   });
   return payout;
 }
@@ -110,7 +114,10 @@ function isOvertaken(
     pending: status === 'needs_approval',
     paid: status === 'pending' || status === 'needs_approval',
     failed:
-      asked.stage !== 'failed' || status === 'failed' || status === 'reversed',
+      asked.stage !== 'failed' ||
+      payout.problem === 'reversed' ||
+      status === 'failed' ||
+      status === 'reversed',
   };
   return stale[payout.stage] || payout.revivals !== asked.revivals;
 }
@@ -171,10 +178,11 @@ export async function hearOfTransfer(
     return `Transfer ${reference} was not made by Rumfa`;
   }
   // Events keep no order, so where they have disagreed the processor is asked.
+  // Nothing follows `reversed`, so that is always believed.
+  const opposite = transfer.status === 'success' ? 'failed' : 'paid';
   const contested =
-    payout.stage === 'failed' ||
-    payout.revivals > 0 ||
-    (payout.stage === 'paid' && transfer.status === 'failed');
+    transfer.status !== 'reversed' &&
+    (payout.stage === opposite || payout.revivals > 0);
   await (contested
     ? lookUpTransfer(ctx, payout)
     : recordTransfer(ctx, payout, transfer));

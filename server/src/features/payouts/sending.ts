@@ -1,16 +1,18 @@
-import { MINUTE_MS, later, type Store } from '@rumfa/contract';
+import { DAY_MS, MINUTE_MS, later, type Store } from '@rumfa/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { inTransaction } from '../../db/transaction';
 import { GatewayError } from '../../gateways/gatewayError';
 import { getStore } from '../stores';
-import { fixPayout, putPayoutBack } from './fixing';
+import { LAST_LOOK_MS, fixPayout, putPayoutBack } from './fixing';
 import { failPayout, lookUpTransfer, recordTransfer } from './outcomes';
 import { isTooSmall, queuePayout } from './queue';
 import { lockPayout, savePayout, type PayoutRow } from './records';
 import { destinationOf, stoppageOf } from './wording';
 
 const RETRY_MS = 15 * MINUTE_MS;
+// How long after its failure a transfer that cannot be looked up stops others.
+const DOUBT_MS = 2 * DAY_MS;
 
 function soon(ctx: Context): Date {
   return later(ctx.clock.now(), RETRY_MS);
@@ -67,7 +69,15 @@ async function recheckFailures(ctx: Context, storeId: string): Promise<void> {
     where store_id = ${storeId} and stage = 'failed' and check_at is not null
   `.execute(ctx.db);
   for (const failed of rows) {
-    await lookUpTransfer(ctx, failed);
+    const doubtEnds = Number(failed.checkAt) - LAST_LOOK_MS + DOUBT_MS;
+    await lookUpTransfer(ctx, failed).catch(err => {
+      if (
+        !(err instanceof GatewayError) ||
+        Number(ctx.clock.now()) < doubtEnds
+      ) {
+        throw err;
+      }
+    });
   }
 }
 

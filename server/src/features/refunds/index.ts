@@ -1,7 +1,7 @@
 import type { Feature } from '../../feature';
 import { sweepRefunds } from './sending';
 
-export { reviewRefunds } from './lookingUp';
+export { reviewOnEvent, reviewRefunds } from './lookingUp';
 export { reversalFound } from './outside';
 export { openRefund, wakeRefunds } from './records';
 export { sendRefundsToAccount } from './redirecting';

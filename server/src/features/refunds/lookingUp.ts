@@ -1,11 +1,18 @@
 import type { Context } from '../../context';
 import type { Reversal, WebhookEvent } from '../../db/tables/money';
+import { inTransaction } from '../../db/transaction';
 import { GatewayError } from '../../gateways/gatewayError';
 import type { ProcessorRefund } from '../../gateways/paymentProcessor';
-import type { PaymentRow } from '../payments';
+import { getPayment, owedOn, type PaymentRow } from '../payments';
 import { outsideAmong } from './outside';
-import { recordAnswer, type Progress } from './progress';
-import { isTryOf, noteOf, type RefundRow } from './records';
+import { recordAnswer, recordProgress, type Progress } from './progress';
+import {
+  findRefund,
+  isTryOf,
+  lockRefund,
+  noteOf,
+  type RefundRow,
+} from './records';
 
 export function progressOf({
   id,
@@ -42,32 +49,71 @@ function isListed(made: ProcessorRefund[], event: RefundEvent): boolean {
   return made.some(
     ({ amountKobo, status }) =>
       amountKobo === event.amountKobo &&
-      (status !== 'pending' || event.status !== 'processed'),
+      (status === 'processed' || event.status !== 'processed'),
   );
 }
 
-/**
- * Brings our refund of a payment up to date, and gives its outside refunds.
- * Events name no refund and keep no order, so one only prompts this look.
- */
+/** Brings our refund of a payment up to date, and gives its outside refunds. */
 export async function reviewRefunds(
   ctx: Context,
   payment: PaymentRow,
   event?: RefundEvent,
 ): Promise<Reversal[]> {
-  const ours = ctx.db
-    .selectFrom('refunds')
-    .selectAll()
-    .where('paymentId', '=', payment.id);
-  const asked = await ours.executeTakeFirst();
+  const asked = await findRefund(ctx, payment);
   const made = await listRefunds(ctx, payment);
-  if (event && !isListed(made, event)) {
-    throw new GatewayError('unavailable', 'That refund is not listed yet');
-  }
   const own = asked && ownAmong(made, asked);
   if (own) {
     await recordAnswer(ctx, asked, progressOf(own));
   }
-  // Ours may have been opened and made while the list was on its way.
-  return outsideAmong(made, payment, asked ?? (await ours.executeTakeFirst()));
+  // Ours may have been opened or made while the list was on its way.
+  const refund = await findRefund(ctx, payment);
+  const outside = outsideAmong(made, await getPayment(ctx, payment.id), refund);
+  const calling = Number(refund?.callingUntil) > Number(ctx.clock.now());
+  if ((calling && outside.length > 0) || (event && !isListed(made, event))) {
+    throw new GatewayError('unavailable', 'That refund cannot be placed yet');
+  }
+  return outside;
+}
+
+/** False unless ours has ended, or is the only refund that the event can mean. */
+function endOnEvent(
+  ctx: Context,
+  { id }: RefundRow,
+  event: RefundEvent,
+): Promise<boolean> {
+  return inTransaction(ctx, async tx => {
+    const locked = await lockRefund(tx, id);
+    const { order, payment, refund } = locked;
+    const endsOurs =
+      event.status === 'processed' &&
+      ['pending', 'needs_account'].includes(refund.stage) &&
+      event.amountKobo === owedOn(payment) &&
+      event.amountKobo > payment.returnedKobo &&
+      !order.frozen;
+    if (endsOurs) {
+      await recordProgress(tx, locked, { stage: 'processed' });
+    }
+    return endsOurs || refund.stage === 'processed';
+  });
+}
+
+/**
+ * Events name no refund and keep no order, so one prompts a review. Its own
+ * word is taken only when the list is down or behind.
+ */
+export async function reviewOnEvent(
+  ctx: Context,
+  payment: PaymentRow,
+  event: RefundEvent,
+): Promise<Reversal[]> {
+  try {
+    return await reviewRefunds(ctx, payment, event);
+  } catch (err) {
+    const ours =
+      err instanceof GatewayError && (await findRefund(ctx, payment));
+    if (ours && (await endOnEvent(ctx, ours, event))) {
+      return [];
+    }
+    throw err;
+  }
 }

@@ -6,7 +6,7 @@ import type {
   ProcessorRefund,
   ProcessorRefundStatus,
 } from '../../gateways/paymentProcessor';
-import type { PaymentRow } from '../payments';
+import { owedOn, type PaymentRow } from '../payments';
 import { isTryOf, type RefundRow } from './records';
 
 export const reversalFound: Job<Reversal> = { name: 'reversal_found' };
@@ -18,14 +18,18 @@ const reversalStatuses: Record<ProcessorRefundStatus, Reversal['status']> = {
   failed: 'won',
 };
 
-/** The refunds that this server did not make. */
+/** The refunds that neither this server nor a chargeback made. */
 export function outsideAmong(
   made: ProcessorRefund[],
   payment: PaymentRow,
   refund: RefundRow | undefined,
 ): Reversal[] {
+  // Refunds cannot exceed their payment. So once ours has returned the last of
+  // it, any other that stands is in the books already.
+  const allBooked = refund?.stage === 'processed' && owedOn(payment) === 0;
   return made
-    .filter(one => !refund || !isTryOf(refund, one))
+    .filter(one => !one.forChargeback && !(refund && isTryOf(refund, one)))
+    .filter(one => !allBooked || one.status === 'failed')
     .map(({ id, status, amountKobo }) => ({
       kind: 'outside_refund',
       // Refunds and chargebacks are numbered apart.

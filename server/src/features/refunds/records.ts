@@ -46,6 +46,17 @@ export async function wakeRefunds(tx: Tx, orderId: string): Promise<void> {
     .execute();
 }
 
+export function findRefund(
+  ctx: Context,
+  payment: PaymentRow,
+): Promise<RefundRow | undefined> {
+  return ctx.db
+    .selectFrom('refunds')
+    .selectAll()
+    .where('paymentId', '=', payment.id)
+    .executeTakeFirst();
+}
+
 export async function lockRefund(tx: Tx, id: string): Promise<LockedRefund> {
   const query = tx.db.selectFrom('refunds').selectAll().where('id', '=', id);
   const { orderId, paymentId } = await query.executeTakeFirstOrThrow(() =>

@@ -86,7 +86,8 @@ async function make(ctx: Context, refund: RefundRow): Promise<Progress | null> {
   const progress = await askProvider(ctx, refund, payment).catch(
     progressOfRefusal,
   );
-  await saveRefund(ctx, refund, { callingUntil: null });
+  const { providerId, claimUrl } = progress;
+  await saveRefund(ctx, refund, { callingUntil: null, providerId, claimUrl });
   return progress;
 }
 

@@ -8,7 +8,7 @@ import {
   receiptOfInvoice,
 } from '../payments';
 import { hearOfTransfer } from '../payouts';
-import { reviewRefunds } from '../refunds';
+import { reviewOnEvent } from '../refunds';
 
 /** The event names only the processor's id, so the reference is looked up. */
 async function hearOfRejection(
@@ -41,7 +41,7 @@ async function hearOfRefund(
   if (!payment) {
     return `A refund names payment ${event.chargeReference}, which Rumfa did not take`;
   }
-  for (const outside of await reviewRefunds(ctx, payment, event)) {
+  for (const outside of await reviewOnEvent(ctx, payment, event)) {
     await hearOfReversal(ctx, outside);
   }
 }

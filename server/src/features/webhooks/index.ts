@@ -3,6 +3,7 @@ import type { Feature } from '../../feature';
 import { MAX_JSON_BYTES, bytesOf, takeRawBodies } from '../../http/bodies';
 import { Refusal } from '../../http/refusal';
 import { takeIn, workOff } from './inbox';
+import { watchRefunds } from './refundWatch';
 
 export { dismissStrayEvent } from './inbox';
 
@@ -49,6 +50,11 @@ export const webhooksFeature: Feature = {
       name: 'stored webhooks',
       everySeconds: 10,
       run: ctx => sweepDue(ctx, 'webhookEvents', workOff),
+    },
+    {
+      name: 'refunds without a webhook',
+      everySeconds: 30,
+      run: ctx => sweepDue(ctx, 'refundWatch', watchRefunds),
     },
   ],
 };

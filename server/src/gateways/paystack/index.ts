@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { GatewayError, nullIfRefused } from '../gatewayError';
 import type {
   Charge,
+  ListedRefund,
   PaymentProcessor,
-  ProcessorRefund,
 } from '../paymentProcessor';
 import {
   answerOf,
@@ -122,10 +122,30 @@ function transferCalls(
   };
 }
 
+async function fetchRefunds(
+  api: PaystackApi,
+  filter: { transaction: string } | { from: string },
+): Promise<ListedRefund[]> {
+  const refunds: ListedRefund[] = [];
+  const query = new URLSearchParams({
+    ...filter,
+    perPage: String(REFUNDS_PER_PAGE),
+  });
+  for (let page = 1; ; page++) {
+    const { data } = await api(`/refund?${query}&page=${page}`, refundsAnswer);
+    refunds.push(...data);
+    if (data.length < REFUNDS_PER_PAGE) {
+      return refunds;
+    }
+  }
+}
+
 function refundCalls(
   api: PaystackApi,
   banks: Banks,
-): Calls<'createRefund' | 'listRefunds' | 'sendRefundToAccount'> {
+): Calls<
+  'createRefund' | 'listRefunds' | 'listRefundsSince' | 'sendRefundToAccount'
+> {
   return {
     async createRefund({ chargeId, amountKobo, note }) {
       const { data } = await api('/refund', refundAnswer, {
@@ -135,26 +155,12 @@ function refundCalls(
       });
       return data;
     },
-    async listRefunds(chargeId) {
-      const refunds: ProcessorRefund[] = [];
-      const query = new URLSearchParams({
-        transaction: chargeId,
-        perPage: String(REFUNDS_PER_PAGE),
-      });
-      for (let page = 1; ; page++) {
-        const path = `/refund?${query}&page=${page}`;
-        const { data } = await api(path, refundsAnswer);
-        // Another charge's refund, taken for ours, would leave a buyer unpaid.
-        for (const { transaction, ...refund } of data) {
-          if (transaction === chargeId) {
-            refunds.push(refund);
-          }
-        }
-        if (data.length < REFUNDS_PER_PAGE) {
-          return refunds;
-        }
-      }
-    },
+    // Another charge's refund, taken for ours, would leave a buyer unpaid.
+    listRefunds: async transaction =>
+      (await fetchRefunds(api, { transaction })).filter(
+        ({ chargeId }) => chargeId === transaction,
+      ),
+    listRefundsSince: time => fetchRefunds(api, { from: time.toISOString() }),
     async sendRefundToAccount(refundId, { accountNumber, bankCode }) {
       const bank = (await banks()).find(({ code }) => code === bankCode);
       if (!bank) {

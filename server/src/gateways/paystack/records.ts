@@ -11,6 +11,10 @@ import type {
 const wholeNumber = z.union([z.int().min(0), z.string().regex(/^\d+$/)]);
 export const amountSchema = wholeNumber.transform(Number);
 export const recordIdSchema = wholeNumber.transform(String);
+const linkedIdSchema = z.union([
+  recordIdSchema,
+  z.object({ id: recordIdSchema }).transform(({ id }) => id),
+]);
 
 /** A status that is not listed is read as unfinished, which moves no money. */
 function statusSchema<Status>(
@@ -103,6 +107,7 @@ export const refundSchema = z
     status: refundStatusSchema,
     amount: amountSchema,
     merchant_note: z.string().nullish(),
+    dispute: z.unknown().optional(),
   })
   .transform(
     (row): ProcessorRefund => ({
@@ -110,17 +115,15 @@ export const refundSchema = z
       status: row.status,
       amountKobo: row.amount,
       note: row.merchant_note ?? null,
+      forChargeback: linkedIdSchema.safeParse(row.dispute).success,
     }),
   );
 
 export const listedRefundSchema = z.intersection(
   refundSchema,
-  z.object({
-    transaction: z.union([
-      recordIdSchema,
-      z.object({ id: recordIdSchema }).transform(({ id }) => id),
-    ]),
-  }),
+  z
+    .object({ transaction: linkedIdSchema })
+    .transform(row => ({ chargeId: row.transaction })),
 );
 
 const resolutionSchema = statusSchema<Chargeback['status']>(
