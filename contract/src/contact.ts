@@ -39,6 +39,8 @@ export const codeSchema = z
   .overwrite(typed => typed.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, CODE_HINT);
 
+export const codeFormSchema = z.object({ code: codeSchema });
+
 const contactFields = z.strictObject({
   phone: phoneSchema.optional(),
   email: emailSchema.optional(),

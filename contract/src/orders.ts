@@ -146,3 +146,8 @@ export type SellerRefund = z.infer<typeof sellerRefundSchema>;
 export function totalOf(lines: Pick<OrderLine, 'unitKobo' | 'qty'>[]): number {
   return lines.reduce((sum, line) => sum + line.unitKobo * line.qty, 0);
 }
+
+/** True once an order has ended with nothing to earn or protect. */
+export function fellThrough({ status }: Pick<SharedOrder, 'status'>): boolean {
+  return ['refunded', 'cancelled', 'expired'].includes(status);
+}

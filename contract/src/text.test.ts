@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { foldText, initialsOf, lineSchema, paragraphSchema } from './text';
+import {
+  foldText,
+  formatCount,
+  initialsOf,
+  lineSchema,
+  paragraphSchema,
+} from './text';
 
 test.each([
   ['Aṣọ Òkè GÈLÈ', 'aso oke gele'],
@@ -28,4 +34,14 @@ test('a long stack of accents is dropped before it is normalised', () => {
   const stacked = `Ọ̀na${'\u0301\u0323'.repeat(160_000)}`;
 
   expect(lineSchema(80, 'Enter a name').parse(stacked)).toBe('Ọ̀na');
+});
+
+test('a count is grouped in thousands', () => {
+  expect([0, 999, 1000, 20_000, 1_000_000].map(formatCount)).toEqual([
+    '0',
+    '999',
+    '1,000',
+    '20,000',
+    '1,000,000',
+  ]);
 });

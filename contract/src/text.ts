@@ -50,8 +50,13 @@ export function lineSchema(maxLength: number, whenEmpty: string): z.ZodString {
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 
+/** A whole number as `12,345`, whatever the phone's language. */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 export function initialsOf(name: string): string {

@@ -1,4 +1,4 @@
-import { lagosDay } from '@rumfa/contract';
+import { formatCount, lagosDay } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyStore } from '../shared/redux/hooks';
@@ -24,7 +24,7 @@ function Tile({
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {count?.toLocaleString('en-US') ?? '–'}
+        {count === undefined ? '–' : formatCount(count)}
       </Text>
       <Text variant="tiny" color="white" centered maxFontSizeMultiplier={1.2}>
         {label}

@@ -1,9 +1,9 @@
-const grouped = new Intl.NumberFormat('en-US');
+import { formatCount } from '@rumfa/contract';
 
 /** A service has no count. */
 export function stockInWords(stock: number | null): string {
   if (stock === null) {
     return 'Service';
   }
-  return stock === 0 ? 'Sold out' : `${grouped.format(stock)} in stock`;
+  return stock === 0 ? 'Sold out' : `${formatCount(stock)} in stock`;
 }

@@ -23,16 +23,8 @@ export function keptState<Value>({
   gatherMs,
   ...spec
 }: KeptStateOptions<Value>): KeptState {
-  const save: KeptState['save'] = async (_dispatch, getState, { records }) => {
-    const ownerId = ownerIdIn(getState(), owner);
-    if (ownerId) {
-      await records.write(ownerId, spec, select(getState()));
-    }
-  };
-
   return {
     owner,
-    save,
     restore:
       ownerId =>
       async (dispatch, _getState, { records }) => {
@@ -45,12 +37,18 @@ export function keptState<Value>({
       listen({
         predicate: (action, state, before) =>
           !restored.match(action) && select(state) !== select(before),
-        async effect(_action, { cancelActiveListeners, delay, dispatch }) {
+        async effect(
+          _action,
+          { cancelActiveListeners, delay, extra, getState },
+        ) {
           if (gatherMs) {
             cancelActiveListeners();
             await delay(gatherMs);
           }
-          await dispatch(save);
+          const ownerId = ownerIdIn(getState(), owner);
+          if (ownerId) {
+            await extra.records.write(ownerId, spec, select(getState()));
+          }
         },
       }),
   };

@@ -23,15 +23,13 @@ export type Owner = 'seller' | 'phone';
 export interface KeptState {
   owner: Owner;
   restore(ownerId: string): AppThunk<Promise<void>>;
-  /** Writes now, and rejects if the phone cannot. */
-  save: AppThunk<Promise<void>>;
   saveOnChange?(listen: Listen): void;
 }
 
 /** What one part of the app does in the background. */
 export interface Area {
   /** Read back before the owner's first screen, and saved as it changes. */
-  kept?: Omit<KeptState, 'save'>[];
+  kept?: KeptState[];
   listen?(listen: Listen): void;
   /** Runs while the seller's state is still there. Not when a sign-in expires. */
   beforeSignOut?: AppThunk<Promise<void>>;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../shared/context/ServicesContext';
+import { useOpenLink } from './handOffs';
 import { MenuEntry } from './Menu';
-import { toast } from './toast';
 
 export function useOpenHelp(): () => Promise<void> {
-  const { device, serverUrl } = useServices();
-  return () => device.links.open(`${serverUrl}/help`).catch(toast.failed);
+  const { serverUrl } = useServices();
+  const openLink = useOpenLink();
+  return () => openLink(`${serverUrl}/help`);
 }
 
 export function HelpEntry(): ReactElement {

@@ -9,7 +9,8 @@ import {
 } from '../../shared/catalogue';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { Button } from './Button';
-import { EmptyNotice, Pending } from './EmptyNotice';
+import { EmptyNotice } from './EmptyNotice';
+import { Pending } from './Pending';
 import { Thumbnail } from './Photo';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';

@@ -11,7 +11,7 @@ import { ActivityIndicator, FlatList, type FlatListProps } from 'react-native';
 import type { QueryView } from '../../shared/redux/keptQueries';
 import { layout } from '../assets/styles/layout';
 import { Button } from './Button';
-import { Pending } from './EmptyNotice';
+import { Pending } from './Pending';
 import { BottomClearance } from './Screen';
 import { usePullToRefresh } from './usePullToRefresh';
 

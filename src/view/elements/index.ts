@@ -6,7 +6,7 @@ export { ChipBand, Chips, type Option } from './Chips';
 export { ChoiceRow, Tick } from './ChoiceRow';
 export { ConfirmSheet } from './ConfirmSheet';
 export { CountBadge } from './CountBadge';
-export { EmptyNotice, Pending } from './EmptyNotice';
+export { EmptyNotice } from './EmptyNotice';
 export { BankFields } from './form/BankFields';
 export {
   PhotosField,
@@ -26,6 +26,7 @@ export { Select } from './form/Select';
 export { StoreFields, StoreFormHero } from './form/StoreFields';
 export { TextField } from './form/TextField';
 export { useSchemaForm, type SchemaForm } from './form/useSchemaForm';
+export { useCopy, useOpenLink } from './handOffs';
 export { HelpEntry } from './Help';
 export { Hero, StatStrip } from './Hero';
 export { Icon, IconDisc, IconTile } from './Icon';
@@ -37,6 +38,7 @@ export { MenuGroup, MenuEntry, SwitchRow } from './Menu';
 export { FadeUp, Pulse } from './Motion';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';
+export { Pending } from './Pending';
 export { Avatar, Photo, Thumbnail } from './Photo';
 export { Pill } from './Pill';
 export { ResendButton } from './ResendButton';

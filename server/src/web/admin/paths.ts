@@ -1,12 +1,8 @@
 import type { DeskAction } from '../../features/desk';
+import { withQuery, type Query } from '../withQuery';
 
-type Query = Record<string, string | number | null | undefined>;
-
-function at(path: string, query: Query = {}): string {
-  const given = Object.entries(query).flatMap(([name, value]) =>
-    value ? [[name, String(value)] satisfies [string, string]] : [],
-  );
-  return `/admin${path}${given.length ? '?' : ''}${new URLSearchParams(given)}`;
+function at(path: string, query?: Query): string {
+  return withQuery(`/admin${path}`, query);
 }
 
 export const paths = {

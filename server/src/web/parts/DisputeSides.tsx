@@ -1,5 +1,6 @@
-import { sizedPhoto, type Dispute } from '@rumfa/contract';
+import { type Dispute } from '@rumfa/contract';
 import type { VNode } from 'preact';
+import { PhotoLinks } from './PhotoLinks';
 
 interface SideProps {
   title: string;
@@ -14,16 +15,7 @@ function Side({ title, statement, photos }: SideProps): VNode {
       <p class={statement ? 'typed written' : 'quiet'}>
         {statement ?? 'No answer so far.'}
       </p>
-      <div class="evidence">
-        {photos.map((url, index) => (
-          <a class="thumb" href={url} target="_blank">
-            <img
-              src={sizedPhoto(url, 'thumb')}
-              alt={`${title}: photo ${index + 1}`}
-            />
-          </a>
-        ))}
-      </div>
+      <PhotoLinks of={title} urls={photos} />
     </div>
   );
 }

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { getShop, quoteCart } from '../../features/checkout';
 import { typedIn, type ByField } from '../forms';
+import { withQuery } from '../withQuery';
 import { packLines, unpackLines } from './cart/cartLines';
 import {
   findOpenOrder,
@@ -17,7 +18,6 @@ import {
   remember,
   type OpenOrder,
 } from './cookies';
-import { withQuery } from './paths';
 
 export const shopParams = z.object({ handle: handleSchema });
 

@@ -11,10 +11,10 @@ import { StyleSheet, View } from 'react-native';
 import { destinationOfLink } from '../../../navigation/destinations';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { layout } from '../../assets/styles/layout';
+import { useOpenLink } from '../handOffs';
 import { Icon, IconTile } from '../Icon';
 import { Thumbnail } from '../Photo';
 import { Amount, Text } from '../Text';
-import { toast } from '../toast';
 import { Touchable } from '../Touchable';
 
 interface FrameProps {
@@ -56,14 +56,15 @@ export function ItemCard({
 
 export function LinkCard({ url, icon, title, detail }: OwnLink): ReactElement {
   const navigation = useNavigation();
-  const { device, serverUrl } = useServices();
+  const { serverUrl } = useServices();
+  const openLink = useOpenLink();
 
   function open(): void {
     const screen = destinationOfLink(url, serverUrl);
     if (screen && !screen.forSeller) {
       navigation.dispatch(StackActions.push(screen.name, screen.params));
     } else {
-      device.links.open(url).catch(toast.failed);
+      void openLink(url);
     }
   }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { QueryView } from '../../../shared/redux/keptQueries';
 import { layout } from '../../assets/styles/layout';
-import { Pending } from '../EmptyNotice';
+import { Pending } from '../Pending';
 import { Bone } from '../Skeleton';
 
 export function PendingThread({

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath } from 'react-hook-form';
 import { useBanksQuery } from '../../../shared/services/bankService';
 import { searchBanks } from '../../../shared/utils/searchBanks';
-import { Pending } from '../EmptyNotice';
+import { Pending } from '../Pending';
 import { SearchField } from '../SearchField';
 import { Select } from './Select';
 import { TextField } from './TextField';

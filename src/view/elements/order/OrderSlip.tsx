@@ -1,5 +1,6 @@
 import {
   colors,
+  fellThrough,
   formatDateAndTime,
   radii,
   shadows,
@@ -19,7 +20,6 @@ import { Thumbnail } from '../Photo';
 import { Bone } from '../Skeleton';
 import { Amount, Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { fellThrough } from './fellThrough';
 import { ProtectedMark, StatusPill } from './StatusPill';
 
 /** From here a long status goes under the total on a narrow phone. */

@@ -1,5 +1,4 @@
 export { DisputeCard } from './DisputeCard';
-export { fellThrough } from './fellThrough';
 export { OfflineNotice } from './OfflineNotice';
 export { OrderBill, OrderLineRow, TotalRow } from './OrderBill';
 export { OrderBones, OrderSlip, type OrderHint } from './OrderSlip';

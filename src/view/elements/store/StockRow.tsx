@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { LOW_STOCK, space, type Item } from '@rumfa/contract';
+import { LOW_STOCK, formatCount, space, type Item } from '@rumfa/contract';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../assets/styles/layout';
@@ -15,7 +15,7 @@ function StockLeft({ stock }: { stock: number }): ReactElement {
   ) : (
     <Pill
       tone={stock <= LOW_STOCK ? 'waiting' : 'neutral'}
-      label={`${stock.toLocaleString('en-US')} left`}
+      label={`${formatCount(stock)} left`}
     />
   );
 }

@@ -6,8 +6,6 @@ export const styles = StyleSheet.create({
   chipScroller: { marginHorizontal: -space.lg, marginBottom: -space.xs },
   chips: { paddingHorizontal: space.lg },
 
-  grown: { flexGrow: 1 },
-
   card: { padding: 0, gap: 0 },
   top: { flexDirection: 'row', flexWrap: 'wrap' },
   summary: { flex: 1, padding: space.md },

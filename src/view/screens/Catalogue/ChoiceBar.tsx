@@ -1,3 +1,4 @@
+import { formatCount } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SellerItem } from '../../../shared/catalogue';
@@ -32,7 +33,7 @@ export function ChoiceBar({
         <ChoiceRow
           role="checkbox"
           checked={all}
-          title={`All ${listed.length.toLocaleString('en-US')}`}
+          title={`All ${formatCount(listed.length)}`}
           onPress={toggleAll}
         />
       </View>

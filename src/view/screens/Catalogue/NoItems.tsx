@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, EmptyNotice } from '../../elements';
-import { styles } from './CatalogueStyle';
+import { Button, EmptyNotice, layout } from '../../elements';
 
 export function NoItems(): ReactElement {
   const navigation = useNavigation();
   return (
-    <View style={styles.grown}>
+    <View style={layout.grow}>
       <EmptyNotice
         icon="tag"
         title="Add your first product or service"

@@ -1,7 +1,6 @@
 import { countOf, type Channels } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice } from '../../../shared/context/ServicesContext';
 import { useChannels } from '../../../shared/services/channelService';
 import {
   Button,
@@ -11,7 +10,7 @@ import {
   Screen,
   Text,
   layout,
-  toast,
+  useCopy,
 } from '../../elements';
 import { OutsideLink } from '../Share/Channels';
 import { styles } from './CatalogueFeedStyle';
@@ -24,11 +23,7 @@ const STEPS = [
 ];
 
 function FeedLink({ url, products }: Channels['feed']): ReactElement {
-  const device = useDevice();
-  function copy(): void {
-    device.copyText(url);
-    toast.done('Feed link copied');
-  }
+  const copy = useCopy('Feed link');
   return (
     <Card title="Your feed link">
       <Text variant="support">
@@ -40,7 +35,7 @@ function FeedLink({ url, products }: Channels['feed']): ReactElement {
           {url}
         </Text>
       </View>
-      <Button icon="copy" label="Copy feed link" onPress={copy} />
+      <Button icon="copy" label="Copy feed link" onPress={() => copy(url)} />
     </Card>
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
-import { useDevice } from '../../../shared/context/ServicesContext';
-import { IconButton, toast } from '../../elements';
+import { IconButton, useOpenLink } from '../../elements';
 
 /** An order's own screen has the ways to reach its buyer. */
 export function BuyerAction({
@@ -12,7 +11,7 @@ export function BuyerAction({
   conversation: Conversation;
 }): ReactElement {
   const navigation = useNavigation<ScreenProps<'ChatThread'>['navigation']>();
-  const { links } = useDevice();
+  const openLink = useOpenLink();
 
   function openOrder(ref: string): void {
     const before = navigation.getState().routes.at(-2);
@@ -33,7 +32,7 @@ export function BuyerAction({
     <IconButton
       icon="call"
       label="Call this number"
-      onPress={() => links.open(`tel:${buyerPhone}`).catch(toast.failed)}
+      onPress={() => openLink(`tel:${buyerPhone}`)}
     />
   );
 }

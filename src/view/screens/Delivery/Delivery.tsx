@@ -1,4 +1,4 @@
-import { MAX_DELIVERY_AREAS, formatNaira } from '@rumfa/contract';
+import { MAX_DELIVERY_AREAS, feeLabel } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { useMyStore } from '../../../shared/redux/hooks';
 import { MenuGroup, MenuEntry, Notice, Screen } from '../../elements';
@@ -38,7 +38,7 @@ export function DeliveryScreen(): ReactElement {
               tone="info"
               typed
               title={area.name}
-              detail={area.feeKobo > 0 ? formatNaira(area.feeKobo) : 'Free'}
+              detail={feeLabel(area.feeKobo)}
               disabled={busy}
               onPress={() => setEditing(area.id)}
             />

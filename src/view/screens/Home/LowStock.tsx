@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Home } from '@rumfa/contract';
+import { formatCount, type Home } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import type { TabProps } from '../../../constants/routes';
 import { selectItems } from '../../../shared/catalogue';
@@ -24,7 +24,7 @@ export function LowStock({ home }: { home: Home }): ReactElement {
         <Button
           kind="plain"
           size="small"
-          label={`See ${unlisted.toLocaleString('en-US')} more running low`}
+          label={`See ${formatCount(unlisted)} more running low`}
           onPress={() =>
             navigation.navigate('Catalogue', { shelf: 'Low stock' })
           }

@@ -1,4 +1,4 @@
-import { formatNaira, type Insights } from '@rumfa/contract';
+import { formatCount, formatNaira, type Insights } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bone, Card, Text, layout } from '../../elements';
@@ -72,7 +72,7 @@ export function Figures({
           label="Orders"
           now={insights.orderCount}
           before={previous.orderCount}
-          write={count => count.toLocaleString('en-US')}
+          write={formatCount}
         />
         <Compared
           label="Average order"

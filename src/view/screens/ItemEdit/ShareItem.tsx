@@ -3,7 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { selectItemsOnSale, type SellerItem } from '../../../shared/catalogue';
 import { useDevice } from '../../../shared/context/ServicesContext';
 import { useAppSelector, useMyStore } from '../../../shared/redux/hooks';
-import { Button, IconButton, Notice, Sheet, Text, toast } from '../../elements';
+import {
+  Button,
+  IconButton,
+  Notice,
+  Sheet,
+  Text,
+  toast,
+  useCopy,
+} from '../../elements';
 
 function ShareChoices({
   item,
@@ -12,7 +20,8 @@ function ShareChoices({
   item: SellerItem;
   onDone(): void;
 }): ReactElement {
-  const { share, copyText } = useDevice();
+  const { share } = useDevice();
+  const copy = useCopy();
   const store = useMyStore();
   const link = `${store.url}/i/${item.id}`;
   const price = `${hasPriceRange(item) ? 'from ' : ''}${formatNaira(
@@ -43,9 +52,8 @@ function ShareChoices({
         icon="copy"
         label="Copy link"
         onPress={() => {
-          copyText(link);
+          copy(link);
           onDone();
-          toast.done('Link copied');
         }}
       />
     </>

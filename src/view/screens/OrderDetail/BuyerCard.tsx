@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPhone, type Order } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice } from '../../../shared/context/ServicesContext';
 import {
   Avatar,
   Button,
@@ -12,21 +11,17 @@ import {
   SectionPanel,
   Text,
   layout,
-  toast,
+  useCopy,
+  useOpenLink,
 } from '../../elements';
 
 function Address({ order }: { order: Order }): ReactElement {
-  const { copyText } = useDevice();
-
-  function copyForRider(): void {
-    copyText(
-      [order.buyerName, formatPhone(order.buyerPhone), order.address].join(
-        '\n',
-      ),
-    );
-    toast.done('Name, number and address copied');
-  }
-
+  const copy = useCopy('Name, number and address');
+  const forRider = [
+    order.buyerName,
+    formatPhone(order.buyerPhone),
+    order.address,
+  ];
   const delivered = order.fulfilment === 'delivery';
   return (
     <View style={layout.row}>
@@ -41,7 +36,7 @@ function Address({ order }: { order: Order }): ReactElement {
           kind="soft"
           icon="copy"
           label="Copy delivery details"
-          onPress={copyForRider}
+          onPress={() => copy(forRider.join('\n'))}
         />
       )}
     </View>
@@ -50,8 +45,7 @@ function Address({ order }: { order: Order }): ReactElement {
 
 export function BuyerCard({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
-  const { links } = useDevice();
-  const open = (url: string): unknown => links.open(url).catch(toast.failed);
+  const open = useOpenLink();
   const look = {
     kind: 'outline',
     size: 'small',

@@ -1,7 +1,7 @@
-import { formatNaira, type Order } from '@rumfa/contract';
+import { fellThrough, formatNaira, type Order } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { Divider, ValueRow } from '../../elements';
-import { OrderBill, TotalRow, fellThrough } from '../../elements/order';
+import { OrderBill, TotalRow } from '../../elements/order';
 
 export function SellerBill({ order }: { order: Order }): ReactElement {
   if (fellThrough(order)) {

@@ -1,4 +1,5 @@
 import {
+  fellThrough,
   formatDate,
   formatDateAndTime,
   fulfilmentWords,
@@ -7,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Amount, Card, layout, Notice, Text, ValueRow } from '../../elements';
-import { ProtectedMark, StatusPill, fellThrough } from '../../elements/order';
+import { ProtectedMark, StatusPill } from '../../elements/order';
 
 export function SummaryCard({ order }: { order: Order }): ReactElement {
   const { bookedFor, shipBy } = order;

@@ -2,7 +2,7 @@ import { formatNaira, type PayLink } from '@rumfa/contract';
 import { useDevice } from '../../../shared/context/ServicesContext';
 import { useMyStore } from '../../../shared/redux/hooks';
 import { describeLines } from '../../../shared/utils/describeLines';
-import { toast } from '../../elements';
+import { toast, useCopy } from '../../elements';
 
 /** What goes with a link, for the buyer to read. */
 export function payLinkMessage(link: PayLink, storeName: string): string {
@@ -17,14 +17,12 @@ export function payLinkMessage(link: PayLink, storeName: string): string {
 export function useLinkSharing(
   link: PayLink,
 ): Record<'whatsApp' | 'sheet' | 'copy', () => unknown> {
-  const { share, copyText } = useDevice();
+  const { share } = useDevice();
+  const copy = useCopy();
   const message = payLinkMessage(link, useMyStore().name);
   return {
     whatsApp: () => share.whatsApp(message).catch(toast.failed),
     sheet: () => share.sheet(message).catch(toast.failed),
-    copy() {
-      copyText(link.url);
-      toast.done('Link copied');
-    },
+    copy: () => copy(link.url),
   };
 }

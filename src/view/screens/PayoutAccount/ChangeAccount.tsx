@@ -1,11 +1,10 @@
 import {
   CODE_RESEND_SECONDS,
   bankAccountSchema,
-  codeSchema,
+  codeFormSchema,
   type BankAccount,
 } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
-import { z } from 'zod';
 import { useMyStore } from '../../../shared/redux/hooks';
 import { useChangeStoreMutation } from '../../../shared/services/accountService';
 import { useSendPayoutCodeMutation } from '../../../shared/services/settingsService';
@@ -26,7 +25,6 @@ import { CodePrompt } from './CodePrompt';
 
 const confirmedAccount = bankAccountSchema.extend(accountConfirmation);
 const blank = { bankCode: '', accountNumber: '', accountConfirmed: false };
-const typedCode = z.object({ code: codeSchema });
 
 export function ChangeAccount({ onDone }: { onDone(): void }): ReactElement {
   const store = useMyStore();
@@ -52,11 +50,15 @@ export function ChangeAccount({ onDone }: { onDone(): void }): ReactElement {
     }
     setChosen(bankAccountSchema.strip().parse(typed));
   });
-  const codeForm = useSchemaForm(typedCode, { code: '' }, async ({ code }) => {
-    await changeStore({ ...chosen, code }).unwrap();
-    toast.done('Payout account changed');
-    onDone();
-  });
+  const codeForm = useSchemaForm(
+    codeFormSchema,
+    { code: '' },
+    async ({ code }) => {
+      await changeStore({ ...chosen, code }).unwrap();
+      toast.done('Payout account changed');
+      onDone();
+    },
+  );
 
   return (
     <Screen

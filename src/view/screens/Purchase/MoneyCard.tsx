@@ -6,9 +6,15 @@ import {
 } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice } from '../../../shared/context/ServicesContext';
 import { useOnline } from '../../../shared/redux/hooks';
-import { Button, Card, IconDisc, Notice, Text, toast } from '../../elements';
+import {
+  Button,
+  Card,
+  IconDisc,
+  Notice,
+  Text,
+  useOpenLink,
+} from '../../elements';
 import { StatusPill } from '../../elements/order';
 import type { OpensSheets } from './purchaseProps';
 import { styles } from './PurchaseStyle';
@@ -19,7 +25,7 @@ function Refund({
   onOpen,
 }: OpensSheets & { refund: BuyerRefund }): ReactElement {
   const { tone, title, detail, status, claimUrl } = refund;
-  const { links } = useDevice();
+  const openLink = useOpenLink();
   const online = useOnline();
   return (
     <>
@@ -37,7 +43,7 @@ function Refund({
         <Button
           label="Claim your refund"
           disabled={!online}
-          onPress={() => links.open(claimUrl).catch(toast.failed)}
+          onPress={() => openLink(claimUrl)}
         />
       )}
     </>

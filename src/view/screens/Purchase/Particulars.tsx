@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { purchaseFacts, purchaseWords } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDevice } from '../../../shared/context/ServicesContext';
 import { useOnline } from '../../../shared/redux/hooks';
 import {
   Avatar,
@@ -12,7 +11,7 @@ import {
   MenuEntry,
   SectionPanel,
   Text,
-  toast,
+  useCopy,
 } from '../../elements';
 import { Facts } from '../../elements/buyer';
 import { OrderBill } from '../../elements/order';
@@ -20,13 +19,7 @@ import type { OpensSheets } from './purchaseProps';
 import { styles } from './PurchaseStyle';
 
 function OrderLink({ url }: { url: string }): ReactElement {
-  const device = useDevice();
-
-  async function copy(): Promise<void> {
-    await device.copyText(url);
-    toast.done('Link copied');
-  }
-
+  const copy = useCopy();
   return (
     <SectionPanel title="Your order link">
       <View style={styles.link}>
@@ -40,7 +33,7 @@ function OrderLink({ url }: { url: string }): ReactElement {
         size="small"
         icon="copy"
         label="Copy link"
-        onPress={() => copy().catch(toast.failed)}
+        onPress={() => copy(url)}
       />
     </SectionPanel>
   );

@@ -1,7 +1,6 @@
-import { codeSchema, formatPhone, type Contact } from '@rumfa/contract';
+import { codeFormSchema, formatPhone, type Contact } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 import {
   Button,
   CodeField,
@@ -11,8 +10,6 @@ import {
   layout,
   useSchemaForm,
 } from '../../elements';
-
-const typedCode = z.object({ code: codeSchema });
 
 interface CodeFormProps {
   contact: Contact;
@@ -29,7 +26,7 @@ export function CodeForm({
   onResend,
   onBack,
 }: CodeFormProps): ReactElement {
-  const form = useSchemaForm(typedCode, { code: '' }, ({ code }) =>
+  const form = useSchemaForm(codeFormSchema, { code: '' }, ({ code }) =>
     onFind(code),
   );
 

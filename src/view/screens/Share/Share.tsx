@@ -2,7 +2,14 @@ import { colors } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../../shared/context/ServicesContext';
 import { useMyStore } from '../../../shared/redux/hooks';
-import { Backdrop, ConfirmSheet, FadeUp, Screen, toast } from '../../elements';
+import {
+  Backdrop,
+  ConfirmSheet,
+  FadeUp,
+  Screen,
+  toast,
+  useCopy,
+} from '../../elements';
 import { StandingNotice } from '../../elements/store';
 import { ChannelsSection } from './Channels';
 import { Poster } from './Poster';
@@ -14,15 +21,11 @@ const CARD_WIDTH = 264;
 
 export function ShareScreen(): ReactElement {
   const store = useMyStore();
-  const { share, copyText, links } = useDevice();
+  const { share, links } = useDevice();
+  const copy = useCopy();
   const [denied, setDenied] = useState(false);
   const poster = usePosterImage(store, () => setDenied(true));
   const invitation = `Shop at ${store.name}. See what we have and order here: ${store.url}`;
-
-  function copyLink(): void {
-    copyText(store.url);
-    toast.done('Link copied');
-  }
 
   const stage = (
     <Backdrop style={styles.stage}>
@@ -42,7 +45,11 @@ export function ShareScreen(): ReactElement {
           fill={colors.whatsApp}
           onPress={() => share.whatsApp(invitation).catch(toast.failed)}
         />
-        <ShareTile icon="copy" label="Copy link" onPress={copyLink} />
+        <ShareTile
+          icon="copy"
+          label="Copy link"
+          onPress={() => copy(store.url)}
+        />
         <ShareTile
           icon="download"
           label="Save QR"

@@ -2,6 +2,7 @@ import {
   categoryLabels,
   colors,
   deliveryFacts,
+  formatCount,
   inLagos,
   tradingLabel,
   type Shop,
@@ -62,7 +63,7 @@ export function ShopHero({ shop }: { shop: Shop }): ReactElement {
         stats={[
           {
             label: `Completed ${completedOrders === 1 ? 'order' : 'orders'}`,
-            value: completedOrders.toLocaleString('en-US'),
+            value: formatCount(completedOrders),
           },
           {
             label: 'Joined Rumfa',

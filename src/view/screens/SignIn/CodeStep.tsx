@@ -1,13 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { codeSchema, formatPhone, type Contact } from '@rumfa/contract';
+import { codeFormSchema, formatPhone, type Contact } from '@rumfa/contract';
 import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { z } from 'zod';
 import { CodeField, ResendButton, Text, useSchemaForm } from '../../elements';
 import { SignInFrame } from './SignInFrame';
 import { SubmitRow } from './SubmitRow';
-
-const codeForm = z.object({ code: codeSchema });
 
 interface CodeStepProps {
   contact: Contact;
@@ -24,7 +21,7 @@ export function CodeStep({
   onResend,
   onBack,
 }: CodeStepProps): ReactElement {
-  const form = useSchemaForm(codeForm, { code: '' }, ({ code }) =>
+  const form = useSchemaForm(codeFormSchema, { code: '' }, ({ code }) =>
     onVerify(code),
   );
 

@@ -1,4 +1,4 @@
-import { countOf } from '@rumfa/contract';
+import { countOf, formatCount } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -26,7 +26,7 @@ function Tallies({ report }: { report: Report }): ReactElement {
       {tallies.map(({ count, planned, done }) => (
         <View key={count} accessible style={styles.tally}>
           <Text variant="header" typed>
-            {report[count].toLocaleString('en-US')}
+            {formatCount(report[count])}
           </Text>
           <Text variant="caption">{report.preview ? planned : done}</Text>
         </View>

@@ -1,7 +1,7 @@
-import { sizedPhoto } from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { OrderFile } from '../../../features/desk';
 import { OrderLines, Total } from '../../parts/OrderLines';
+import { PhotoLinks } from '../../parts/PhotoLinks';
 import { Section } from '../../parts/Section';
 
 /** What the buyer saw when they ordered, whatever the seller has changed since. */
@@ -15,16 +15,7 @@ export function Listing({ listing, order }: OrderFile): VNode {
             {line.description && (
               <p class="side typed written">{line.description}</p>
             )}
-            <div class="evidence">
-              {line.photos.map((url, index) => (
-                <a class="thumb" href={url} target="_blank">
-                  <img
-                    src={sizedPhoto(url, 'thumb')}
-                    alt={`${line.nameSnapshot}: photo ${index + 1}`}
-                  />
-                </a>
-              ))}
-            </div>
+            <PhotoLinks of={line.nameSnapshot} urls={line.photos} />
           </div>
         ))}
       </div>

@@ -1,4 +1,9 @@
-import { escrowLabel, formatNaira, methodLabels } from '@rumfa/contract';
+import {
+  escrowLabel,
+  fellThrough,
+  formatNaira,
+  methodLabels,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { OrderFile } from '../../../features/desk';
 import { StatusPill } from '../../parts/Pill';
@@ -17,9 +22,8 @@ import { Payments } from './Payments';
 import { Postings } from './Postings';
 
 function Summary({ order }: OrderFile): VNode {
-  const fellThrough = ['refunded', 'cancelled', 'expired'].includes(
-    order.status,
-  );
+  const earned = (kobo: number): string =>
+    formatNaira(fellThrough(order) ? 0 : kobo);
   return (
     <>
       <div>
@@ -36,10 +40,8 @@ function Summary({ order }: OrderFile): VNode {
         figures={{
           Total: formatNaira(order.totalKobo),
           Escrow: escrowLabel(order),
-          'Seller’s share': formatNaira(
-            fellThrough ? 0 : order.sellerShareKobo,
-          ),
-          'Our fee': formatNaira(fellThrough ? 0 : order.feeKobo),
+          'Seller’s share': earned(order.sellerShareKobo),
+          'Our fee': earned(order.feeKobo),
         }}
       />
     </>

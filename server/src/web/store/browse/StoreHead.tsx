@@ -1,5 +1,6 @@
 import {
   categoryLabels,
+  formatCount,
   inLagos,
   initialsOf,
   sizedPhoto,
@@ -37,7 +38,7 @@ export function StoreHead({ shop }: { shop: Shop }): VNode {
         </div>
         <div class="stats">
           <p>
-            <b>{completedOrders.toLocaleString('en-US')}</b> Completed{' '}
+            <b>{formatCount(completedOrders)}</b> Completed{' '}
             {completedOrders === 1 ? 'order' : 'orders'}
           </p>
           <p>

@@ -3,8 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../../context';
 import { keyedHash, sameSecret } from '../../../secrets';
 import type { ByField } from '../../forms';
+import { withQuery } from '../../withQuery';
 import { keptViewerKey } from '../cookies';
-import { withQuery } from '../paths';
 import { readPricedChoice } from '../pricedChoice';
 
 /** The checkout form's fields, for the contract's schema to check. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useDevice } from '../../../../shared/context/ServicesContext';
-import { Button, toast } from '../../../elements';
+import { Button, useOpenLink } from '../../../elements';
 
 export function OutsideLink({
   label,
@@ -9,13 +8,13 @@ export function OutsideLink({
   label: string;
   url: string;
 }): ReactElement {
-  const { links } = useDevice();
+  const openLink = useOpenLink();
   return (
     <Button
       kind="outline"
       icon="globe"
       label={label}
-      onPress={() => links.open(url).catch(toast.failed)}
+      onPress={() => openLink(url)}
     />
   );
 }
