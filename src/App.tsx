@@ -13,6 +13,7 @@ import { ServicesContext } from './shared/context/ServicesContext';
 import type { Device } from './shared/device';
 import { createRuntime } from './shared/redux/store';
 import { EditOutcomeToasts } from './view/elements/EditOutcomeToasts';
+import { LayerRoot } from './view/elements/Layer';
 
 interface AppProps {
   device: Device;
@@ -32,7 +33,9 @@ export function App({ device, serverUrl }: AppProps): ReactElement {
             <Provider store={store}>
               <RootSiblingParent>
                 <StatusBar barStyle="light-content" />
-                <AppNavigation />
+                <LayerRoot>
+                  <AppNavigation />
+                </LayerRoot>
                 <EditOutcomeToasts />
               </RootSiblingParent>
             </Provider>

@@ -9,7 +9,13 @@ export function Backdrop({ children, ...rest }: ViewProps): ReactElement {
   return (
     <View {...rest}>
       <View style={StyleSheet.absoluteFill} aria-hidden>
-        <Svg width="100%" height="100%">
+        {/* Android works out a shape's percentages once, so a fixed one is stretched. */}
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 100 100"
+          preserveAspectRatio="none"
+        >
           <Defs>
             <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
               {backdropStops.map((color, index) => (
@@ -21,7 +27,7 @@ export function Backdrop({ children, ...rest }: ViewProps): ReactElement {
               ))}
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+          <Rect width={100} height={100} fill={`url(#${id})`} />
         </Svg>
       </View>
       {children}

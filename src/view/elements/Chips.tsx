@@ -110,6 +110,7 @@ export function ChipBand<Value>({
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
       >
         <View role="tablist" aria-label={label} style={styles.tabs}>
           {options.map(option => (

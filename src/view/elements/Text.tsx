@@ -5,6 +5,8 @@ import {
   Text as NativeText,
   useWindowDimensions,
   type TextProps as NativeTextProps,
+  type StyleProp,
+  type TextStyle,
 } from 'react-native';
 import {
   fontFamily,
@@ -25,6 +27,13 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
+/** A set line cannot shrink, so in a frame that rounding left a hair short, iOS draws the text at 4 points. */
+function withoutLineHeight(style: StyleProp<TextStyle>): TextStyle {
+  const flat = { ...StyleSheet.flatten(style) };
+  delete flat.lineHeight;
+  return flat;
+}
+
 export function Text({
   variant = 'body',
   weight,
@@ -36,22 +45,26 @@ export function Text({
 }: TextProps): ReactElement {
   const look = textLooks[variant];
   const limit = useContext(TextScaleLimit);
+  const whole = [
+    look.style,
+    { fontFamily: fontFamily(weight ?? look.weight, typed) },
+    color && { color: colors[color] },
+    centered && styles.centered,
+    style,
+  ];
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(limit, look.mostScale)}
       {...rest}
-      style={[
-        look.style,
-        { fontFamily: fontFamily(weight ?? look.weight, typed) },
-        color && { color: colors[color] },
-        centered && styles.centered,
-        style,
-      ]}
+      style={rest.adjustsFontSizeToFit ? withoutLineHeight(whole) : whole}
     />
   );
 }
 
-/** Enlarged, it grows only as far as it still fits on one line. */
+/**
+ * Enlarged, it grows only as far as it still fits on one line. A phone cannot
+ * fit it if it has padding or is inside another `Text`.
+ */
 export function Amount({
   kobo,
   ...rest

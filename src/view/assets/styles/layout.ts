@@ -26,7 +26,7 @@ export const layout = StyleSheet.create({
   /** Holds two `half`s side by side, or one under the other if their words need it. */
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   half: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
-  /** Takes a line to itself in a row that wraps. */
+  /** Takes a line to itself in a row that wraps. Yoga measures it on the row's parent, so the row can have no side padding. */
   wholeLine: { minWidth: '100%' },
   /** A price field beside a count, or above it where the largest price would not fit. */
   priceAndCount: {

@@ -28,6 +28,7 @@ function WholePhoto({
         </Text>
       ) : (
         <Image
+          accessible
           source={{ uri }}
           aria-label={label}
           resizeMode="contain"

@@ -21,7 +21,6 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: radii.control,
-    overflow: 'hidden',
     backgroundColor: colors.tint,
   },
   stub: {

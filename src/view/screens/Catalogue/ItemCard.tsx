@@ -87,12 +87,13 @@ function ItemRowCard({
             </Text>
             <View style={styles.priceLine}>
               {hasPriceRange(item) && <Text variant="tiny">From </Text>}
-              <Amount
-                kobo={item.priceKobo}
-                variant="support"
-                color="deepPink"
-                style={styles.price}
-              />
+              <View style={styles.price}>
+                <Amount
+                  kobo={item.priceKobo}
+                  variant="support"
+                  color="deepPink"
+                />
+              </View>
             </View>
             <Stock item={item} />
           </View>

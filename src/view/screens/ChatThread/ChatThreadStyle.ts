@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   assistantStrip: { backgroundColor: colors.indigoFill, gap: space.md },
-  stripWords: { flexGrow: 1, flexShrink: 1 },
+  // Yoga would squeeze a lone child that can also shrink, and never wrap the row.
+  stripWords: { flexGrow: 1, maxWidth: '100%' },
   tool: { flexGrow: 1, borderRadius: radii.pill, backgroundColor: colors.wash },
 });

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.faintGlass,
   },
-  largeFigure: { fontSize: 38, lineHeight: 48, letterSpacing: -1 },
+  largeFigure: { fontSize: 38, letterSpacing: -1 },
   balances: { alignSelf: 'stretch' },
 
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -52,7 +52,8 @@ export function RevenueChart({
         <View style={layout.fill}>
           <View
             accessible
-            role="slider"
+            // `role="slider"` would not let VoiceOver step through the days.
+            accessibilityRole="adjustable"
             aria-label="Revenue by day"
             aria-valuemin={0}
             aria-valuemax={last}

@@ -27,7 +27,7 @@ function TimeSelect(props: {
     <Select
       {...props}
       options={listed ? halfHours : [optionOf(props.value), ...halfHours]}
-      style={[styles.time, useLargeText() && layout.wholeLine]}
+      style={!useLargeText() && layout.fill}
     />
   );
 }
@@ -57,6 +57,7 @@ export function DayHours({
   onToggle,
   onChange,
 }: DayHoursProps): ReactElement {
+  const large = useLargeText();
   const name = weekdays[weekday] ?? '';
   return (
     <View role="group" aria-label={name}>
@@ -67,7 +68,7 @@ export function DayHours({
         onChange={onToggle}
       />
       {span && (
-        <View style={styles.times}>
+        <View style={[styles.times, large && styles.stacked]}>
           <TimeSelect
             label="Opens"
             value={span.opens}

@@ -77,6 +77,7 @@ function QuantityField({
             aria-label="Quantity"
             inputMode="numeric"
             maxLength={5}
+            maxFontSizeMultiplier={1.4}
             selectTextOnFocus
             value={field.value > 0 ? String(field.value) : ''}
             onChangeText={typed =>

@@ -79,8 +79,12 @@ export const ProductTile = memo(
             >
               {item.name}
             </Text>
-            <Text variant="caption" typed>
-              {hasPriceRange(item) && 'From '}
+            <View style={styles.price}>
+              {hasPriceRange(item) && (
+                <Text variant="caption" typed>
+                  From
+                </Text>
+              )}
               <Amount
                 kobo={item.priceKobo}
                 color="ink"
@@ -88,7 +92,7 @@ export const ProductTile = memo(
                   item.priceKobo < LONG_PRICE_KOBO ? 'cardTitle' : 'support'
                 }
               />
-            </Text>
+            </View>
           </View>
         </Touchable>
         {!shop.closedNotice && (

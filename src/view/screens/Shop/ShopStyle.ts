@@ -62,6 +62,12 @@ export const styles = StyleSheet.create({
     gap: space.xs,
     padding: 10,
   },
+  price: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.xs,
+  },
   action: { paddingHorizontal: 10, paddingBottom: 10 },
 
   dock: {
@@ -103,7 +109,7 @@ export const styles = StyleSheet.create({
   },
   currentDot: { width: 20, backgroundColor: colors.pink },
   quantity: {
-    width: 60,
+    width: 72,
     minHeight: MIN_TOUCH_TARGET,
     padding: 0,
     textAlign: 'center',
