@@ -1,4 +1,5 @@
 import { access, constants, mkdir } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { runUntilSignalled } from './lifetime';
 import { serveMetrics } from './metrics';
 import { buildServer } from './server';
@@ -7,6 +8,8 @@ import { requireUtf8 } from './startChecks';
 import { cannotUse } from './startErrors';
 import { logSettings, tryServices } from './startReport';
 import { loadAssets } from './web';
+
+const GIVE_UP_WITHIN_MS = 5000;
 
 function preparePhotoFolder(folder: string): Promise<void> {
   return mkdir(folder, { recursive: true })
@@ -37,7 +40,7 @@ await runUntilSignalled(async () => {
   await app.ready();
   await app.listen(address).catch(async error => {
     // Jobs have started by now, and would be left locked and half done.
-    await app.close();
+    await Promise.race([app.close(), sleep(GIVE_UP_WITHIN_MS)]);
     cannotUse('that address', 'Check HOST and PORT.')(error);
   });
   logSettings(ctx, photoFolder);
