@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Rumfa</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/phone.css" />
   </head>
   <body>
     <div id="root"></div>

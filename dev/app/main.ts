@@ -3,7 +3,6 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { connectControlPanel } from './controlPanel';
 import { browserDevice } from './device';
-import './phone.css';
 
 // On by default on phones. It takes covered screens out of the focus order.
 enableScreens();

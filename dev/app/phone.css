@@ -36,6 +36,15 @@ html {
   display: flex;
   overflow: clip;
 }
+#root:empty::after {
+  content: 'Loading Rumfa…';
+  flex: 1;
+  display: grid;
+  place-items: center;
+  background: #0f0e1a;
+  color: #fff;
+  font: 16px DMSans-Regular;
+}
 
 /* A phone draws no ring round a field or bar beside a list; the app marks focus itself. */
 input,
