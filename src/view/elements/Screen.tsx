@@ -6,12 +6,14 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../assets/styles/layout';
@@ -40,6 +42,7 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** Set when the content scrolls by itself, as a list does. */
   fixed?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?(): unknown;
   children?: ReactNode;
 }
@@ -50,6 +53,7 @@ export function Screen({
   onHero = Boolean(hero),
   footer,
   fixed,
+  scrollRef,
   onRefresh,
   children,
   ...header
@@ -106,6 +110,7 @@ export function Screen({
       ) : (
         <>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             tabIndex={0}
             bottomOffset={footerHeight + ROOM_UNDER_FIELD}
             keyboardShouldPersistTaps="handled"

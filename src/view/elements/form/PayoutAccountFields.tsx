@@ -38,8 +38,11 @@ type Confirmable = BankAccount & { accountConfirmed: boolean };
 /** Bank and number, then the name that the bank gives, for the seller to confirm. */
 export function PayoutAccountFields<Values extends Confirmable, Output>({
   control,
+  onAnswerShown,
 }: {
   control: Control<Values, unknown, Output>;
+  /** The bank's answer has been laid out, perhaps below the edge of the screen. */
+  onAnswerShown?(): void;
 }): ReactElement {
   const [bankCode, accountNumber] = useWatch({
     control,
@@ -65,45 +68,49 @@ export function PayoutAccountFields<Values extends Confirmable, Output>({
   return (
     <>
       <BankFields control={control} />
-      {account && !resolved && isFetching && (
-        <Notice
-          tone="neutral"
-          icon="bank"
-          detail="Checking the name with the bank…"
-        />
-      )}
-      {account && !resolved && !isFetching && error && (
-        <Notice tone="bad" detail={problemOf(error).message}>
-          {!isRefusal(error) && (
-            <Button
-              kind="outline"
-              size="small"
-              label="Try again"
-              onPress={refetch}
+      {account && (
+        <View onLayout={onAnswerShown}>
+          {!resolved && isFetching && (
+            <Notice
+              tone="neutral"
+              icon="bank"
+              detail="Checking the name with the bank…"
             />
           )}
-        </Notice>
-      )}
-      {resolved && (
-        <FieldFrame problem={fieldState.error?.message}>
-          <View style={styles.record}>
-            <View accessible aria-live="polite" style={layout.row}>
-              <IconTile name="bank" />
-              <View style={layout.fill}>
-                <Text variant="label">Account name</Text>
-                <Text variant="cardTitle" typed>
-                  {resolved.accountName}
-                </Text>
+          {!resolved && !isFetching && error && (
+            <Notice tone="bad" detail={problemOf(error).message}>
+              {!isRefusal(error) && (
+                <Button
+                  kind="outline"
+                  size="small"
+                  label="Try again"
+                  onPress={refetch}
+                />
+              )}
+            </Notice>
+          )}
+          {resolved && (
+            <FieldFrame problem={fieldState.error?.message}>
+              <View style={styles.record}>
+                <View accessible aria-live="polite" style={layout.row}>
+                  <IconTile name="bank" />
+                  <View style={layout.fill}>
+                    <Text variant="label">Account name</Text>
+                    <Text variant="cardTitle" typed>
+                      {resolved.accountName}
+                    </Text>
+                  </View>
+                </View>
+                <ChoiceRow
+                  role="checkbox"
+                  title="This is my account"
+                  checked={Boolean(field.value)}
+                  onPress={() => field.onChange(!field.value)}
+                />
               </View>
-            </View>
-            <ChoiceRow
-              role="checkbox"
-              title="This is my account"
-              checked={Boolean(field.value)}
-              onPress={() => field.onChange(!field.value)}
-            />
-          </View>
-        </FieldFrame>
+            </FieldFrame>
+          )}
+        </View>
       )}
     </>
   );

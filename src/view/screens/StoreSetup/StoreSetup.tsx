@@ -1,5 +1,6 @@
 import { newStoreSchema } from '@rumfa/contract';
 import { useRef, useState, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { useCreateStoreMutation } from '../../../shared/services/accountService';
@@ -44,6 +45,7 @@ export function StoreSetupScreen(): ReactElement {
   const [createStore] = useCreateStoreMutation();
   const [signingOut, setSigningOut] = useState(false);
   const suggested = useRef('');
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
 
   const form = useSchemaForm(setupForm, blank, async values => {
     const logoUrl =
@@ -64,8 +66,17 @@ export function StoreSetupScreen(): ReactElement {
     }
   }
 
+  /** A mistake further up the form keeps the seller's eye. */
+  function showBanksAnswer(): void {
+    const wrong = Object.keys(form.formState.errors);
+    if (wrong.every(name => name.startsWith('account'))) {
+      scroller.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <Screen
+      scrollRef={scroller}
       title="Set up your store"
       leading="none"
       actions={
@@ -96,7 +107,10 @@ export function StoreSetupScreen(): ReactElement {
             <Text variant="support">
               Your business bank account. Buyers never see it.
             </Text>
-            <PayoutAccountFields control={form.control} />
+            <PayoutAccountFields
+              control={form.control}
+              onAnswerShown={showBanksAnswer}
+            />
           </Card>
         </Section>
       </FadeUp>
