@@ -81,5 +81,9 @@ export function escrowLabel(order: SharedOrder): string {
   return order.protected ? labels[order.escrow] : 'Not protected';
 }
 
+/** Beside each of the seller's switches for it. */
+export const WHAT_PROTECTING_DOES =
+  'Rumfa holds the money until the buyer confirms, or 72 hours after you send it';
+
 export const HOW_PROTECTION_WORKS =
   'On a protected order, Rumfa holds your money until you confirm you received it, or until 72 hours after it is sent. If something is wrong, report it before then and the money stays held while we look into it.';

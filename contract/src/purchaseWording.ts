@@ -66,6 +66,15 @@ export function isHeadlineRefund(
   return refunds.length === 1 && refund.title === money.title;
 }
 
+/** Why a paid order cannot be confirmed yet. Null at every other stage. */
+export function whyNotConfirmable({
+  status,
+  fulfilment,
+}: Purchase): string | null {
+  const done = fulfilmentWords[fulfilment].done.toLowerCase();
+  return status === 'paid' ? `The seller has not marked it ${done} yet` : null;
+}
+
 export function whatConfirmingDoes(purchase: Purchase): string {
   const amount = formatNaira(purchase.totalKobo);
   const { name } = purchase.store;

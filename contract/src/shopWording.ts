@@ -169,10 +169,12 @@ export function addressWords(
   const pickup = ways.some(way => way.id === 'pickup')
     ? 'Not needed if you pick it up. '
     : '';
+  // With ways to choose from, each shows its own fee.
+  const fee = ways.length === 0 ? 'No delivery fee is added. ' : '';
   return fulfilment === 'service'
     ? { label: 'Address or note' }
     : {
         label: 'Delivery address or note',
-        hint: `${pickup}If it is not sent or ready within ${days} of payment, you can ask for your money back.`,
+        hint: `${fee}${pickup}If it is not sent or ready within ${days} of payment, you can ask for your money back.`,
       };
 }

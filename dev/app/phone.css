@@ -43,7 +43,7 @@ html {
   place-items: center;
   background: #0f0e1a;
   color: #fff;
-  font: 16px DMSans-Regular;
+  font: 16px sans-serif;
 }
 
 /* A phone draws no ring round a field or bar beside a list; the app marks focus itself. */

@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
   layout,
+  useOpenHelp,
 } from '../view/elements';
 import { DrawerHead } from './DrawerHead';
 import { styles } from './DrawerMenuStyle';
@@ -47,6 +48,7 @@ type MenuProps = Pick<DrawerContentComponentProps, 'navigation'>;
 function Menu({ navigation }: MenuProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { handle } = useMyStore();
+  const openHelp = useOpenHelp();
   const [signingOut, setSigningOut] = useState(false);
 
   function open<Name extends keyof StackParams>(
@@ -99,6 +101,7 @@ function Menu({ navigation }: MenuProps): ReactElement {
             label="Settings"
             onPress={() => open('Settings')}
           />
+          <Entry icon="shield" label="Help and safety" onPress={openHelp} />
           <View style={styles.rule} />
           <Entry
             icon="signOut"

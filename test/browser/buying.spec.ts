@@ -85,6 +85,9 @@ test('a buyer with no account finds a store, pays, and confirms delivery', async
   await expect(orderSummary(page)).toContainText(
     'Your ₦12,500.00 is held by Rumfa',
   );
+  await expect(screenButton(page, 'I received it')).toBeDisabled();
+  await expect(screenButton(page, 'Report a problem')).toBeDisabled();
+  await expect(screen(page)).toContainText('has not marked it shipped yet');
 
   const [order] = (await seller.get('/api/orders')).data;
   expect(order.lines).toMatchObject([

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { newPhone } from '../support/market';
 import { expect, expectAccessible, phoneOf, test } from './fixtures';
-import { openTab } from './support/actions';
+import { openTab, type } from './support/actions';
 import { button } from './support/locators';
 
 function socketAccepted(page: Page) {
@@ -29,7 +29,9 @@ test('a store just set up has sold ₦0.00, lists nothing and is shown its first
   await page.getByLabel('City').fill('Jos');
   await page.getByLabel('Search banks').fill('GTBank');
   await page.getByLabel('Account number').fill('0123456789');
-  await page.getByRole('checkbox', { name: 'This is my account' }).check();
+  const mine = page.getByRole('checkbox', { name: 'This is my account' });
+  await expect(mine).toBeInViewport({ ratio: 1 });
+  await mine.check();
   await page.getByRole('button', { name: 'Create store' }).click();
   await expect(
     page.getByText('Add your first product or service'),
@@ -49,6 +51,23 @@ test('a store just set up has sold ₦0.00, lists nothing and is shown its first
   await openTab(page, 'Catalogue');
   await openTab(page, 'Home');
   await expect(screen).toContainText('First steps1 of 4 done');
+});
+
+test('a first product tells of the 72 hours, and Home then asks for delivery fees', async ({
+  market,
+  openApp,
+}) => {
+  const page = await openApp(await market.newSeller());
+
+  await button(page, 'New item').click();
+  await expect(page.getByText('or 72 hours after you send it')).toBeVisible();
+  await type(page, 'Name', 'Scarf');
+  await type(page, 'Price', '5000');
+  await type(page, 'Stock', '9');
+  await button(page, 'Save').click();
+  await button(page, /^Set your delivery fees/).click();
+
+  await expect(button(page, 'Add an area')).toBeVisible();
 });
 
 test('a payment shows on Home at once, and its notification opens the order', async ({

@@ -28,6 +28,8 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   await expect(
     page.getByRole('button', { name: /Resend code in/ }),
   ).toBeDisabled();
+  await button(page, 'Get help').click();
+  expect((await phoneOf(page).log()).opened).toEqual([`${market.url}/help`]);
   const code = await market.lastCode('+2348035550101');
   await page
     .getByLabel('6-digit code')
@@ -81,6 +83,14 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
     accountNumber: '0123456789',
     logoUrl: expect.stringContaining('/photos/'),
   });
+});
+
+test('the menu leads to help', async ({ market, openApp }) => {
+  const page = await openApp(await market.newSeller());
+
+  await openFromMenu(page, 'Help and safety');
+
+  expect((await phoneOf(page).log()).opened).toEqual([`${market.url}/help`]);
 });
 
 test('signing out ends the session on the phone and on the server', async ({

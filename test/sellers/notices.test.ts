@@ -67,7 +67,9 @@ describe('a seller whose app is closed', () => {
     await server.advance(1 * MINUTES);
     await server.advance(2 * HOURS);
     expect(await reminders(seller.phone)).toEqual([
-      expect.stringContaining(`paid for orders ${first.ref}, ${last.ref}.`),
+      expect.stringContaining(
+        `Payment is confirmed for orders ${first.ref}, ${last.ref}.`,
+      ),
     ]);
   });
 

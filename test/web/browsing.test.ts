@@ -34,6 +34,19 @@ test("a store's page leads to Rumfa's address and fee", async () => {
   );
 });
 
+test('help is one tap from wherever a buyer may first arrive', async () => {
+  const seller = await server.newSeller();
+  const item = await open(itemPath(seller, await seller.addItem()));
+  const pages = [item, await item.press('Buy now'), await open('/find')];
+
+  for (const page of pages) {
+    expect((await page.follow('Help and safety')).text).toContain(
+      'stops when you confirm or 72 hours after it is sent',
+    );
+  }
+  expect((await open('/')).text).toContain('We keep 4% of each sale');
+});
+
 test('search ignores case and accents, and pages reach every item once', async () => {
   const seller = await server.newSeller();
   await seller.addItem({ name: 'Ẹ̀fọ́ Rírò' });

@@ -139,6 +139,15 @@ test('a double tap makes one order, even for the last unit', async () => {
   }
 });
 
+test('checkout says so when no delivery fee is added, and only then', async () => {
+  const deliveryAreas = withIds([{ name: 'Yaba', feeKobo: 1500_00 }]);
+  const free = await atCheckout();
+  const charged = await atCheckout({}, { deliveryAreas });
+
+  expect(free.checkout.noteOf('address')).toContain('No delivery fee is added');
+  expect(charged.checkout.text).not.toContain('No delivery fee');
+});
+
 test.each([2, 9])(
   'with %i delivery areas, the fee is in the total before paying',
   async count => {

@@ -43,6 +43,22 @@ test('"I received it" names the amount, then releases the money and queues a pay
   ]);
 });
 
+test('an unpaid order says that the hold has a time limit', async () => {
+  const { page } = await orderAt('order');
+  expect(page.text).toContain('or 72 hours after your order is sent');
+});
+
+test('a paid order shows both buttons, and why they must wait', async () => {
+  const { page } = await orderAt('paidOrder');
+  const waiting = page.dom.querySelectorAll('main button[disabled]');
+
+  expect(waiting.map(button => button.text)).toEqual([
+    'I received it',
+    'Report a problem',
+  ]);
+  expect(page.text).toContain('The seller has not marked it shipped yet');
+});
+
 test('a report with photos disputes the order, and both sides then show', async () => {
   const { seller, ref, page, reopen, stored } = await orderAt('shippedOrder');
   const report = await page.follow('Report a problem');

@@ -27,7 +27,7 @@ export { StoreFields, StoreFormHero } from './form/StoreFields';
 export { TextField } from './form/TextField';
 export { useSchemaForm, type SchemaForm } from './form/useSchemaForm';
 export { useCopy, useOpenLink } from './handOffs';
-export { HelpEntry } from './Help';
+export { HelpEntry, useOpenHelp } from './Help';
 export { Hero, StatStrip } from './Hero';
 export { Icon, IconDisc, IconTile } from './Icon';
 export { IconButton } from './IconButton';

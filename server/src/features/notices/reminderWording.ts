@@ -16,7 +16,7 @@ function ordersIn(alerts: Unseen[]): string {
 }
 
 const headlines = {
-  order_paid: alerts => `You have been paid for ${ordersIn(alerts)}`,
+  order_paid: alerts => `Payment is confirmed for ${ordersIn(alerts)}`,
   dispute: alerts => `A problem was reported with ${ordersIn(alerts)}`,
   chat: () => 'A buyer is waiting for your reply in chat',
 } satisfies Partial<Record<AlertKind, (alerts: Unseen[]) => string>>;

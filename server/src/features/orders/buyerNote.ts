@@ -18,7 +18,7 @@ function unpaidNote(order: FullOrder): MoneyNote {
     };
   }
   const then = order.protected
-    ? 'Rumfa then holds it until you have your order.'
+    ? 'Rumfa then holds it until you confirm, or 72 hours after your order is sent or done.'
     : 'This order is not protected, so the money goes straight to the seller.';
   return {
     tone: 'waiting',

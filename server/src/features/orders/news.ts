@@ -28,7 +28,7 @@ function lastChance(order: OrderRow): string {
 function paid(order: OrderRow): News {
   const total = formatNaira(order.totalKobo);
   const held = order.protected
-    ? ' Rumfa holds it until you have your order.'
+    ? ' Rumfa holds it until you confirm, or 72 hours after your order is sent or done.'
     : '';
   const booked = order.bookedFor
     ? `, booked for ${formatDateAndTime(order.bookedFor)}`

@@ -1,4 +1,8 @@
-import { HOW_PROTECTION_WORKS, type IconName } from '@rumfa/contract';
+import {
+  HOW_PROTECTION_WORKS,
+  formatPercent,
+  type IconName,
+} from '@rumfa/contract';
 import type { VNode } from 'preact';
 import type { Context } from '../../context';
 import { Document } from '../parts/Document';
@@ -10,7 +14,7 @@ import { LinkPreview, previewImage } from './LinkPreview';
 
 const TITLE = 'Rumfa: buy from small sellers, safely';
 const PROMISE =
-  'Order from Nigeria’s small businesses. On a protected order, we hold your money until it arrives.';
+  'Order from Nigeria’s small businesses. On a protected order, you pay Rumfa first, and the seller is paid later.';
 
 const steps: [IconName, string, string][] = [
   [
@@ -72,6 +76,10 @@ export function LandingPage({ ctx }: { ctx: Context }): VNode {
                 List what you sell in the Rumfa app, and share your store by
                 WhatsApp or QR code. Transfers are confirmed for you, an
                 assistant answers price questions, and payouts go to your bank.
+              </p>
+              <p>
+                Your store is free. We keep{' '}
+                {formatPercent(ctx.settings.feeBasisPoints)} of each sale.
               </p>
             </Section>
           </div>

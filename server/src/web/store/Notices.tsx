@@ -86,6 +86,10 @@ export function ProtectionNotice({
   return (
     <Notice {...look}>
       <p>{detail}</p>
+      {/* In a new tab, so that a half-filled form is kept. */}
+      <a class="more" href="/help" target="_blank">
+        Help and safety
+      </a>
     </Notice>
   );
 }

@@ -4,6 +4,7 @@ import type { ScreenProps } from '../../../constants/routes';
 import { selectMyOrders } from '../../../shared/buyer';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import {
+  HelpEntry,
   Hero,
   IconDisc,
   MenuGroup,
@@ -51,6 +52,7 @@ export function FindShopScreen({
           }
           onPress={() => navigation.navigate('Purchases')}
         />
+        <HelpEntry />
       </MenuGroup>
       <RecentShops />
       <Notice

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Home, IconName, Store } from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useMyStore } from '../../../shared/redux/hooks';
+import { selectItems } from '../../../shared/catalogue';
+import { useAppSelector, useMyStore } from '../../../shared/redux/hooks';
 import { Card, MenuEntry, Text, layout } from '../../elements';
 import { styles } from './HomeStyle';
 
@@ -10,7 +11,7 @@ interface Step {
   icon: IconName;
   title: string;
   detail: string;
-  screen: 'ItemEdit' | 'EditStore' | 'Share' | 'NewPayLink';
+  screen: 'ItemEdit' | 'Delivery' | 'EditStore' | 'Share' | 'NewPayLink';
   done: boolean;
 }
 
@@ -22,6 +23,13 @@ function stepsOf(home: Home, store: Store): Step[] {
       detail: 'A product or a service',
       screen: 'ItemEdit',
       done: home.hasItems,
+    },
+    {
+      icon: 'truck',
+      title: 'Set your delivery fees',
+      detail: 'Until then, you deliver for free',
+      screen: 'Delivery',
+      done: store.deliveryAreas.length > 0,
     },
     {
       icon: 'image',
@@ -49,7 +57,12 @@ function stepsOf(home: Home, store: Store): Step[] {
 
 export function FirstSteps({ home }: { home: Home }): ReactElement {
   const navigation = useNavigation();
-  const steps = stepsOf(home, useMyStore());
+  const delivers = useAppSelector(state =>
+    selectItems(state)?.some(item => item.type === 'product'),
+  );
+  const steps = stepsOf(home, useMyStore()).filter(
+    step => delivers || step.screen !== 'Delivery',
+  );
   const taken = steps.filter(step => step.done).length;
   return (
     <Card style={styles.steps}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_ITEM_PHOTOS } from '@rumfa/contract';
+import { MAX_ITEM_PHOTOS, WHAT_PROTECTING_DOES } from '@rumfa/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -110,7 +110,7 @@ export function Editor({ opened, now }: EditorProps): ReactElement {
           name="protectDefault"
           icon="shield"
           title="Protect by default"
-          detail="The money is held until the buyer confirms"
+          detail={WHAT_PROTECTING_DOES}
         />
         <SwitchField
           control={control}

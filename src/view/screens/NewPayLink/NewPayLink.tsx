@@ -1,4 +1,4 @@
-import type { PayLink } from '@rumfa/contract';
+import { WHAT_PROTECTING_DOES, type PayLink } from '@rumfa/contract';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../constants/routes';
 import { messageQueued, sellerChat } from '../../../shared/chat';
@@ -65,7 +65,7 @@ export function NewPayLinkScreen({
           icon="shield"
           tone="good"
           title="Protect this order"
-          detail="Rumfa holds the money until the buyer confirms"
+          detail={WHAT_PROTECTING_DOES}
         />
       </MenuGroup>
       {store.deliveryAreas.length > 0 && (

@@ -1,4 +1,10 @@
-import type { IconName, Order, SellerAction, Tone } from '@rumfa/contract';
+import {
+  WHAT_PROTECTING_DOES,
+  type IconName,
+  type Order,
+  type SellerAction,
+  type Tone,
+} from '@rumfa/contract';
 import type { ReactElement } from 'react';
 import { useOnline } from '../../../shared/redux/hooks';
 import { MenuGroup, MenuEntry } from '../../elements';
@@ -19,7 +25,7 @@ function rowsOf({ actions, bookedFor, status }: Order): ActionRow[] {
       icon: 'shield',
       tone: 'good',
       title: 'Protect this order',
-      detail: 'Rumfa holds the money until the buyer confirms',
+      detail: WHAT_PROTECTING_DOES,
     },
     {
       action: 'refund',

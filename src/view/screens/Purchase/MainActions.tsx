@@ -3,6 +3,7 @@ import {
   canOrderAgain,
   formatNaira,
   purchaseWords,
+  whyNotConfirmable,
   type PaymentMethod,
   type Purchase,
 } from '@rumfa/contract';
@@ -80,6 +81,7 @@ function OrderAgainButton({
 export function hasMainActions(purchase: Purchase): boolean {
   return (
     canOrderAgain(purchase) ||
+    whyNotConfirmable(purchase) !== null ||
     purchase.actions.some(action =>
       ['pay', 'confirm', 'dispute'].includes(action),
     )
@@ -94,28 +96,31 @@ export function MainActions({
   const online = useOnline();
   const canReport = purchase.actions.includes('dispute');
   const canConfirm = purchase.actions.includes('confirm');
-  const look = { disabled: !online, style: layout.grow };
+  const notYet = whyNotConfirmable(purchase);
+  const obstacle = online ? notYet : 'Connect to act on this order';
   return (
     <>
-      {!online && (
+      {obstacle && (
         <Text variant="caption" centered>
-          Connect to act on this order
+          {obstacle}
         </Text>
       )}
       {purchase.actions.includes('pay') && <PayButton {...paying} />}
-      {(canReport || canConfirm) && (
+      {(canReport || canConfirm || notYet) && (
         <View style={layout.wrap}>
-          {canReport && (
+          {(canReport || notYet) && (
             <Button
-              {...look}
+              style={layout.grow}
+              disabled={!online || !canReport}
               kind="outline"
               label="Report a problem"
               onPress={() => onOpen('dispute')}
             />
           )}
-          {canConfirm && (
+          {(canConfirm || notYet) && (
             <Button
-              {...look}
+              style={layout.grow}
+              disabled={!online || !canConfirm}
               kind={purchase.status === 'shipped' ? 'filled' : 'outline'}
               label="I received it"
               onPress={() => onOpen('confirm')}

@@ -2,7 +2,14 @@ import { useFocusEffect } from '@react-navigation/native';
 import { codeFormSchema, formatPhone, type Contact } from '@rumfa/contract';
 import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { CodeField, ResendButton, Text, useSchemaForm } from '../../elements';
+import {
+  Button,
+  CodeField,
+  ResendButton,
+  Text,
+  useOpenHelp,
+  useSchemaForm,
+} from '../../elements';
 import { SignInFrame } from './SignInFrame';
 import { SubmitRow } from './SubmitRow';
 
@@ -21,6 +28,7 @@ export function CodeStep({
   onResend,
   onBack,
 }: CodeStepProps): ReactElement {
+  const openHelp = useOpenHelp();
   const form = useSchemaForm(codeFormSchema, { code: '' }, ({ code }) =>
     onVerify(code),
   );
@@ -62,6 +70,12 @@ export function CodeStep({
         onDark
         sentAt={sentAt}
         onResend={() => onResend().then(() => form.reset())}
+      />
+      <Button
+        kind="plainOnDark"
+        size="small"
+        label="Get help"
+        onPress={openHelp}
       />
     </SignInFrame>
   );

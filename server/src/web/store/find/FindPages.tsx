@@ -11,12 +11,14 @@ import { FormErrors, TextField } from '../../parts/Field';
 import { Headline } from '../../parts/Headline';
 import { StatusPill } from '../../parts/Pill';
 import { TopBar } from '../../parts/TopBar';
+import { Footer } from '../Footer';
 
 function Frame({ children }: { children: ComponentChildren }): VNode {
   return (
     <Document width="narrow" title="Find my order · Rumfa">
       <TopBar />
       <main class="wrap stack">{children}</main>
+      <Footer />
     </Document>
   );
 }

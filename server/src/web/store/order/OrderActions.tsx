@@ -2,6 +2,7 @@ import {
   canOrderAgain,
   cartFrom,
   formatNaira,
+  whyNotConfirmable,
   type Purchase,
 } from '@rumfa/contract';
 import type { VNode } from 'preact';
@@ -41,6 +42,24 @@ function OrderAgain({ purchase }: { purchase: Purchase }): VNode | null {
   ) : null;
 }
 
+/** The buttons to come, so that a buyer knows where to look for them. */
+function NotYet({ purchase }: { purchase: Purchase }): VNode | null {
+  const reason = whyNotConfirmable(purchase);
+  return reason ? (
+    <>
+      <button class="button" disabled>
+        I received it
+      </button>
+      {!purchase.actions.includes('dispute') && (
+        <button class="button" disabled>
+          Report a problem
+        </button>
+      )}
+      <p class="quiet centred">{reason}</p>
+    </>
+  ) : null;
+}
+
 export function OrderActions(props: ActionProps): VNode {
   const { token, purchase } = props;
   const { actions } = purchase;
@@ -65,6 +84,7 @@ export function OrderActions(props: ActionProps): VNode {
           Report a problem
         </a>
       )}
+      <NotYet purchase={purchase} />
       <OrderAgain purchase={purchase} />
     </>
   );

@@ -19,7 +19,7 @@ export function PlacedPage({
         <Headline
           icon="wallet"
           title="One step left"
-          detail={`Save your order link, then pay by ${method}.`}
+          detail={`Pay by ${method}. We then send you this link, for following your order.`}
         />
         <OrderLink url={purchase.url} />
       </div>

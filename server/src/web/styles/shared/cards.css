@@ -91,6 +91,16 @@
   margin-top: var(--space-sm);
 }
 
+.notice .more {
+  display: inline-flex;
+  align-items: center;
+  min-height: var(--touch);
+  margin-bottom: calc(var(--space-md) * -1);
+  font-weight: 700;
+  text-decoration: underline;
+  text-underline-offset: 3px;
+}
+
 .pill,
 .tag {
   display: inline-flex;
