@@ -28,7 +28,9 @@ test('a newcomer signs in, sets up a store and lands on the catalogue', async ({
   await expect(
     page.getByRole('button', { name: /Resend code in/ }),
   ).toBeDisabled();
+  const help = context.waitForEvent('page');
   await button(page, 'Get help').click();
+  await (await help).close();
   expect((await phoneOf(page).log()).opened).toEqual([`${market.url}/help`]);
   const code = await market.lastCode('+2348035550101');
   await page
