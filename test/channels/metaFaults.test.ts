@@ -257,11 +257,16 @@ test('while Meta hangs, saves, payments, messages and unlinking go on', async ({
     stores.push(await syncedProduct());
   }
   useGateway({}, onTestFinished).catalog = () => ({ push });
+  // All five must come due at once, or a sweep could take only some.
+  await ctx.db
+    .updateTable('channelLinks')
+    .set({ pausedUntil: new Date(clock.now().getTime() + MINUTES * 1000) })
+    .execute();
   await Promise.all(
     stores.map(one => one.seller.edit(one.item, { name: 'Sent' })),
   );
   await server.drain();
-  clock.advance(15);
+  clock.advance(MINUTES);
   await vi.waitFor(() => expect(push).toHaveBeenCalledTimes(5), 10_000);
 
   const [{ seller, item }] = stores;
