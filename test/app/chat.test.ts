@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import {
@@ -7,7 +8,6 @@ import {
   type ChatAddress,
 } from '../../src/shared/chat';
 import { catchUp } from '../../src/shared/chat/requests';
-import { keptChats } from '../../src/shared/chat/storage';
 import { dayInWords } from '../../src/shared/chat/wording';
 import { signOut } from '../../src/shared/redux/sessionThunks';
 import {
@@ -54,10 +54,11 @@ async function retryUntilSent(phone: SellerPhone, chat: ChatAddress) {
   }
 }
 
-async function saveAndRestart(phone: SellerPhone) {
-  await Promise.all(keptChats.map(({ save }) => phone.dispatch(save)));
-  await phone.restart();
-}
+const untilStored = (phone: SellerPhone, record: string, text: string) =>
+  waitFor(
+    () => expect(phone.device.stored.get(`${record}#0`)).toContain(text),
+    { timeout: 10_000 },
+  );
 
 const shown = (phone: SellerPhone, chat: ChatAddress) =>
   selectMessages(phone.state(), chat)?.map(({ body }) => body);
@@ -107,9 +108,15 @@ test('a message cut off by the app closing waits to be tried again', async () =>
   const onServer = await chatWith(market, seller);
   const chat = sellerChat(onServer.id);
   const phone = await sellerPhone(market, seller.token);
-  phone.disconnect();
+  phone.network.faultFor = route =>
+    route.startsWith('POST') ? 'silence' : undefined;
   write(phone, chat, 'On its way');
-  await saveAndRestart(phone);
+  await untilStored(
+    phone,
+    `${seller.store.sellerId}/chat-unsent`,
+    'On its way',
+  );
+  await phone.restart();
   expect(await failures(phone, chat)).toMatchObject([
     { problem: 'The app closed before it went' },
   ]);
@@ -134,7 +141,13 @@ test("signing out erases the store's chats from the phone, and keeps those had a
     .unwrap();
   write(phone, buyerChat(opened), 'Do you take returns?');
   await retryUntilSent(phone, buyerChat(opened));
-  await saveAndRestart(phone);
+  await untilStored(
+    phone,
+    `${seller.store.sellerId}/chat-messages`,
+    'A private matter',
+  );
+  await untilStored(phone, 'phone/chat-messages', 'Do you take returns?');
+  await phone.restart();
   const onPhone = () => JSON.stringify([...phone.device.stored, phone.state()]);
   expect(onPhone()).toContain('A private matter');
 

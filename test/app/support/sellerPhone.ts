@@ -9,6 +9,7 @@ import { untilState } from './startRuntime';
 
 export type Fault =
   | 'offline'
+  | 'silence'
   | 'replyLost'
   | 'serverError'
   | 'carrierPage'
@@ -50,6 +51,9 @@ export async function sellerPhone(market: Market, token: string) {
     services.http.defaults.adapter = async config => {
       const route = `${config.method!.toUpperCase()} ${config.url}`;
       const fault = alive ? network.faultFor(route) : 'offline';
+      if (fault === 'silence') {
+        return new Promise(() => {});
+      }
       if (fault === 'carrierPage') {
         const data = '<h1>You have no data left</h1>';
         return { status: 200, statusText: 'OK', headers: {}, config, data };
