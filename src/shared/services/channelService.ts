@@ -50,7 +50,8 @@ export const {
     ): ReturnType<typeof build.mutation<Channels, Input>> =>
       build.mutation<Channels, Input>({
         query,
-        invalidatesTags: saved => [saved ? 'Account' : 'Channels'],
+        // After a success too: a reading begun earlier may answer later.
+        invalidatesTags: ['Account', 'Channels'],
         async onQueryStarted(_input, { dispatch, queryFulfilled }) {
           const reply = await queryFulfilled.catch(() => null);
           if (reply) {
