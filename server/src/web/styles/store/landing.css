@@ -27,7 +27,7 @@
 .emblem {
   --icon: 96px;
   position: absolute;
-  inset: 0 12% 0 auto;
+  inset: 0 max(64px, 30% - 200px) 0 auto;
   display: none;
   place-items: center;
   width: 200px;
