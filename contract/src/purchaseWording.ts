@@ -90,7 +90,7 @@ export function whatConfirmingDoes(purchase: Purchase): string {
 export function whatReportingDoes({ escrow, totalKobo }: Purchase): string {
   const held =
     escrow === 'held' ? `Your ${formatNaira(totalKobo)} stays held. ` : '';
-  return `${held}The seller can answer or refund you. If you don’t agree, Rumfa looks at both sides and decides.`;
+  return `${held}The seller can answer or refund you. If you don’t agree, Rumfa reads both sides and this order’s chat, and decides.`;
 }
 
 export function purchaseFacts(purchase: Purchase): Fact[] {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { openStall } from '../money/support';
+import { chatWith } from '../support/chats';
 import { MINUTES } from '../support/market';
 import {
   FIRST,
@@ -46,6 +47,26 @@ test('a reported order waits in the queue, unpaid, with both sides and the listi
   expect(page.text).not.toContain('Polyester');
   expect(page.html).not.toContain(order.buyerToken);
   expect(page.html).not.toContain(order.checkoutUrl);
+});
+
+test("staff read an order's chat only once a problem is reported", async () => {
+  const seller = await server.newSeller();
+  const order = await seller.shippedOrder(await seller.addItem());
+  const chat = await chatWith(server, seller, order);
+  await chat.sellerSays('I sent the blue one');
+  await chat.buyerSays(`I asked for red, see /o/${order.buyerToken}`);
+  expect((await desk.order(order)).text).not.toContain('the blue one');
+
+  await server.anyone.post(`/api/purchases/${order.buyerToken}/dispute`, {
+    reason: 'Wrong colour',
+  });
+
+  const page = await desk.order(order);
+  expect(page.text).toMatch(
+    /Seller.*I sent the blue one.*Buyer.*asked for red/,
+  );
+  expect(page.html).not.toContain(order.buyerToken);
+  expect(page.html).not.toContain(chat.chatToken);
 });
 
 test('a release pays the seller and records who, when and why', async () => {

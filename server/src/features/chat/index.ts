@@ -7,6 +7,7 @@ import { announceSwitch, returnSilentChats } from './handOver';
 import { addSellerRoutes } from './sellerRoutes';
 
 export { countUnreadChats } from './events';
+export { readOrderChat } from './messages';
 
 export const chatFeature: Feature = {
   routes: addBuyerRoutes,

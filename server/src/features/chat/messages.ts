@@ -37,6 +37,21 @@ export async function listMessages(
   return goesBack ? { ...page, data: page.data.reverse() } : page;
 }
 
+/** The end of an order's chat. Null if nobody has written in one. */
+export async function readOrderChat(
+  ctx: Context,
+  orderId: string,
+  limit: number,
+): Promise<Page<Message> | null> {
+  const key = await ctx.db
+    .selectFrom('conversations')
+    .select(['id', 'storeId'])
+    .where('orderId', '=', orderId)
+    .where('lastPosition', '>', 0)
+    .executeTakeFirst();
+  return key ? listMessages(ctx, key, { direction: 'back', limit }) : null;
+}
+
 /** What an earlier send under this id gave: the message, then any reply to it. */
 export async function findSent(
   tx: Tx,

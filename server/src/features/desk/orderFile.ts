@@ -1,20 +1,25 @@
 import {
   MAX_PAGE_SIZE,
+  type Message,
   type Order,
   type OrderLine,
   type OrderStatus,
+  type Page,
 } from '@rumfa/contract';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/tables';
 import { notFound } from '../../http/refusal';
 import { listStaffTasks, type StaffTask } from '../casework';
+import { readOrderChat } from '../chat';
 import { listPostings, type Posting } from '../ledger';
 import { getOrder, isInStateTable, presentLine } from '../orders';
 import { photoUrl } from '../photos';
 import type { DeskAction } from './actions';
 import { listDecisions, type Decision } from './log';
 import { getStoreCard, type StoreCard } from './storeSearch';
+
+const MAX_MESSAGES_SHOWN = 1000;
 
 type Row<Table extends keyof Database> = Selectable<Database[Table]>;
 
@@ -53,6 +58,8 @@ export interface OrderFile {
   store: StoreCard;
   actions: DeskAction[];
   listing: BoughtLine[];
+  /** Staff read it only as evidence, once a problem is reported. */
+  chat: Page<Message> | null;
   payments: PaymentRecord[];
   postings: Posting[];
   tasks: StaffTask[];
@@ -138,6 +145,7 @@ export async function getOrderFile(
     store,
     actions: frozen ? [] : rulingsOn(order),
     listing,
+    chat: order.dispute && (await readOrderChat(ctx, id, MAX_MESSAGES_SHOWN)),
     payments,
     postings,
     tasks,

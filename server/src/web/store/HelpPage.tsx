@@ -12,7 +12,7 @@ type Answers = Record<string, string>;
 const forBuyers: Answers = {
   'How is my money protected?': HOW_PROTECTION_WORKS,
   'My order is wrong, or has not come':
-    'Open your order’s link and tap “Report a problem”. It works once the order is sent or late, and stops when you confirm or 72 hours after it is sent. So report it before then even if it is still on the road. If you and the seller cannot agree, we read both sides and decide.',
+    'Open your order’s link and tap “Report a problem”. It works once the order is sent or late, and stops when you confirm or 72 hours after it is sent. So report it before then even if it is still on the road. If you and the seller cannot agree, we read both sides and the order’s chat, and decide.',
   'I want to cancel':
     'Before you pay, tap “Drop this order”. Afterwards, ask in the order’s chat: the seller can refund you until the order is complete.',
   'How long does a refund take?':

@@ -12,7 +12,7 @@ export function AnswerSheet({
     <StatementSheet
       {...sheet}
       title="Give your side"
-      intro="Rumfa reads both sides before deciding. A waybill, or a photo of what you sent, helps most."
+      intro="Rumfa reads both sides and this order’s chat before deciding. A waybill, or a photo of what you sent, helps most."
       label="What happened"
       wordsSchema={disputeAnswerSchema.shape.response}
       earlier={{

@@ -17,6 +17,7 @@ import { TaskCard } from '../parts/TaskCard';
 import { stampOf } from '../wording';
 import { DisputeCase } from './DisputeCase';
 import { Listing } from './Listing';
+import { OrderChat } from './OrderChat';
 import { Parties } from './Parties';
 import { Payments } from './Payments';
 import { Postings } from './Postings';
@@ -69,6 +70,7 @@ export function OrderFilePage({
           <Section title="Timeline">
             <Timeline order={order} />
           </Section>
+          {file.chat && <OrderChat {...file.chat} />}
           {decisions.length > 0 && (
             <Section title="Decisions">
               <DecisionList decisions={decisions} />
