@@ -4,6 +4,7 @@ import axios, {
   type AxiosInstance,
   type AxiosResponse,
 } from 'axios';
+import { strFromU8 } from 'fflate';
 import { REQUEST_TIMEOUT_MS } from '../../config';
 import { UNEXPECTED, UNREACHABLE, type ApiError } from './apiError';
 
@@ -17,12 +18,8 @@ const PROXY_FAILURES = [502, 503, 504];
 
 /** A request for a file gets its refusal as bytes too. React Native brings no `TextDecoder`. */
 function jsonIn(bytes: ArrayBuffer): unknown {
-  const escaped = Array.from(
-    new Uint8Array(bytes),
-    byte => `%${byte.toString(16).padStart(2, '0')}`,
-  );
   try {
-    return JSON.parse(decodeURIComponent(escaped.join('')));
+    return JSON.parse(strFromU8(new Uint8Array(bytes)));
   } catch {
     return null;
   }
