@@ -1,5 +1,6 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { replyInLatestChat as reply } from '../support/chats';
+import type { Market } from '../support/market';
 import { itemPath } from '../web/shopping';
 import { expect, expectAccessible, test } from './fixtures';
 import {
@@ -16,6 +17,14 @@ async function openChat(page: Page) {
   await page.getByRole('button', { name: 'Chat with the store' }).click();
 }
 
+async function chatAtNewStore(page: Page, market: Market) {
+  const seller = await market.newSeller();
+  await page.goto(seller.store.url);
+  await openChat(page);
+  await startChat(page);
+  return seller;
+}
+
 async function say(page: Page, body: string) {
   await messageBox(page).fill(body);
   await messageBox(page).press('Enter');
@@ -25,10 +34,7 @@ test('an open chat stops promising the assistant once it is switched off', async
   page,
   market,
 }) => {
-  const seller = await market.newSeller();
-  await page.goto(seller.store.url);
-  await openChat(page);
-  await startChat(page);
+  const seller = await chatAtNewStore(page, market);
   await expect(sendButton(page)).toBeEnabled();
   await expect(sheet(page)).toContainText('Assistant active');
 
@@ -119,10 +125,7 @@ test('a message whose reply was lost counts as sent once it shows', async ({
   page,
   market,
 }) => {
-  const seller = await market.newSeller();
-  await page.goto(seller.store.url);
-  await openChat(page);
-  await startChat(page);
+  await chatAtNewStore(page, market);
   await loseNextReply(page);
 
   const lost = page.waitForResponse(/messages$/);
@@ -145,10 +148,7 @@ test('a message of which nothing was heard is not doubled by sending again', asy
       }
     }),
   );
-  const seller = await market.newSeller();
-  await page.goto(seller.store.url);
-  await openChat(page);
-  await startChat(page);
+  await chatAtNewStore(page, market);
   await loseNextReply(page);
 
   await say(page, 'Do you take returns?');
